@@ -1,0 +1,30 @@
+import { z } from "zod";
+
+import { createNumberSchema, createTextSchema } from "./schemas";
+import { TANK_CONTENTS } from "./tankContents";
+
+export const VOLUME_RANGE = { min: 0, max: 100_000, unit: "m³" };
+export const LEVEL_RANGE = { min: 0, max: 10_000, unit: "cm" };
+
+export const tankSchema = z
+  .object({
+    name: createTextSchema({ requiredMessage: "Enter the tank's name." }),
+    content: z.enum(
+      TANK_CONTENTS.map((content) => content.value),
+      "Choose what the tank holds.",
+    ),
+    ioppSection: z.enum(["3.1", "3.3"]).nullable().default(null),
+    ioppRef: createTextSchema(),
+    capacityM3: createNumberSchema({
+      ...VOLUME_RANGE,
+      excludesMin: true,
+      requiredMessage: "Enter the tank's capacity.",
+    }),
+    mode: z.enum(["sounding", "ullage"]).default("sounding"),
+    referenceHeightCm: createNumberSchema({ ...LEVEL_RANGE, excludesMin: true, isOptional: true }),
+    openingQuantityM3: createNumberSchema({ ...VOLUME_RANGE, isOptional: true }),
+  })
+  .refine((tank) => tank.mode !== "ullage" || tank.referenceHeightCm !== null, {
+    path: ["referenceHeightCm"],
+    message: "Ullage needs the reference height.",
+  });

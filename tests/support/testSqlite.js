@@ -1,0 +1,72 @@
+import { mkdirSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import BetterSqlite from "better-sqlite3";
+
+const temporaryDirectories = [];
+
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), "bedplate-"));
+  temporaryDirectories.push(directory);
+  return directory;
+}
+
+export function removeTemporaryDirectories() {
+  for (const directory of temporaryDirectories.splice(0))
+    rmSync(directory, { recursive: true, force: true });
+}
+
+/**
+ * The sqlite adapter on real SQLite files in a temporary directory. To inject a fault, set
+ * `onStatement` to a function that receives each SQL text and throws.
+ */
+export function createTestSqlite(defaultDirectory = createTemporaryDirectory()) {
+  const sqlite = {
+    defaultDirectory,
+    onStatement: null,
+    async openConnection(name, directory = defaultDirectory) {
+      mkdirSync(directory, { recursive: true });
+      return createConnection(path.join(directory, name), (sql) => sqlite.onStatement?.(sql));
+    },
+    async deleteDatabase(name, directory = defaultDirectory) {
+      rmSync(path.join(directory, name));
+    },
+  };
+  return sqlite;
+}
+
+/** The methods of expo-sqlite's SQLiteDatabase that the app calls. */
+function createConnection(filePath, onStatement) {
+  const database = new BetterSqlite(filePath);
+  // expo-sqlite opens with foreign keys off, and better-sqlite3 with them on.
+  database.pragma("foreign_keys = OFF");
+  database.pragma("synchronous = OFF");
+
+  function prepareStatement(sql, parameters = []) {
+    onStatement(sql);
+    return database.prepare(sql).bind(parameters.map(normalizeParameter));
+  }
+
+  return {
+    async execAsync(sql) {
+      onStatement(sql);
+      database.exec(sql);
+    },
+    async runAsync(sql, parameters) {
+      const { changes, lastInsertRowid } = prepareStatement(sql, parameters).run();
+      return { changes, lastInsertRowId: lastInsertRowid };
+    },
+    getAllAsync: async (sql, parameters) => prepareStatement(sql, parameters).all(),
+    getFirstAsync: async (sql, parameters) => prepareStatement(sql, parameters).get() ?? null,
+    isInTransactionAsync: async () => database.inTransaction,
+    async closeAsync() {
+      database.close();
+    },
+  };
+}
+
+/** expo-sqlite binds a boolean as 0 or 1, and undefined as NULL. */
+function normalizeParameter(value) {
+  return typeof value === "boolean" ? Number(value) : (value ?? null);
+}

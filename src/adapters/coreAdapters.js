@@ -1,0 +1,28 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { AppState, BackHandler } from "react-native";
+
+import { clock } from "./clock";
+import { sqlite } from "./sqlite";
+
+/** Each `subscribe` function returns a subscription with a `remove` method. */
+export const coreAdapters = {
+  sqlite,
+  clock,
+  createId: randomUUID,
+  appVersion: Constants.expoConfig.version,
+  haptics: { playLongPress: () => impactAsync(ImpactFeedbackStyle.Medium) },
+  system: {
+    hideSplashScreen,
+    setBackgroundColor: setBackgroundColorAsync,
+    subscribeToBackButton: (listener) =>
+      BackHandler.addEventListener("hardwareBackPress", listener),
+    subscribeToForeground: (listener) =>
+      AppState.addEventListener("change", (state) => {
+        if (state === "active") listener();
+      }),
+  },
+};

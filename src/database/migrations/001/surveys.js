@@ -1,0 +1,11 @@
+export const SURVEY_TABLES = `
+CREATE TABLE soundingRounds (
+  id TEXT PRIMARY KEY,
+  vesselId TEXT NOT NULL REFERENCES vessels (id) ON DELETE CASCADE
+) STRICT;
+
+CREATE TABLE bunkerSurveys (
+  id TEXT PRIMARY KEY,
+  vesselId TEXT NOT NULL REFERENCES vessels (id) ON DELETE CASCADE
+) STRICT;
+`;

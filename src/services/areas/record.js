@@ -1,0 +1,5 @@
+export function createRecordServices() {
+  return {};
+}
+
+export async function cleanUpAfterVesselDeletion() {}

@@ -1,0 +1,82 @@
+import { describeRowCountError, findRowErrors } from "@/src/calibration/tableRules";
+import { requireRecord, UserFacingError } from "@/src/lib/errors";
+import { parseInput } from "@/src/lib/schemas";
+import { tankSchema } from "@/src/lib/tankSchema";
+
+import { writeTankEvents } from "./tankEvents";
+
+// Statements on tanks that other services compose. `reader` is the database or a transaction.
+
+/** Returns the vessel's tanks in the user's order, with balances and without sounding tables. */
+export function selectTanks(reader, vesselId) {
+  return reader.selectRows("SELECT * FROM tanksWithBalance WHERE vesselId = ? ORDER BY sortIndex", [
+    vesselId,
+  ]);
+}
+
+/** Returns one tank with `calibration` (empty without a table), `trimTable` and `heelTable`. */
+export async function selectTankWithTable(reader, tankId) {
+  const row = await reader.selectRow(
+    `SELECT tank.*, calibration, trimTable, heelTable
+     FROM tanksWithBalance AS tank LEFT JOIN soundingTables ON soundingTables.tankId = tank.id
+     WHERE tank.id = ?`,
+    [tankId],
+  );
+  requireRecord(row, "tanks", tankId);
+  return {
+    ...row,
+    calibration: JSON.parse(row.calibration) ?? [],
+    trimTable: JSON.parse(row.trimTable),
+    heelTable: JSON.parse(row.heelTable),
+  };
+}
+
+/** `input` holds the fields of tankSchema and, optionally, a sounding table's three parts. */
+export async function insertTank(transaction, { clock, createId, vesselId, input }) {
+  const { openingQuantityM3, ...fields } = parseInput(tankSchema, input);
+  const { sortIndex } = await transaction.selectRow(
+    "SELECT coalesce(max(sortIndex) + 1, 0) AS sortIndex FROM tanks WHERE vesselId = ?",
+    [vesselId],
+  );
+  const tank = { id: createId(), vesselId, ...fields, sortIndex };
+  await transaction.insertRow("tanks", tank);
+  await replaceSoundingTable(transaction, tank.id, input);
+  if (openingQuantityM3 !== null) {
+    const openingEvent = {
+      tankId: tank.id,
+      kind: "opening",
+      isMeasurement: true,
+      volumeM3: openingQuantityM3,
+      description: "Opening quantity",
+      occurredAt: clock.getNow().toISOString(),
+    };
+    await writeTankEvents(transaction, { createId, events: [openingEvent] });
+  }
+  return tank;
+}
+
+/** An empty `calibration` leaves the tank without a sounding table. */
+export async function replaceSoundingTable(
+  transaction,
+  tankId,
+  { calibration = [], trimTable = null, heelTable = null },
+) {
+  await transaction.runStatement("DELETE FROM soundingTables WHERE tankId = ?", [tankId]);
+  if (calibration.length === 0) return;
+
+  const userMessage =
+    describeRowCountError(calibration.length) ?? findRowErrors(calibration)[0]?.message;
+  if (userMessage) {
+    throw new UserFacingError(`Invalid calibration for tankId ${tankId}: ${userMessage}`, {
+      code: "invalidInput",
+      userMessage,
+    });
+  }
+  await transaction.insertRow("soundingTables", {
+    tankId,
+    rowCount: calibration.length,
+    calibration: JSON.stringify(calibration),
+    trimTable: JSON.stringify(trimTable),
+    heelTable: JSON.stringify(heelTable),
+  });
+}

@@ -1,0 +1,69 @@
+import { formatDay } from "@/src/lib/dates";
+import { UserFacingError } from "@/src/lib/errors";
+import { parseInput } from "@/src/lib/schemas";
+import { tankSchema } from "@/src/lib/tankSchema";
+
+import { insertTank, replaceSoundingTable, selectTanks, selectTankWithTable } from "./tankRows";
+import { runRecordTransaction, runVesselTransaction } from "./vesselTransaction";
+
+export function createTankService({ database, clock, createId }) {
+  function createTank(vesselId, input) {
+    return runVesselTransaction(database, vesselId, (transaction) =>
+      insertTank(transaction, { clock, createId, vesselId, input }),
+    );
+  }
+
+  /** The sounding table stays as it is when `input.calibration` is undefined. */
+  async function updateTank(tankId, input) {
+    const { openingQuantityM3, ...changes } = parseInput(tankSchema, input);
+    await runRecordTransaction(
+      database,
+      { tableName: "tanks", id: tankId },
+      async (transaction) => {
+        await transaction.updateRow("tanks", tankId, changes);
+        if (input.calibration) await replaceSoundingTable(transaction, tankId, input);
+      },
+    );
+  }
+
+  function deleteTank(tankId) {
+    return runRecordTransaction(
+      database,
+      { tableName: "tanks", id: tankId },
+      async (transaction, tank) => {
+        const recordName = await findDependentRecordName(transaction, tank);
+        if (recordName) {
+          throw new UserFacingError(`tankId ${tankId} is referenced by ${recordName}`, {
+            code: "tankInUse",
+            userMessage: `${tank.name} cannot be deleted, because ${recordName} uses it.`,
+          });
+        }
+        await transaction.deleteRow("tanks", tankId);
+      },
+    );
+  }
+
+  return {
+    listTanks: (vesselId) => selectTanks(database, vesselId),
+    getTank: (tankId) => selectTankWithTable(database, tankId),
+    createTank,
+    updateTank,
+    deleteTank,
+  };
+}
+
+async function findDependentRecordName(transaction, tank) {
+  const orbEntry = await transaction.selectRow(
+    `SELECT date, code FROM orbEntries, json_each(orbEntries.tankIds) AS tankId
+     WHERE vesselId = ? AND tankId.value = ? ORDER BY date DESC LIMIT 1`,
+    [tank.vesselId, tank.id],
+  );
+  if (orbEntry) return `the code ${orbEntry.code} ORB entry of ${formatDay(orbEntry.date)}`;
+
+  const transfer = await transaction.selectRow(
+    `SELECT title FROM tankEvents JOIN calculations ON calculations.id = calculationId
+     WHERE tankId = ? LIMIT 1`,
+    [tank.id],
+  );
+  return transfer ? `the recorded transfer "${transfer.title}"` : null;
+}

@@ -1,0 +1,58 @@
+import { expect, it } from "vitest";
+
+import { createTestTank, createTestVessel, failStatements } from "@/tests/support/testWorkspace";
+
+it("refuses ullage mode without a reference height", async () => {
+  await expect(createTestTank(await createTestVessel(), { mode: "ullage" })).rejects.toMatchObject({
+    userMessage: "Ullage needs the reference height.",
+  });
+});
+
+it("refuses a table with one row", async () => {
+  const result = createTestTank(await createTestVessel(), {
+    calibration: [{ levelCm: 0, volumeM3: 0 }],
+  });
+
+  await expect(result).rejects.toMatchObject({
+    userMessage: "A sounding table needs at least 2 rows.",
+  });
+});
+
+it("keeps the stored table when an update has no calibration", async () => {
+  const workspace = await createTestVessel();
+  const tank = await createTestTank(workspace);
+
+  await workspace.services.tanks.updateTank(tank.id, { ...tank, name: "Renamed" });
+
+  expect(await workspace.services.tanks.getTank(tank.id)).toMatchObject({
+    name: "Renamed",
+    calibrationRowCount: 2,
+  });
+});
+
+it("keeps the stored table when its replacement has a decreasing volume", async () => {
+  const workspace = await createTestVessel();
+  const tank = await createTestTank(workspace);
+  const calibration = [
+    { levelCm: 0, volumeM3: 9 },
+    { levelCm: 10, volumeM3: 8 },
+  ];
+
+  await expect(
+    workspace.services.tanks.updateTank(tank.id, { ...tank, calibration }),
+  ).rejects.toThrow(/volume falls/);
+
+  expect((await workspace.services.tanks.getTank(tank.id)).calibration.at(-1)).toEqual({
+    levelCm: 200,
+    volumeM3: 40,
+  });
+});
+
+it("creates no tank when its opening quantity cannot be written", async () => {
+  const workspace = await createTestVessel();
+  failStatements(workspace, /INSERT INTO tankEvents/);
+
+  await expect(createTestTank(workspace, { openingQuantityM3: 5 })).rejects.toThrow(/disk is full/);
+
+  expect(await workspace.services.tanks.listTanks(workspace.vesselId)).toEqual([]);
+});

@@ -1,0 +1,49 @@
+import { View } from "react-native";
+
+import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { RADIUS } from "@/src/theme";
+
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** One choice among two to four `options` (`{ value, label }`). */
+export default function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant="segment"
+              color={isSelected ? "primaryText" : "secondaryText"}
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  track: { flexDirection: "row", backgroundColor: colors.divider, borderRadius: RADIUS.control },
+  segment: {
+    flex: 1,
+    justifyContent: "center",
+    borderWidth: 3,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.control + 1,
+  },
+  selectedSegment: { backgroundColor: colors.cardBackground },
+  label: { textAlign: "center" },
+}));

@@ -1,0 +1,33 @@
+import { useContext, useLayoutEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import AppText from "../AppText";
+import FieldMessage from "./FieldMessage";
+import { FieldRowContext } from "./FieldRow";
+
+/** A field's label, with its hint or error below. Inside a FieldRow, the row shows the message. */
+export default function FieldFrame({ label, hint, errorMessage, children }) {
+  const setRowMessage = useContext(FieldRowContext);
+
+  useLayoutEffect(() => {
+    if (!setRowMessage || !(hint || errorMessage)) return undefined;
+    setRowMessage(label, { hint, errorMessage });
+    return () => setRowMessage(label, {});
+  }, [setRowMessage, label, hint, errorMessage]);
+
+  return (
+    <View style={[styles.frame, setRowMessage && styles.rowCell]}>
+      <AppText variant="label" aria-hidden>
+        {label}
+      </AppText>
+      {children}
+      {setRowMessage ? null : <FieldMessage hint={hint} errorMessage={errorMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  // Two cells do not fit under 344 points, so they stack on a small phone.
+  rowCell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

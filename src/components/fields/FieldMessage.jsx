@@ -1,0 +1,11 @@
+import AppText from "../AppText";
+
+export default function FieldMessage({ hint, errorMessage }) {
+  if (errorMessage)
+    return (
+      <AppText variant="secondary" color="danger" role="alert">
+        {errorMessage}
+      </AppText>
+    );
+  return hint ? <AppText variant="secondary">{hint}</AppText> : null;
+}

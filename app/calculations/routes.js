@@ -1,0 +1,3 @@
+import BunkerCalculatorScreen from "./BunkerCalculatorScreen";
+
+export const CALCULATION_ROUTES = { BunkerCalculator: BunkerCalculatorScreen };

@@ -1,0 +1,5 @@
+import TabScreen from "../navigation/TabScreen";
+
+export default function LogbookSection({ tabProps }) {
+  return <TabScreen {...tabProps} />;
+}

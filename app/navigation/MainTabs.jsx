@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Icon from "@/src/components/Icon";
+import { useColors } from "@/src/contexts/ThemeContext";
+import { TEXT_STYLES } from "@/src/theme";
+
+import DashboardScreen from "../dashboard/DashboardScreen";
+import MeScreen from "../me/MeScreen";
+import RecordsScreen from "../records/RecordsScreen";
+import ToolsScreen from "../tools/ToolsScreen";
+import WorkScreen from "../work/WorkScreen";
+
+const { Navigator, Screen } = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 58;
+
+const TABS = [
+  { name: "Vessel", icon: "boat", component: DashboardScreen },
+  { name: "Work", icon: "construct", component: WorkScreen },
+  { name: "Tools", icon: "calculator", component: ToolsScreen },
+  { name: "Records", icon: "folder-open", component: RecordsScreen },
+  { name: "Me", icon: "person", component: MeScreen },
+];
+
+export default function MainTabs() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: colors.primaryText,
+    tabBarInactiveTintColor: colors.captionText,
+    tabBarLabelPosition: "below-icon",
+    tabBarLabelStyle: { ...TEXT_STYLES.chip, fontWeight: "normal" },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+  };
+
+  return (
+    <Navigator screenOptions={screenOptions}>
+      {TABS.map(({ name, icon, component }) => (
+        <Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: `${name} tab`,
+            tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+          }}
+        />
+      ))}
+    </Navigator>
+  );
+}
+
+function TabIcon({ icon, isFocused }) {
+  if (isFocused) return <Icon name={icon} size={22} />;
+  return <Icon name={`${icon}-outline`} size={22} color="captionText" />;
+}

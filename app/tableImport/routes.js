@@ -1,0 +1,1 @@
+export const TABLE_IMPORT_ROUTES = {};

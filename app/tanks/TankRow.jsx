@@ -1,0 +1,68 @@
+import { StyleSheet } from "react-native";
+
+import AppText from "@/src/components/AppText";
+import Inline from "@/src/components/Inline";
+import LevelBar from "@/src/components/LevelBar";
+import Stack from "@/src/components/Stack";
+import StatusChip from "@/src/components/StatusChip";
+import Touchable from "@/src/components/Touchable";
+import { useInstantFormatter } from "@/src/hooks/useClock";
+import { formatNumber, formatQuantity } from "@/src/lib/numbers";
+import { getBalanceStatus } from "@/src/lib/tankBalance";
+import { joinDetails } from "@/src/lib/text";
+import { SPACING } from "@/src/theme";
+
+const STATUS_TONES = { belowZero: "danger", aboveCapacity: "danger", high: "warning" };
+const FLAG_LABELS = { belowZero: "Below 0", aboveCapacity: "Overfull" };
+const EVENT_LABELS = {
+  opening: "Entered",
+  sounding: "Sounded",
+  survey: "Surveyed",
+  transfer: "Transfer",
+  orb: "ORB entry",
+};
+
+/** A tank's balance with its level bar and any flag. `tank` comes from useTanks. */
+export default function TankRow({ tank, onPress, onLongPress }) {
+  const formatInstant = useInstantFormatter();
+  const status = getBalanceStatus(tank);
+  const tone = STATUS_TONES[status];
+  const fraction = (tank.balanceM3 ?? 0) / tank.capacityM3;
+  const eventText =
+    status === "notSounded"
+      ? "Not sounded"
+      : `${EVENT_LABELS[tank.lastEventKind]} ${formatInstant(tank.lastEventAt)}`;
+
+  return (
+    <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.row}>
+      <Stack gap="none">
+        <Inline gap="sm">
+          <AppText variant="rowTitle" style={styles.text}>
+            {tank.name}
+          </AppText>
+          {tone ? (
+            <StatusChip
+              tone={tone}
+              label={FLAG_LABELS[status] ?? formatQuantity(fraction * 100, "%", 0)}
+            />
+          ) : null}
+          <AppText variant="figureBold" color={tone}>
+            {formatNumber(tank.balanceM3, 3)}
+          </AppText>
+        </Inline>
+        <Inline gap="sm" align="flex-start">
+          <AppText variant="secondary" style={styles.text}>
+            {joinDetails([tank.ioppSection && `IOPP ${tank.ioppSection}`, eventText])}
+          </AppText>
+          <AppText variant="secondary">{`of ${formatQuantity(tank.capacityM3, "m³")}`}</AppText>
+        </Inline>
+      </Stack>
+      <LevelBar fraction={fraction} color={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import EmptyState from "@/src/components/EmptyState";
+
+import { useAddVessel } from "./useAddVessel";
+
+/** The empty state of a screen that needs a vessel. `message` says what the vessel is needed for. */
+export default function NoVesselState({ message }) {
+  const addVessel = useAddVessel();
+  return (
+    <EmptyState
+      icon="boat-outline"
+      title="Start with your vessel"
+      message={message}
+      action={{ label: "Add your vessel", onPress: addVessel }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import Button from "@/src/components/Button";
+import CardList from "@/src/components/CardList";
+import ListRow from "@/src/components/ListRow";
+import QueryContent from "@/src/components/QueryContent";
+import StackScreen from "@/src/components/StackScreen";
+import StatusChip from "@/src/components/StatusChip";
+import { showToast } from "@/src/components/toast";
+import { useActiveVessel, useVesselMutations, useVessels } from "@/src/hooks/useVessels";
+
+import { describeVessel } from "./describeVessel";
+import NoVesselState from "./NoVesselState";
+import { useAddVessel } from "./useAddVessel";
+import { useVesselActions } from "./useVesselActions";
+
+export default function VesselListScreen() {
+  const activeVessel = useActiveVessel();
+  const vesselsQuery = useVessels();
+  const { selectVessel } = useVesselMutations();
+  const addVessel = useAddVessel();
+  const openVesselActions = useVesselActions();
+
+  async function activateVessel(vessel) {
+    await selectVessel(vessel.id);
+    showToast(`${vessel.name} is now the active vessel.`);
+  }
+
+  function renderVessel(vessel) {
+    return (
+      <ListRow
+        icon="boat-outline"
+        title={vessel.name}
+        subtitle={describeVessel(vessel)}
+        trailing={
+          vessel.id === activeVessel?.id ? <StatusChip label="Active" tone="accent" /> : null
+        }
+        onPress={() => activateVessel(vessel)}
+        onOpenActions={() => openVesselActions(vessel)}
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Vessels"
+      footer={activeVessel && <Button label="Add vessel" icon="add" onPress={addVessel} />}
+    >
+      <QueryContent query={vesselsQuery}>
+        {(vessels) => (
+          <CardList
+            sections={[{ key: "vessels", data: vessels }]}
+            renderRow={renderVessel}
+            emptyState={
+              <NoVesselState message="Each vessel keeps its own tanks, machinery, work and records." />
+            }
+          />
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

@@ -13,7 +13,8 @@ CREATE TABLE machinery (
   powerKw REAL CHECK (powerKw > 0),
   rpm REAL CHECK (rpm > 0),
   runningHours REAL CHECK (runningHours >= 0),
-  notes TEXT
+  notes TEXT,
+  searchText TEXT NOT NULL DEFAULT ''
 ) STRICT;
 CREATE INDEX machineryByVessel ON machinery (vesselId);
 
@@ -37,6 +38,7 @@ CREATE INDEX logEntriesByMachinery ON logEntries (machineryId, date, createdAt)
 CREATE UNIQUE INDEX logEntriesByTask ON logEntries (sourceTaskId) WHERE sourceTaskId IS NOT NULL;
 CREATE INDEX openLogEntries ON logEntries (vesselId, date, createdAt)
   WHERE kind = 'outstanding' AND resolvedOn IS NULL;
+CREATE INDEX resolvedLogEntries ON logEntries (vesselId, resolvedOn) WHERE resolvedOn IS NOT NULL;
 
 CREATE TABLE notes (
   id TEXT PRIMARY KEY,

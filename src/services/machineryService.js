@@ -1,0 +1,62 @@
+import { requireRecord } from "@/src/lib/errors";
+import { machinerySchema, runningHoursSchema } from "@/src/lib/machinerySchema";
+import { parseInput } from "@/src/lib/schemas";
+import { normalizeSearchText } from "@/src/lib/text";
+
+import { runRecordTransaction, runVesselTransaction } from "./vesselTransaction";
+
+/** Sorts "No.2" before "No.10". */
+const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
+
+export function createMachineryService({ database, createId }) {
+  function runMachineTransaction(id, callback) {
+    return runRecordTransaction(database, { tableName: "machinery", id }, callback);
+  }
+
+  /** Returns summaries, sorted by name. */
+  async function listMachines(vesselId) {
+    const machines = await database.selectRows(
+      "SELECT id, category, name, make, model, runningHours FROM machinery WHERE vesselId = ?",
+      [vesselId],
+    );
+    return machines.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  }
+
+  async function getMachine(id) {
+    const machine = await database.selectRow("SELECT * FROM machinery WHERE id = ?", [id]);
+    return requireRecord(machine, "machinery", id);
+  }
+
+  async function createMachine(vesselId, input) {
+    const machine = { id: createId(), vesselId, ...buildMachineColumns(input) };
+    await runVesselTransaction(database, vesselId, (transaction) =>
+      transaction.insertRow("machinery", machine),
+    );
+    return machine;
+  }
+
+  async function updateMachine(id, input) {
+    await runMachineTransaction(id, (transaction) =>
+      transaction.updateRow("machinery", id, buildMachineColumns(input)),
+    );
+  }
+
+  async function setRunningHours(id, input) {
+    const runningHours = parseInput(runningHoursSchema, input);
+    await runMachineTransaction(id, (transaction) =>
+      transaction.updateRow("machinery", id, { runningHours }),
+    );
+  }
+
+  /** The machine's log entries remain, with a null `machineryId`. */
+  async function deleteMachine(id) {
+    await runMachineTransaction(id, (transaction) => transaction.deleteRow("machinery", id));
+  }
+
+  return { listMachines, getMachine, createMachine, updateMachine, setRunningHours, deleteMachine };
+}
+
+function buildMachineColumns(input) {
+  const fields = parseInput(machinerySchema, input);
+  return { ...fields, searchText: normalizeSearchText(fields.name) };
+}

@@ -1,3 +1,7 @@
+import { browserFiles } from "../browserFiles";
+import { browserPickers } from "../browserPickers";
+import { browserSharing } from "../browserSharing";
+
 export function createRecordStandIns() {
-  return {};
+  return { files: browserFiles, pickers: browserPickers, sharing: browserSharing };
 }

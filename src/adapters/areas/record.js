@@ -1,3 +1,7 @@
+import { files } from "../files";
+import { pickers } from "../pickers";
+import { sharing } from "../sharing";
+
 export function createRecordAdapters() {
-  return {};
+  return { files, pickers, sharing };
 }

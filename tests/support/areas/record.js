@@ -1,3 +1,8 @@
+import { createTestFiles } from "../testFiles";
+import { createTestPickers } from "../testPickers";
+import { createTestSharing } from "../testSharing";
+
 export function createRecordStandIns() {
-  return {};
+  const files = createTestFiles();
+  return { files, pickers: createTestPickers(files), sharing: createTestSharing() };
 }

@@ -1,5 +1,7 @@
-export function createRecordServices() {
-  return {};
+import { createProfileService } from "../profileService";
+
+export function createRecordServices(dependencies) {
+  return { profile: createProfileService(dependencies) };
 }
 
 export async function cleanUpAfterVesselDeletion() {}

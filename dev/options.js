@@ -1,3 +1,6 @@
+import { findTierProductId, ORB_PRODUCT_ID } from "@/src/lib/storeProducts";
+import { FREE_VESSEL_LIMIT, UNLIMITED_VESSELS } from "@/src/lib/vesselLimit";
+
 /**
  * The values of each dev option; the first is the default. A browser takes them as URL parameters
  * and a phone from the dev menu. `data` applies to one launch, so a reload keeps the records.
@@ -22,5 +25,14 @@ export function resolveOptions(selectedOptions) {
 }
 
 export function getVesselLimit({ plan }) {
-  return { free: 1, unlimited: -1 }[plan] ?? Number(plan);
+  return { free: FREE_VESSEL_LIMIT, unlimited: UNLIMITED_VESSELS }[plan] ?? Number(plan);
+}
+
+/** Returns the fake store's settings: its account owns what the `plan` and `orb` options name. */
+export function getStoreSettings(options) {
+  const productIds = [
+    findTierProductId(getVesselLimit(options)),
+    options.orb === "unlocked" && ORB_PRODUCT_ID,
+  ];
+  return { mode: options.store, ownedProductIds: productIds.filter(Boolean) };
 }

@@ -38,6 +38,7 @@ function storeEntitlement(database, options) {
   const entitlement = {
     vesselLimit: getVesselLimit(options),
     orbUnlocked: options.orb === "unlocked",
+    missingSince: null,
   };
   return database.runTransaction((transaction) =>
     transaction.updateRow("entitlement", 1, entitlement),

@@ -1,3 +1,6 @@
-export function createPlanStandIns() {
-  return {};
+import { createFakeBilling } from "../../fakeBilling";
+import { getStoreSettings } from "../../options";
+
+export function createPlanStandIns({ options }) {
+  return { billing: createFakeBilling(getStoreSettings(options)) };
 }

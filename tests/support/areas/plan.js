@@ -1,3 +1,6 @@
+import { createFakeBilling } from "@/dev/fakeBilling";
+
 export function createPlanStandIns() {
-  return {};
+  // Offline until a test calls `billing.setMode("grants")`, so the cached entitlement stays as set.
+  return { billing: createFakeBilling({ mode: "offline" }) };
 }

@@ -1,3 +1,6 @@
+import BrowserHtmlPreview from "../BrowserHtmlPreview";
+import { browserPrint } from "../browserPrint";
+
 export function createReportStandIns() {
-  return {};
+  return { print: browserPrint, HtmlPreview: BrowserHtmlPreview };
 }

@@ -1,3 +1,6 @@
+import HtmlPreview from "../HtmlPreview";
+import { print } from "../print";
+
 export function createReportAdapters() {
-  return {};
+  return { print, HtmlPreview };
 }

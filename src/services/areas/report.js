@@ -1,3 +1,5 @@
-export function createReportServices() {
-  return {};
+import { createPdfService } from "../pdfService";
+
+export function createReportServices(dependencies) {
+  return { pdfs: createPdfService(dependencies) };
 }

@@ -1,3 +1,5 @@
-export function createReportStandIns() {
-  return {};
+import { createTestPrint, TestHtmlPreview } from "../testPrint";
+
+export function createReportStandIns({ adapters }) {
+  return { print: createTestPrint(adapters.files), HtmlPreview: TestHtmlPreview };
 }

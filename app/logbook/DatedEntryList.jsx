@@ -1,0 +1,36 @@
+import CardList from "@/src/components/CardList";
+import QueryContent from "@/src/components/QueryContent";
+
+import DatedEntryRow from "./DatedEntryRow";
+import { useEntryActions } from "./useEntryActions";
+
+/** These rows are tall, so fewer than CardList's default fill a screen. */
+const INITIAL_ROW_COUNT = 8;
+
+/** The entries of a paged `query` that spans several days. Other props go to CardList. */
+export default function DatedEntryList({ query, hidesMachineName, ...listProps }) {
+  const openEntryActions = useEntryActions({ hasDayLink: true });
+
+  function renderRow(entry) {
+    return (
+      <DatedEntryRow
+        entry={hidesMachineName ? { ...entry, machineName: null } : entry}
+        onOpenActions={() => openEntryActions(entry)}
+      />
+    );
+  }
+
+  return (
+    <QueryContent query={query}>
+      {(entries) => (
+        <CardList
+          sections={[{ key: "entries", data: entries }]}
+          renderRow={renderRow}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          onEndReached={query.loadNextPage}
+          {...listProps}
+        />
+      )}
+    </QueryContent>
+  );
+}

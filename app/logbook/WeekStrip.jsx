@@ -1,0 +1,124 @@
+import { View } from "react-native";
+
+import AppText from "@/src/components/AppText";
+import Card from "@/src/components/Card";
+import Icon from "@/src/components/Icon";
+import IconButton from "@/src/components/IconButton";
+import Inline from "@/src/components/Inline";
+import TextButton from "@/src/components/TextButton";
+import Touchable from "@/src/components/Touchable";
+import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { useToday } from "@/src/hooks/useClock";
+import { useDatePicker } from "@/src/hooks/useDatePicker";
+import { useLoggedDays } from "@/src/hooks/useLogbook";
+import { useActiveVessel } from "@/src/hooks/useVessels";
+import { addCalendarDays, formatDay } from "@/src/lib/dates";
+import { DAYS_PER_WEEK, listWeekDays } from "@/src/lib/logDays";
+import { RADIUS, SPACING } from "@/src/theme";
+
+/** Seven columns leave no room for larger text on a small phone. */
+const MAX_FONT_SCALE = 1.5;
+
+/** The week of `selectedDay`, with a mark on each day that has an entry. */
+export default function WeekStrip({ selectedDay, onSelect }) {
+  const styles = useStyles();
+  const today = useToday();
+  const vessel = useActiveVessel();
+  const openDatePicker = useDatePicker();
+  const days = listWeekDays(selectedDay);
+  const { data: loggedDays } = useLoggedDays({
+    vesselId: vessel.id,
+    firstDay: days[0],
+    lastDay: days.at(-1),
+  });
+
+  function shiftWeek(weekCount) {
+    onSelect(addCalendarDays(selectedDay, weekCount * DAYS_PER_WEEK));
+  }
+
+  return (
+    <Card hasPadding={false}>
+      <Inline gap="none">
+        <Touchable
+          label={`${formatDay(selectedDay, "MMMM yyyy")}. Go to a date`}
+          onPress={() => openDatePicker({ title: "Go to a date", day: selectedDay, onSelect })}
+          style={styles.month}
+        >
+          <Icon name="calendar-outline" />
+          <AppText variant="rowTitle" style={styles.monthText}>
+            {formatDay(selectedDay, "MMM yyyy")}
+          </AppText>
+        </Touchable>
+        {selectedDay === today ? null : (
+          <TextButton label="Today" onPress={() => onSelect(today)} />
+        )}
+        <IconButton icon="chevron-back" label="Previous week" onPress={() => shiftWeek(-1)} />
+        <IconButton icon="chevron-forward" label="Next week" onPress={() => shiftWeek(1)} />
+      </Inline>
+      <Inline role="radiogroup" aria-label="Day" gap="none" style={styles.days}>
+        {days.map((day) => (
+          <DayCell
+            key={day}
+            day={day}
+            isToday={day === today}
+            isSelected={day === selectedDay}
+            hasEntries={loggedDays?.includes(day)}
+            onPress={() => onSelect(day)}
+          />
+        ))}
+      </Inline>
+    </Card>
+  );
+}
+
+function DayCell({ day, isToday, isSelected, hasEntries, onPress }) {
+  const styles = useStyles();
+  const textProps = {
+    color: isSelected ? "inverseText" : undefined,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={`${formatDay(day, "EEEE d MMMM")}${hasEntries ? ", has entries" : ""}`}
+      onPress={onPress}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+    >
+      <AppText variant="secondary" {...textProps}>
+        {formatDay(day, "EEEEE")}
+      </AppText>
+      <AppText variant="figureBold" {...textProps}>
+        {formatDay(day, "d")}
+      </AppText>
+      <View
+        style={[styles.mark, isSelected && styles.selectedMark, !hasEntries && styles.hidden]}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  month: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
+  monthText: { flexShrink: 1 },
+  days: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+  },
+  today: { backgroundColor: colors.accentBackground },
+  selectedDay: { backgroundColor: colors.primaryText },
+  mark: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.accent },
+  selectedMark: { backgroundColor: colors.inverseText },
+  hidden: { opacity: 0 },
+}));

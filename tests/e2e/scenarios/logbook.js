@@ -1,0 +1,85 @@
+import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
+
+const LONG_NAME = "No.2 Main Engine Jacket Cooling Fresh Water Circulating Pump";
+
+export const SCENARIOS = [
+  {
+    name: "logbook entries",
+    async visitScreens(page, captureScreen) {
+      await page.getByRole("button", { name: /^All \d/ }).scrollIntoViewIfNeeded();
+      await captureScreen("log-dashboard");
+      await pressButton(page, /^All \d/);
+      await captureScreen("log-today");
+      await pressButton(page, /Review$/);
+      await captureScreen("log-outstanding");
+      await pressButton(page, "More actions for Meat room");
+      await captureScreen("log-actions");
+      await pressButton(page, "Show that day's log");
+      await captureScreen("log-earlier-day");
+      await pressButton(page, "Search the logbook");
+      await fillFields(page, { "Job, machine or any word": "generator injectors" });
+      await page.getByText("Last done").waitFor();
+      await captureScreen("log-search");
+      await fillFields(page, { "Job, machine or any word": "bow thruster" });
+      await page.getByText("Nothing found").waitFor();
+      await captureScreen("log-search-no-results");
+      await pressButton(page, "Back");
+      await pressButton(page, "New log entry");
+      await selectOption(page, "Machinery", "No.2 Generator");
+      await captureScreen("log-form");
+    },
+  },
+  {
+    name: "logbook notes and machinery",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Machinery");
+      await captureScreen("machinery-list");
+      await pressButton(page, "No.2 Generator");
+      await page.getByText("Log history").waitFor();
+      await captureScreen("machinery-detail");
+      await pressButton(page, "Update hours");
+      await fillFields(page, { "Counter reading": "24,100" });
+      await pressButton(page, "Save hours");
+      await captureScreen("machinery-hours-error");
+      await pressButton(page, "Close");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await openTab(page, "Work");
+      await pressOption(page, "Notes");
+      await captureScreen("note-list");
+      await fillFields(page, { "Search notes": "viscosity" });
+      await captureScreen("note-search");
+      await pressButton(page, "Fuel changeover");
+      await captureScreen("note-detail");
+      await pressButton(page, "Edit");
+      await captureScreen("note-form");
+    },
+  },
+  {
+    name: "logbook of a new vessel",
+    query: "data=empty",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Add your vessel");
+      await fillFields(page, { "Vessel name": "MV Test" });
+      await pressButton(page, "Save vessel");
+      await openTab(page, "Work");
+      await pressOption(page, "Logbook");
+      await captureScreen("log-empty");
+      await pressOption(page, "Notes");
+      await captureScreen("note-empty");
+      await openTab(page, "Vessel");
+      await pressButton(page, "List the machinery");
+      await captureScreen("machinery-empty");
+      await pressButton(page, "Add a machine");
+      await fillFields(page, { Name: LONG_NAME, "Rated power": "8,200" });
+      await pressButton(page, "Save machine");
+      await captureScreen("machinery-form-errors");
+      await fillFields(page, { "Rated power": "18.5" });
+      await selectOption(page, "Category", "Pump");
+      await pressButton(page, "Save machine");
+      await pressButton(page, LONG_NAME);
+      await page.getByText("Log history").waitFor();
+      await captureScreen("machinery-detail-empty");
+    },
+  },
+];

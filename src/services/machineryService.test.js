@@ -1,0 +1,68 @@
+import { expect, it } from "vitest";
+
+import { createTestLogEntry, createTestMachine, FIRST_PAGE } from "@/tests/support/logbookRecords";
+import { createTestVessel, makeVesselReadOnly } from "@/tests/support/testWorkspace";
+
+it.each([
+  ["212,5", 212.5],
+  ["0", 0],
+  ["", null],
+])("stores running hours '%s' as %s", async (runningHours, expected) => {
+  const workspace = await createTestVessel();
+
+  const { id } = await createTestMachine(workspace, { runningHours });
+
+  expect((await workspace.services.machinery.getMachine(id)).runningHours).toBe(expected);
+});
+
+it.each([
+  [{ name: "" }, "Enter a name"],
+  [{ category: null }, "Choose a category."],
+  [{ powerKw: "8,200" }, "8,200 could mean 8200 or 8.2."],
+  [{ rpm: "0" }, "Enter more than 0"],
+  [{ runningHours: "-1" }, "Enter 0 to 1000000"],
+])("refuses %j", async (input, message) => {
+  await expect(createTestMachine(await createTestVessel(), input)).rejects.toThrow(message);
+});
+
+it("sorts numbered names by their number", async () => {
+  const workspace = await createTestVessel();
+  await createTestMachine(workspace, { name: "No.10 Fan" });
+  await createTestMachine(workspace, { name: "No.2 Fan" });
+
+  const machines = await workspace.services.machinery.listMachines(workspace.vesselId);
+
+  expect(machines.map((machine) => machine.name)).toEqual(["No.2 Fan", "No.10 Fan"]);
+});
+
+it("lists only the machine's own entries as its history", async () => {
+  const workspace = await createTestVessel();
+  const { id } = await createTestMachine(workspace);
+  await createTestLogEntry(workspace, { text: "Linked", machineryId: id });
+  await createTestLogEntry(workspace);
+
+  expect(await workspace.services.logbook.listMachineEntries(id, FIRST_PAGE)).toMatchObject([
+    { text: "Linked" },
+  ]);
+});
+
+it("keeps log entries when their machine is deleted", async () => {
+  const workspace = await createTestVessel();
+  const machine = await createTestMachine(workspace);
+  const entry = await createTestLogEntry(workspace, { machineryId: machine.id });
+
+  await workspace.services.machinery.deleteMachine(machine.id);
+
+  expect(await workspace.services.logbook.getEntry(entry.id)).toMatchObject({
+    text: "Cleaned purifier bowl",
+    machineryId: null,
+  });
+});
+
+it("refuses to set running hours on a read-only vessel", async () => {
+  const workspace = await createTestVessel();
+  const { id } = await createTestMachine(workspace);
+  await makeVesselReadOnly(workspace);
+
+  await expect(workspace.services.machinery.setRunningHours(id, 5)).rejects.toThrow("is read-only");
+});

@@ -1,1 +1,9 @@
-export const REPORT_ROUTES = {};
+import CertificatePdfScreen from "./CertificatePdfScreen";
+import HandoverPreviewScreen from "./HandoverPreviewScreen";
+import HandoverScreen from "./HandoverScreen";
+
+export const REPORT_ROUTES = {
+  Handover: HandoverScreen,
+  HandoverPreview: HandoverPreviewScreen,
+  CertificatePdf: CertificatePdfScreen,
+};

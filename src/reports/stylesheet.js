@@ -221,6 +221,7 @@ export const STYLESHEET = html`<style>
     margin-top: 12px;
   }
   .signatory {
+    max-width: 50%;
     flex: 1;
     padding: 0 14px 12px;
     border: 1px solid ${colors.inputBorder};

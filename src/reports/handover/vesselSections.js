@@ -1,0 +1,74 @@
+import { formatDay } from "@/src/lib/dates";
+import { MACHINERY_CATEGORIES } from "@/src/lib/machineryCategories";
+import { formatNumber } from "@/src/lib/numbers";
+import { getWallTime } from "@/src/lib/timeZones";
+
+import { MISSING_TEXT, renderFacts, renderRemark, renderSubheading, renderText } from "../blocks";
+import { renderTable } from "../table";
+
+export function renderParticulars(vessel) {
+  return renderFacts([
+    { label: "Name", value: vessel.name },
+    { label: "IMO number", value: vessel.imo },
+    { label: "Type", value: vessel.type },
+    { label: "Flag", value: vessel.flag },
+    { label: "Gross tonnage", value: formatNumber(vessel.grossTonnage) },
+    { label: "Main engine", value: vessel.mainEngineSummary },
+  ]);
+}
+
+export function renderMachinery(machines) {
+  const groups = MACHINERY_CATEGORIES.map(({ value, groupLabel }) => ({
+    heading: groupLabel,
+    rows: machines
+      .filter((machine) => machine.category === value)
+      .sort((first, second) => first.name.localeCompare(second.name, "en", { numeric: true }))
+      .map(buildMachineCells),
+  }));
+  return renderTable({
+    columns: [
+      { heading: "Machine" },
+      { heading: "Make and model", widthPercent: 28 },
+      { heading: "Power", unit: "kW", widthPercent: 9, isFigure: true },
+      { heading: "Speed", unit: "rpm", widthPercent: 9, isFigure: true },
+      { heading: "Running hours", widthPercent: 12, isFigure: true },
+    ],
+    groups: groups.filter((group) => group.rows.length > 0),
+    emptyText: "No machinery is recorded.",
+  });
+}
+
+export function renderNotes(notes, { timeZone }) {
+  if (notes.length === 0) return renderRemark("No technical notes are recorded.");
+  return notes.map(({ title, body, updatedAt }) => [
+    renderSubheading(title),
+    renderText(body, `Updated ${formatDay(getWallTime(updatedAt, timeZone).day)}`),
+  ]);
+}
+
+export function renderCalculations(calculations, { timeZone }) {
+  return renderTable({
+    columns: [
+      { heading: "Date", widthPercent: 14 },
+      { heading: "Calculation" },
+      { heading: "Result", widthPercent: 30, isFigure: true },
+    ],
+    rows: calculations.map(({ title, resultText, updatedAt }) => [
+      formatDay(getWallTime(updatedAt, timeZone).day),
+      title,
+      resultText,
+    ]),
+    emptyText: "No calculations were saved in this period.",
+  });
+}
+
+function buildMachineCells({ name, notes, make, model, serial, powerKw, rpm, runningHours }) {
+  const makeAndModel = [make, model].filter(Boolean).join(" ") || MISSING_TEXT;
+  return [
+    renderText(name, notes),
+    renderText(makeAndModel, serial && `Serial ${serial}`),
+    formatNumber(powerKw),
+    formatNumber(rpm),
+    formatNumber(runningHours),
+  ];
+}

@@ -1,0 +1,135 @@
+import { screen } from "@testing-library/react-native";
+
+import { insertEntryRow } from "../support/reportRecords";
+import { extractBodyText } from "../support/reportText";
+import {
+  fillFields,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  pressOption,
+  renderApp,
+  selectDay,
+} from "../support/screenActions";
+import { createBlankPdf } from "../support/testPrint";
+import { createTestVessel, failStatements, makeVesselReadOnly } from "../support/testWorkspace";
+
+async function openHandover(workspace) {
+  await renderApp(workspace);
+  await pressButton("Handover");
+}
+
+async function shareHandover(workspace) {
+  await openHandover(workspace);
+  await pressButton("Preview handover");
+  await pressButton("Share PDF");
+}
+
+async function findPreviewText() {
+  return extractBodyText((await screen.findByLabelText(/^Preview: /)).props.html);
+}
+
+describe("handover options", () => {
+  it("takes the outgoing engineer from the profile", async () => {
+    const workspace = await createTestVessel();
+    await workspace.services.profile.updateProfile({ name: "Test Name", rank: "Chief Engineer" });
+    await openHandover(workspace);
+
+    await pressButton("Preview handover");
+
+    expect(await findPreviewText()).toContain("Handed over by Test Name · Chief Engineer");
+  });
+
+  it("leaves out a section that is not checked", async () => {
+    await openHandover(await createTestVessel());
+
+    await pressControl("checkbox", "Technical notes");
+    await pressButton("Preview handover");
+
+    expect(await findPreviewText()).toContain("Not included in this report: technical notes.");
+  });
+
+  it("counts the records outside a shorter period", async () => {
+    const workspace = await createTestVessel();
+    await insertEntryRow(workspace, { kind: "maintenance", date: "2027-02-09", text: "Cleaned" });
+    await openHandover(workspace);
+
+    await pressOption("30 days");
+
+    expect(screen.getByText("1 more outside the period")).toBeOnTheScreen();
+  });
+
+  it("shows an error when the first day is after the last day", async () => {
+    const workspace = await createTestVessel();
+    await openHandover(workspace);
+
+    await selectDay(workspace, "First day", "2027-03-12");
+
+    expect(screen.getByText("The last day cannot be before the first day.")).toBeOnTheScreen();
+  });
+
+  it("closes without a discard prompt after a preview", async () => {
+    await openHandover(await createTestVessel());
+    await fillFields({ "Port or position": "Rotterdam" });
+    await pressButton("Preview handover");
+
+    await pressButton("Back");
+    await pressButton("Back");
+
+    expect(screen.queryByRole("button", { name: "Preview handover", hidden: true })).toBeNull();
+  });
+});
+
+describe("report preview", () => {
+  it("shares the PDF of a read-only vessel", async () => {
+    const workspace = await createTestVessel();
+    await makeVesselReadOnly(workspace);
+
+    await shareHandover(workspace);
+
+    expect(workspace.adapters.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  it("shows progress while printing", async () => {
+    const workspace = await createTestVessel();
+    workspace.adapters.print.renderPdf = () => new Promise(() => {});
+
+    await shareHandover(workspace);
+
+    expect(screen.getByText("Laying out the pages…")).toBeOnTheScreen();
+  });
+
+  it("opens no share sheet after the screen is closed", async () => {
+    const workspace = await createTestVessel();
+    let resolvePdf;
+    workspace.adapters.print.renderPdf = () => new Promise((resolve) => (resolvePdf = resolve));
+    await shareHandover(workspace);
+
+    await pressButton("Back");
+    resolvePdf(await createBlankPdf(1));
+    await flushUpdates();
+
+    expect(workspace.adapters.sharing.sharedFiles).toEqual([]);
+  });
+
+  it("says when the storage is full", async () => {
+    const workspace = await createTestVessel();
+    workspace.adapters.print.renderPdf = () => Promise.reject(new Error("No space left on device"));
+
+    await shareHandover(workspace);
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
+  it("loads the report on retry after a failed read", async () => {
+    const workspace = await createTestVessel();
+    await openHandover(workspace);
+    failStatements(workspace, /JOIN notes/);
+    await pressButton("Preview handover");
+    workspace.adapters.sqlite.onStatement = null;
+
+    await pressButton("Try again");
+
+    expect(await findPreviewText()).toContain("MV Test");
+  });
+});

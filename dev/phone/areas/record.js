@@ -1,3 +1,8 @@
-export function createRecordStandIns() {
-  return {};
+import { createSimulatedNotifications } from "../../createSimulatedNotifications";
+
+export function createRecordStandIns({ adapters, options }) {
+  if (options.notifications !== "denied") return {};
+  return {
+    notifications: createSimulatedNotifications({ clock: adapters.clock, permission: "denied" }),
+  };
 }

@@ -32,6 +32,16 @@ CREATE TABLE certificates (
 CREATE INDEX certificatesByExpiry ON certificates (vesselId, expires);
 CREATE INDEX certificatesByDocument ON certificates (documentId) WHERE documentId IS NOT NULL;
 
+-- What this phone's operating system was asked to deliver. It is not part of a backup or an export.
+CREATE TABLE deviceReminders (
+  certificateId TEXT PRIMARY KEY REFERENCES certificates (id) ON DELETE CASCADE,
+  -- The certificate's expires minus reminderDaysBefore, when the reminder was scheduled.
+  dueDay TEXT NOT NULL,
+  deliverAt TEXT NOT NULL,
+  title TEXT NOT NULL,
+  body TEXT NOT NULL
+) STRICT;
+
 CREATE TABLE profile (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   name TEXT,

@@ -1,0 +1,130 @@
+import { buildNotification, PENDING_REMINDER_LIMIT, planReminders } from "@/src/lib/reminderPlan";
+import { createTaskQueue } from "@/src/lib/taskQueue";
+import { getToday } from "@/src/lib/timeZones";
+
+/** Keeps the operating system's notifications equal to the certificates' reminders. */
+export function createReminderService({ database, clock, notifications }) {
+  const enqueueTask = createTaskQueue();
+  let hasSchedulingFailed = false;
+
+  /**
+   * Never rejects, because it follows a committed write. getReminderProblem reports a failure, and
+   * the next call repeats the work.
+   */
+  async function reconcileReminders() {
+    try {
+      await enqueueTask(applyPlan);
+      hasSchedulingFailed = false;
+    } catch {
+      hasSchedulingFailed = true;
+    }
+  }
+
+  /** Shows the system prompt, unless the user has answered it for good. Never rejects. */
+  async function requestPermission() {
+    await Promise.allSettled([notifications.requestPermission()]);
+    await reconcileReminders();
+  }
+
+  /** Returns "permissionNeeded", "permissionDenied", "schedulingFailed", or null for no problem. */
+  async function getReminderProblem() {
+    const { upcoming } = await loadPlan();
+    if (upcoming.length === 0) return null;
+    const { isGranted, canAskAgain } = await notifications.getPermission();
+    if (!isGranted) return canAskAgain ? "permissionNeeded" : "permissionDenied";
+    return hasSchedulingFailed ? "schedulingFailed" : null;
+  }
+
+  /** Returns the upcoming reminders of all vessels, earliest first. Each `id` is a certificate's. */
+  async function listReminders() {
+    const { upcoming } = await loadPlan();
+    const scheduledIds = new Set(await notifications.listScheduledIds());
+    return upcoming.map((reminder) => ({
+      ...reminder,
+      isScheduled: scheduledIds.has(reminder.id),
+    }));
+  }
+
+  async function loadPlan() {
+    const now = clock.getNow().toISOString();
+    const certificates = await selectRemindedCertificates(database, {
+      now,
+      today: getToday(clock),
+    });
+    const undelivered = certificates.filter((certificate) => !certificate.isDelivered);
+    return {
+      delivered: certificates.filter((certificate) => certificate.isDelivered),
+      upcoming: planReminders(undelivered, { now, timeZone: clock.getTimeZone() }),
+    };
+  }
+
+  async function applyPlan() {
+    const { isGranted } = await notifications.getPermission();
+    // Without permission nothing reached the user, so no reminder counts as delivered.
+    const { delivered, upcoming } = isGranted ? await loadPlan() : { delivered: [], upcoming: [] };
+    const pending = upcoming.slice(0, PENDING_REMINDER_LIMIT);
+    const scheduledIds = await notifications.listScheduledIds();
+    const storedRows = await database.selectRows("SELECT * FROM deviceReminders");
+
+    // Android's alarms are inexact, so a reminder whose time has passed can still be scheduled.
+    const retainedIds = new Set([...delivered, ...pending].map((reminder) => reminder.id));
+    const knownIds = new Set([...scheduledIds, ...storedRows.map((row) => row.certificateId)]);
+    for (const certificateId of knownIds) {
+      if (!retainedIds.has(certificateId)) await cancelReminder(certificateId);
+    }
+
+    const timeZone = clock.getTimeZone();
+    for (const reminder of pending) {
+      const notification = buildNotification(reminder, timeZone);
+      const storedRow = storedRows.find((row) => row.certificateId === reminder.id);
+      const row = buildReminderRow(notification, reminder.dueDay);
+      if (scheduledIds.includes(reminder.id) && areRowsEqual(row, storedRow)) continue;
+      await notifications.scheduleNotification(notification);
+      await database.runTransaction((transaction) => replaceReminderRow(transaction, row));
+    }
+  }
+
+  /** The row goes first: a row without its notification would later count as delivered. */
+  async function cancelReminder(certificateId) {
+    await database.runTransaction((transaction) => deleteReminderRow(transaction, certificateId));
+    await notifications.cancelNotification(certificateId);
+  }
+
+  return { reconcileReminders, requestPermission, getReminderProblem, listReminders };
+}
+
+/** A reminder is delivered once per dueDay, so changing the expiry or the lead time repeats it. */
+function selectRemindedCertificates(reader, { now, today }) {
+  return reader.selectRows(
+    `WITH reminded AS (
+       SELECT id, title, expires, date(expires, -reminderDaysBefore || ' days') AS dueDay,
+         (SELECT name FROM vessels WHERE vessels.id = vesselId) AS vesselName
+       FROM certificates WHERE reminderOn AND expires >= ?
+     )
+     SELECT *, EXISTS (
+       SELECT 1 FROM deviceReminders
+       WHERE certificateId = reminded.id AND dueDay = reminded.dueDay AND deliverAt <= ?
+     ) AS isDelivered
+     FROM reminded ORDER BY expires, id`,
+    [today, now],
+  );
+}
+
+function buildReminderRow({ id, deliverAt, title, body }, dueDay) {
+  return { certificateId: id, dueDay, deliverAt, title, body };
+}
+
+function areRowsEqual(row, storedRow) {
+  return Object.keys(row).every((columnName) => row[columnName] === storedRow?.[columnName]);
+}
+
+async function replaceReminderRow(transaction, row) {
+  await deleteReminderRow(transaction, row.certificateId);
+  await transaction.insertRow("deviceReminders", row);
+}
+
+function deleteReminderRow(transaction, certificateId) {
+  return transaction.runStatement("DELETE FROM deviceReminders WHERE certificateId = ?", [
+    certificateId,
+  ]);
+}

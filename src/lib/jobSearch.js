@@ -1,0 +1,59 @@
+import { LIBRARY_JOBS } from "./jobLibrary";
+import { ABBREVIATIONS, SYNONYMS, SYSTEM_KEYWORDS } from "./jobVocabulary";
+import { splitSearchTerms } from "./text";
+
+const PUNCTUATION_PATTERN = /[-–.,:;/()'’"“”]+/g;
+/** A shorter term starts too many synonyms: "re" starts "reefer", "renew" and "replace". */
+const MIN_SYNONYM_PREFIX_LENGTH = 5;
+
+// Each word has a space on both sides, so " pump" matches a word's start and " pump " a whole word.
+// The library is ASCII and has three punctuation marks, so it needs no slower normalization.
+const SEARCH_TEXTS = LIBRARY_JOBS.map((job) =>
+  ` ${job.text} | ${SYSTEM_KEYWORDS[job.system] ?? ""} `
+    .toLowerCase()
+    .replaceAll("-", " ")
+    .replaceAll(",", " ")
+    .replaceAll("'", " "),
+);
+
+/**
+ * Returns the jobs that match every term of `query`, in library order. A term matches the start of
+ * a word or of a synonym. An abbreviation matches only its meaning, so "ME" excludes "meter". If
+ * nothing matches and the user is still typing the last term, that term is read as a word's start.
+ */
+export function searchJobs(query) {
+  const terms = splitSearchTerms(query);
+  const patternGroups = terms.map(
+    (term) => buildAbbreviationPatterns(term) ?? buildWordPatterns(term),
+  );
+  const jobs = filterJobs(patternGroups);
+  const lastTerm = terms.at(-1);
+  if (jobs.length > 0 || query.endsWith(" ") || !ABBREVIATIONS.has(lastTerm)) return jobs;
+  return filterJobs([...patternGroups.slice(0, -1), buildWordPatterns(lastTerm)]);
+}
+
+function buildAbbreviationPatterns(term) {
+  const letters = term.replace(PUNCTUATION_PATTERN, "");
+  return ABBREVIATIONS.get(letters)?.map((phrase) => ` ${phrase}`);
+}
+
+function buildWordPatterns(term) {
+  const word = term.replace(PUNCTUATION_PATTERN, " ").trim();
+  const patterns = [word, ...findSynonyms(word)].map((phrase) => ` ${phrase}`);
+  const isPlural = word.length > 3 && word.endsWith("s");
+  return isPlural ? [...patterns, ` ${word.slice(0, -1)} `] : patterns;
+}
+
+function findSynonyms(word) {
+  if (word.length < MIN_SYNONYM_PREFIX_LENGTH) return [];
+  return SYNONYMS.flatMap(([synonym, phrases]) => (synonym.startsWith(word) ? phrases : []));
+}
+
+/** Keeps the jobs whose search text contains a pattern from each of `patternGroups`. */
+function filterJobs(patternGroups) {
+  return LIBRARY_JOBS.filter((_job, index) =>
+    patternGroups.every((patterns) =>
+      patterns.some((pattern) => SEARCH_TEXTS[index].includes(pattern)),
+    ),
+  );
+}

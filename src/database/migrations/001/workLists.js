@@ -18,5 +18,6 @@ CREATE TABLE tasks (
   sortIndex INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX tasksByList ON tasks (listId, status);
+CREATE INDEX unloggedTasks ON tasks (listId) WHERE loggedEntryId IS NULL;
 CREATE INDEX tasksByLoggedEntry ON tasks (loggedEntryId) WHERE loggedEntryId IS NOT NULL;
 `;

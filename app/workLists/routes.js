@@ -1,1 +1,7 @@
-export const WORK_LIST_ROUTES = {};
+import JobLibraryScreen from "./JobLibraryScreen";
+import WorkListDetailScreen from "./WorkListDetailScreen";
+
+export const WORK_LIST_ROUTES = {
+  WorkListDetail: WorkListDetailScreen,
+  JobLibrary: JobLibraryScreen,
+};

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import Button from "@/src/components/Button";
+import SearchInput from "@/src/components/fields/SearchInput";
+import IconTile from "@/src/components/IconTile";
+import ListRow from "@/src/components/ListRow";
+import NoSearchResults from "@/src/components/NoSearchResults";
+import QueryScreen from "@/src/components/QueryScreen";
+import RowGroup from "@/src/components/RowGroup";
+import StackScreen from "@/src/components/StackScreen";
+import { showToast } from "@/src/components/toast";
+import { useDiscardGuard } from "@/src/hooks/useDiscardGuard";
+import { useTaskMutations, useWorkList } from "@/src/hooks/useWorkLists";
+import { LIBRARY_JOBS } from "@/src/lib/jobLibrary";
+import { searchJobs } from "@/src/lib/jobSearch";
+import { formatCount } from "@/src/lib/text";
+
+import JobFilters from "./JobFilters";
+import JobList from "./JobList";
+import { useJobSelection } from "./useJobSelection";
+
+const ALL_JOBS_FILTER = { kind: "all" };
+
+/** Route params: `{ listId }`, the work list that receives the selected jobs. */
+export default function JobLibraryScreen({ route }) {
+  const workListQuery = useWorkList(route.params.listId);
+  return (
+    <QueryScreen query={workListQuery} title="Add from library">
+      {(workList) => <JobLibrary workList={workList} />}
+    </QueryScreen>
+  );
+}
+
+function JobLibrary({ workList }) {
+  const navigation = useNavigation();
+  const { addTasks } = useTaskMutations();
+  const [query, setQuery] = useState("");
+  const [filter, setFilter] = useState(ALL_JOBS_FILTER);
+  const selection = useJobSelection();
+  const selectedCount = selection.selectedJobs.length;
+  const runUnguarded = useDiscardGuard(selectedCount > 0);
+  const typedText = query.trim();
+  const filteredJobs = filter.jobs ?? [...selection.customJobs, ...LIBRARY_JOBS];
+
+  function selectTypedText() {
+    selection.addCustomJob(typedText);
+    setQuery("");
+    setFilter(ALL_JOBS_FILTER);
+  }
+
+  async function addSelectedJobs() {
+    await addTasks(workList.id, selection.selectedJobs.map(buildTaskInput));
+    showToast(`${formatCount(selectedCount, "task")} added.`);
+    navigation.goBack();
+  }
+
+  // A search covers the whole library, so it hides the filters.
+  const header = typedText ? (
+    <RowGroup>
+      <ListRow
+        title="Add as your own task"
+        subtitle={typedText}
+        leading={<IconTile icon="add" tone="accent" />}
+        trailing={null}
+        onPress={selectTypedText}
+      />
+    </RowGroup>
+  ) : (
+    <JobFilters filter={filter} selectedJobs={selection.selectedJobs} onChange={setFilter} />
+  );
+
+  return (
+    <StackScreen
+      title="Add from library"
+      subtitle={workList.name}
+      toolbar={
+        <SearchInput
+          label="Search or type a task"
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="sentences"
+        />
+      }
+      footer={
+        <Button
+          label={selectedCount > 0 ? `Add ${formatCount(selectedCount, "task")}` : "Add tasks"}
+          isDisabled={selectedCount === 0}
+          onPress={() => runUnguarded(addSelectedJobs)}
+        />
+      }
+    >
+      <JobList
+        // A new key scrolls to the top and renders only the first rows of the new results.
+        key={`${filter.kind}/${filter.system}/${typedText}`}
+        jobs={typedText ? searchJobs(query) : filteredJobs}
+        tasks={workList.tasks}
+        selection={selection}
+        header={header}
+        emptyState={<NoSearchResults query={query} />}
+      />
+    </StackScreen>
+  );
+}
+
+function buildTaskInput({ id, text, isCustom }) {
+  return { text, libraryJobId: isCustom ? null : id };
+}

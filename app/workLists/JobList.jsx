@@ -1,0 +1,48 @@
+import { memo } from "react";
+
+import CardList from "@/src/components/CardList";
+import CheckRow from "@/src/components/CheckRow";
+import StatusChip from "@/src/components/StatusChip";
+import { groupJobsBySystem } from "@/src/lib/jobLibrary";
+
+const MemoizedJobRow = memo(JobRow);
+
+/**
+ * Shows `jobs` grouped by system. A job that is already among `tasks` is marked but stays
+ * selectable, because the same job can be due on a second unit.
+ */
+export default function JobList({ jobs, tasks, selection, ...listProps }) {
+  const listedJobIds = new Set(tasks.map((task) => task.libraryJobId));
+  const sections = groupJobsBySystem(jobs).map((group) => ({
+    key: group.system,
+    title: `${group.system} · ${group.jobs.length}`,
+    data: group.jobs,
+  }));
+
+  function renderJob(job) {
+    return (
+      <MemoizedJobRow
+        job={job}
+        isSelected={selection.selectedJobs.includes(job)}
+        isListed={listedJobIds.has(job.id)}
+        onToggle={selection.toggleJob}
+      />
+    );
+  }
+
+  return (
+    <CardList {...listProps} sections={sections} renderRow={renderJob} initialNumToRender={12} />
+  );
+}
+
+function JobRow({ job, isSelected, isListed, onToggle }) {
+  return (
+    <CheckRow
+      title={job.text}
+      titleVariant="body"
+      isChecked={isSelected}
+      trailing={isListed ? <StatusChip label="On list" tone="accent" /> : null}
+      onChange={() => onToggle(job)}
+    />
+  );
+}

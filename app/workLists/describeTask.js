@@ -1,0 +1,10 @@
+import { formatRelativeDay } from "@/src/lib/dates";
+import { getJobSystem } from "@/src/lib/jobLibrary";
+import { joinDetails } from "@/src/lib/text";
+
+export function describeTask({ libraryJobId, loggedOn }, today) {
+  return joinDetails([
+    getJobSystem(libraryJobId) ?? "Own task",
+    loggedOn && `logged ${formatRelativeDay(loggedOn, today)}`,
+  ]);
+}

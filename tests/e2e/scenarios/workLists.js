@@ -1,0 +1,56 @@
+import { fillFields, openTab, pressButton, pressControl, pressOption } from "../pageActions";
+
+const SEARCH_LABEL = "Search or type a task";
+
+export const SCENARIOS = [
+  {
+    name: "work lists",
+    async visitScreens(page, captureScreen) {
+      await openTab(page, "Work");
+      await captureScreen("work-lists");
+      await pressButton(page, "Before arrival Rotterdam");
+      await captureScreen("work-list-detail");
+      await pressButton(page, "More actions for Carry out emergency steering");
+      await captureScreen("work-list-task-actions");
+      await pressButton(page, "Edit task");
+      await captureScreen("work-list-task-edit");
+      await pressButton(page, "Close");
+      await pressButton(page, "Save done to logbook");
+      await pressButton(page, "Logged");
+      await captureScreen("work-list-logged");
+      await pressButton(page, "List actions");
+      await captureScreen("work-list-actions");
+    },
+  },
+  {
+    name: "job library",
+    async visitScreens(page, captureScreen) {
+      await openTab(page, "Work");
+      await pressButton(page, "New work list");
+      await fillFields(page, {
+        "List name": "Main engine unit 4 overhaul at Singapore eastern anchorage B",
+      });
+      await captureScreen("work-list-new");
+      await pressButton(page, "Create and add tasks");
+      await page.getByRole("textbox", { name: SEARCH_LABEL }).waitFor();
+      await pressButton(page, "Back");
+      await captureScreen("work-list-empty");
+      await pressButton(page, "Add from library");
+      await pressControl(page, "checkbox", "Pull main engine piston");
+      await pressButton(page, "Add 1 task");
+      await pressButton(page, /^Add$/);
+      await pressControl(page, "checkbox", "Take main engine crankshaft");
+      await captureScreen("job-library");
+      await pressOption(page, "By system");
+      await captureScreen("job-library-systems");
+      await pressOption(page, "Diesel generators");
+      await fillFields(page, { [SEARCH_LABEL]: "LO filter" });
+      await captureScreen("job-library-search");
+      await fillFields(page, { [SEARCH_LABEL]: "Ask port control for immobilisation permit" });
+      await captureScreen("job-library-no-results");
+      await pressButton(page, "Add as your own task");
+      await pressOption(page, "Selected 2");
+      await captureScreen("job-library-selected");
+    },
+  },
+];

@@ -65,7 +65,14 @@ function TankDetail({ tank, eventsQuery }) {
           <CardList
             header={<TankSummary tank={tank} lastEvent={events[0]} />}
             sections={[{ key: "history", data: events }]}
-            renderRow={(event) => <TankEventRow event={event} />}
+            renderRow={(event) => (
+              <TankEventRow
+                event={event}
+                isFirst={event === events[0]}
+                isLast={event === events.at(-1)}
+              />
+            )}
+            hasDividers={false}
             emptyState={
               <Card>
                 <AppText color="secondaryText">

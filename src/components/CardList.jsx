@@ -15,6 +15,7 @@ export default function CardList({
   header,
   footer,
   emptyState,
+  hasDividers = true,
   ...listProps
 }) {
   const styles = useStyles();
@@ -22,7 +23,14 @@ export default function CardList({
   function renderItem({ item, index, section }) {
     const isLast = index === section.data.length - 1;
     return (
-      <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          isLast && styles.lastRow,
+          !isLast && !hasDividers && styles.undividedRow,
+        ]}
+      >
         {renderRow(item, section)}
       </View>
     );
@@ -64,6 +72,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderTopWidth: 0,
   },
+  undividedRow: { borderBottomWidth: 0 },
   firstRow: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADIUS.card,

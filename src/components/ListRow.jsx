@@ -23,6 +23,7 @@ export default function ListRow({
   trailing,
   onPress,
   onOpenActions,
+  onLongPress = onOpenActions,
   ...touchableProps
 }) {
   const handlePress = onPress ?? onOpenActions;
@@ -51,7 +52,7 @@ export default function ListRow({
       <Touchable
         {...touchableProps}
         onPress={handlePress}
-        onLongPress={onOpenActions}
+        onLongPress={onLongPress}
         style={[styles.content, styles.control, onOpenActions && styles.besideButton]}
       >
         {content}

@@ -5,15 +5,15 @@ import { useSheets } from "./useSheets";
 import { useWriteGuard } from "./useWriteGuard";
 
 /**
- * Returns `buildDeleteAction({ noun, message, onDelete, isPersonal? })`, which gives the action
- * sheet entry "Delete <noun>" with its confirmation and toast. A personal record needs no writable
- * vessel.
+ * Returns `buildDeleteAction({ noun, message, onDelete, vessel? })`, which gives the action
+ * sheet entry "Delete <noun>" with its confirmation and toast. `vessel` owns the record: the active
+ * one by default, and null for a personal record.
  */
 export function useDeleteAction() {
   const { openConfirmation } = useSheets();
   const guardWrite = useWriteGuard();
 
-  return function buildDeleteAction({ noun, message, onDelete, isPersonal }) {
+  return function buildDeleteAction({ noun, message, onDelete, vessel }) {
     function confirmDeletion() {
       openConfirmation({
         title: `Delete this ${noun}?`,
@@ -30,7 +30,7 @@ export function useDeleteAction() {
       label: `Delete ${noun}`,
       icon: "trash-outline",
       isDestructive: true,
-      onPress: isPersonal ? confirmDeletion : guardWrite(confirmDeletion),
+      onPress: guardWrite(confirmDeletion, vessel),
     };
   };
 }

@@ -1,4 +1,4 @@
-import { formatQuantity, sumValues } from "./numbers";
+import { formatQuantity, roundToDecimals, sumValues } from "./numbers";
 import { getTankContent, TANK_CONTENTS } from "./tankContents";
 
 const HIGH_RESIDUE_FRACTION = 0.85;
@@ -9,8 +9,10 @@ const HIGH_RESIDUE_FRACTION = 0.85;
  */
 export function getBalanceStatus({ balanceM3, capacityM3, content }) {
   if (balanceM3 === null) return "notSounded";
-  if (balanceM3 < 0) return "belowZero";
-  if (balanceM3 > capacityM3) return "aboveCapacity";
+  // The flag follows the displayed litres, so "0.000" is never marked as below 0.
+  const displayedM3 = roundToDecimals(balanceM3, 3);
+  if (displayedM3 < 0) return "belowZero";
+  if (displayedM3 > roundToDecimals(capacityM3, 3)) return "aboveCapacity";
   const isResidue = getTankContent(content).group === "residue";
   return isResidue && balanceM3 / capacityM3 >= HIGH_RESIDUE_FRACTION ? "high" : "normal";
 }

@@ -1,3 +1,8 @@
+import { addYears } from "date-fns/addYears";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { subDays } from "date-fns/subDays";
+
 // `validityYears` is the usual term, offered as a suggestion. Flags and training centres differ.
 
 const OTHER_CATEGORY = { value: "other", label: "Other certificate" };
@@ -63,4 +68,17 @@ const CATEGORIES = [...PERSONAL_CERTIFICATE_CATEGORIES, ...VESSEL_CERTIFICATE_CA
 export function getCertificateCategory(value) {
   const category = CATEGORIES.find((candidate) => candidate.value === value) ?? OTHER_CATEGORY;
   return { icon: "ribbon-outline", ...category };
+}
+
+/** Returns the label of `category`, or "" when the user has to name the certificate. */
+export function suggestTitle(category) {
+  const { value, label } = getCertificateCategory(category);
+  return value === OTHER_CATEGORY.value ? "" : label;
+}
+
+/** Returns the last day of the usual term from `issued`, or null when either is unknown. */
+export function suggestExpiry({ category, issued }) {
+  const { validityYears } = getCertificateCategory(category);
+  if (!validityYears || !issued) return null;
+  return format(subDays(addYears(parseISO(issued), validityYears), 1), "yyyy-MM-dd");
 }

@@ -14,6 +14,10 @@ export const RENEWAL_STATUS_LABELS = {
   submitted: "Submitted",
 };
 
+export const RENEWAL_STATUS_OPTIONS = Object.entries(RENEWAL_STATUS_LABELS).map(
+  ([value, label]) => ({ value, label }),
+);
+
 const URGENCY_ORDER = ["expired", "surveyOverdue", "due", "valid", "noExpiry"];
 /** Within this many days of expiry, a count of days is more useful than the date. */
 const COUNTDOWN_DAYS = 90;
@@ -27,6 +31,17 @@ export function getCertificateStatus({ expires, reminderDaysBefore }, today) {
 
 export function isSurveyOverdue({ nextSurveyDue }, today) {
   return Boolean(nextSurveyDue) && nextSurveyDue < today;
+}
+
+/** Returns `{ label, tone, count }` for each status that occurs, most urgent first. */
+export function countByStatus(certificates, today) {
+  const statuses = certificates.map((certificate) => getCertificateStatus(certificate, today));
+  return Object.entries(CERTIFICATE_STATUSES)
+    .map(([key, status]) => ({
+      ...status,
+      count: statuses.filter((value) => value === key).length,
+    }))
+    .filter(({ count }) => count > 0);
 }
 
 /** Returns a copy, most urgent first; equal urgency sorts by expiry, then by title. */

@@ -1,5 +1,5 @@
 import { addCalendarDays, formatDay } from "./dates";
-import { joinDetails } from "./text";
+import { formatCount, joinDetails } from "./text";
 import { getInstant, getWallTime } from "./timeZones";
 
 export const REMINDER_TIME = "09:00";
@@ -30,4 +30,12 @@ export function buildNotification({ id, title, expires, vesselName, deliveryDay 
     body: joinDetails([`${verb} on ${formatDay(expires)}`, vesselName]),
     deliverAt: getInstant({ day: deliveryDay, time: REMINDER_TIME }, timeZone).toISOString(),
   };
+}
+
+export function describeDelivery({ deliveryDay }) {
+  return `${formatDay(deliveryDay)}, ${REMINDER_TIME}`;
+}
+
+export function describeLeadTime(dayCount) {
+  return dayCount === 0 ? "On the day of expiry" : `${formatCount(dayCount, "day")} before expiry`;
 }

@@ -35,6 +35,13 @@ export function createDocumentService(dependencies) {
     return Promise.all(rows.map((row) => resolveDocument(row, vessel)));
   }
 
+  async function hasDocuments(vesselId) {
+    const row = await database.selectRow("SELECT id FROM documents WHERE vesselId IS ? LIMIT 1", [
+      vesselId,
+    ]);
+    return row !== null;
+  }
+
   async function getDocument(documentId) {
     const row = await selectDocument(database, documentId);
     return resolveDocument(row, await selectOwnerVessel(database, row.vesselId));
@@ -114,6 +121,7 @@ export function createDocumentService(dependencies) {
 
   return {
     listDocuments,
+    hasDocuments,
     getDocument,
     inspectPickedFile,
     createDocument,

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import ListRow from "@/src/components/ListRow";
+import Stack from "@/src/components/Stack";
+import { useToday } from "@/src/hooks/useClock";
+import { getCertificateCategory } from "@/src/lib/certificateCategories";
+import { describeExpiry, RENEWAL_STATUS_LABELS } from "@/src/lib/certificateStatus";
+
+import CertificateChips from "./CertificateChips";
+import { useCertificateActions } from "./useCertificateActions";
+
+/** Below this width, divided by the font scale, the title needs the icon's space. */
+const ICON_MIN_WINDOW_WIDTH = 350;
+
+export default function CertificateRow({ certificate }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const { openCertificateActions } = useCertificateActions(certificate);
+  const hasIcon = width / fontScale >= ICON_MIN_WINDOW_WIDTH;
+
+  return (
+    <ListRow
+      icon={hasIcon ? getCertificateCategory(certificate.category).icon : undefined}
+      title={certificate.title}
+      titleLineCount={3}
+      subtitle={buildSubtitle(certificate, today)}
+      trailing={
+        <Stack gap="xs" style={styles.chips}>
+          <CertificateChips certificate={certificate} />
+        </Stack>
+      }
+      onPress={() => navigation.navigate("CertificateDetail", { certificateId: certificate.id })}
+      onLongPress={openCertificateActions}
+    />
+  );
+}
+
+function buildSubtitle(certificate, today) {
+  const expiryText = describeExpiry(certificate, today);
+  if (certificate.renewalStatus === "notStarted") return expiryText;
+  return `${expiryText}\nRenewal ${RENEWAL_STATUS_LABELS[certificate.renewalStatus].toLowerCase()}`;
+}
+
+const styles = StyleSheet.create({ chips: { alignItems: "flex-end" } });

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+
+import GroupCaption from "@/src/components/GroupCaption";
+import IconTile from "@/src/components/IconTile";
+import ListRow from "@/src/components/ListRow";
+import RowGroup from "@/src/components/RowGroup";
+import { useCertificates } from "@/src/hooks/useCertificates";
+import { useToday } from "@/src/hooks/useClock";
+import { countByStatus } from "@/src/lib/certificateStatus";
+
+export default function PersonalRecordsMenu() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { data: certificates = [] } = useCertificates(null);
+  const statusCounts = countByStatus(certificates, today);
+  const summary = statusCounts
+    .map(({ count, label }) => `${count} ${label.toLowerCase()}`)
+    .join(", ");
+
+  return (
+    <>
+      <GroupCaption title="My records" />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="ribbon-outline" tone={statusCounts[0]?.tone} />}
+          title="Personal certificates"
+          subtitle={summary || "Competency, medical and training"}
+          onPress={() => navigation.navigate("PersonalCertificates")}
+        />
+        <ListRow
+          icon="folder-open-outline"
+          title="Personal documents"
+          subtitle="Scans and papers that stay with you"
+          onPress={() => navigation.navigate("PersonalDocuments")}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Certificate PDF"
+          subtitle="Share your profile and certificates"
+          onPress={() => navigation.navigate("CertificatePdf")}
+        />
+      </RowGroup>
+    </>
+  );
+}

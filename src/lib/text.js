@@ -29,3 +29,10 @@ export function joinDetails(parts) {
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+const NAME_COLLATOR = new Intl.Collator("en", { numeric: true, sensitivity: "base" });
+
+/** Sorts "No.2" before "No.10". */
+export function compareNames(firstName, secondName) {
+  return NAME_COLLATOR.compare(firstName, secondName);
+}

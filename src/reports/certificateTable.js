@@ -16,9 +16,9 @@ export function renderCertificates(certificates, today) {
   return renderTable({
     columns: [
       { heading: "Certificate" },
-      { heading: "Number", widthPercent: 19 },
-      { heading: "Issued", widthPercent: 13 },
-      { heading: "Expires", widthPercent: 13 },
+      { heading: "Number", widthPercent: 18 },
+      { heading: "Issued", widthPercent: 14 },
+      { heading: "Expires", widthPercent: 14 },
       { heading: "Status", widthPercent: 17 },
     ],
     rows: certificates.map((certificate) => [

@@ -1,21 +1,30 @@
+import { formatDay } from "@/src/lib/dates";
+import { joinDetails } from "@/src/lib/text";
+
 import { PAGE_MARGINS_PT } from "./page";
 
-/** Fixed text only: the PDF standard fonts cannot encode letters outside Windows-1252. */
-const FOOTER_TEXT = "Draft for verification by the responsible officer. Prepared with Bedplate.";
+const DRAFT_TEXT = "Draft for verification by the responsible officer. Prepared with Bedplate.";
 const FONT_SIZE_PT = 8;
-const BASELINE_PT = 30;
-const RULE_HEIGHT_PT = 42;
+const MAX_SUBJECT_WIDTH_PT = 320;
+/** Distances from the bottom edge of the page. */
+const OFFSETS_PT = { rule: 46, firstLine: 35, secondLine: 24 };
 const PAGES_PER_BATCH = 20;
 
 /**
- * Returns `pdfBytes` with the draft footer and "Page n of m" on every page. They are stamped after
- * printing, because iOS repeats no CSS footer. `onProgress(fraction)` follows each batch of pages.
+ * Returns `pdfBytes` with the draft notice, "Page n of m" and the name of `report` on every page.
+ * They are stamped after printing, because iOS repeats no CSS footer. `onProgress(fraction)` follows
+ * each batch of pages.
  */
-export async function stampFooter(pdfBytes, { title, onProgress }) {
+export async function stampFooter(pdfBytes, { report: { title, subject, day }, onProgress }) {
   // Loaded on first use, which keeps the library's evaluation out of the app's launch.
   const { PDFDocument, StandardFonts, grayscale } = require("@cantoo/pdf-lib");
   const pdf = await PDFDocument.load(pdfBytes, { updateMetadata: false });
   const font = pdf.embedStandardFont(StandardFonts.Helvetica);
+  const reportLabel = joinDetails([
+    canStampSubject(subject, font) && subject,
+    title,
+    formatDay(day),
+  ]);
   const pages = pdf.getPages();
 
   for (const [index, page] of pages.entries()) {
@@ -23,35 +32,41 @@ export async function stampFooter(pdfBytes, { title, onProgress }) {
       onProgress?.(index / pages.length);
       await yieldToEventLoop();
     }
-    drawFooter(page, {
-      font,
-      color: grayscale(0.3),
-      pageLabel: `Page ${index + 1} of ${pages.length}`,
-    });
+    const pageLabel = `Page ${index + 1} of ${pages.length}`;
+    drawFooter(page, { font, color: grayscale(0.3), pageLabel, reportLabel });
   }
 
-  pdf.setTitle(title);
+  pdf.setTitle(`${subject}: ${title}`);
   pdf.setCreator("Bedplate");
   // Object streams would be compressed in JavaScript, which is slow and saves little.
   return pdf.save({ useObjectStreams: false });
 }
 
-function drawFooter(page, { font, color, pageLabel }) {
+/** A PDF standard font has only the letters of Windows-1252. */
+function canStampSubject(subject, font) {
+  const codePoints = font.getCharacterSet();
+  return (
+    [...subject].every((character) => codePoints.includes(character.codePointAt(0))) &&
+    font.widthOfTextAtSize(subject, FONT_SIZE_PT) <= MAX_SUBJECT_WIDTH_PT
+  );
+}
+
+function drawFooter(page, { font, color, pageLabel, reportLabel }) {
   const leftPt = PAGE_MARGINS_PT.left;
   const rightPt = page.getWidth() - PAGE_MARGINS_PT.right;
-  const textOptions = { y: BASELINE_PT, size: FONT_SIZE_PT, color };
+  const pageLabelWidthPt = font.widthOfTextAtSize(pageLabel, FONT_SIZE_PT);
   page.drawLine({
-    start: { x: leftPt, y: RULE_HEIGHT_PT },
-    end: { x: rightPt, y: RULE_HEIGHT_PT },
+    start: { x: leftPt, y: OFFSETS_PT.rule },
+    end: { x: rightPt, y: OFFSETS_PT.rule },
     thickness: 0.4,
     color,
   });
   page.setFont(font);
-  page.drawText(FOOTER_TEXT, { ...textOptions, x: leftPt });
-  page.drawText(pageLabel, {
-    ...textOptions,
-    x: rightPt - font.widthOfTextAtSize(pageLabel, FONT_SIZE_PT),
-  });
+  page.setFontSize(FONT_SIZE_PT);
+  page.setFontColor(color);
+  page.drawText(DRAFT_TEXT, { x: leftPt, y: OFFSETS_PT.firstLine });
+  page.drawText(pageLabel, { x: rightPt - pageLabelWidthPt, y: OFFSETS_PT.firstLine });
+  page.drawText(reportLabel, { x: leftPt, y: OFFSETS_PT.secondLine });
 }
 
 function yieldToEventLoop() {

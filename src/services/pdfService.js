@@ -24,7 +24,9 @@ export function createPdfService({ print, files, sharing }) {
    * Prints `report` (see buildReport), stamps its pages and opens the share sheet. It calls
    * `onProgress({ stage, fraction })`, and shares nothing once `signal` is aborted.
    */
-  async function sharePdf({ title, subject, day, html }, { onProgress, signal } = {}) {
+  async function sharePdf(report, { onProgress, signal } = {}) {
+    const { title, subject, day, html } = report;
+
     function reportProgress(stage, stageFraction = 0) {
       const startFraction = STAGE_FRACTIONS[stage];
       onProgress?.({ stage, fraction: startFraction + stageFraction * (1 - startFraction) });
@@ -36,7 +38,7 @@ export function createPdfService({ print, files, sharing }) {
 
     reportProgress("stamping");
     const stampedBytes = await stampFooter(printedBytes, {
-      title: `${subject}: ${title}`,
+      report,
       onProgress: (fraction) => reportProgress("stamping", fraction),
     });
     // The subject comes last, because a long file name is cut at its end.

@@ -24,8 +24,8 @@ it("stamps the draft footer and the page number on every page", async () => {
   const { bytes } = await shareTestReport();
 
   expect(await readStampedTexts(bytes)).toEqual([
-    [FOOTER_TEXT, "Page 1 of 2"],
-    [FOOTER_TEXT, "Page 2 of 2"],
+    [FOOTER_TEXT, "Page 1 of 2", "MV Test · Handover report · 11 Mar 2027"],
+    [FOOTER_TEXT, "Page 2 of 2", "MV Test · Handover report · 11 Mar 2027"],
   ]);
 });
 
@@ -36,6 +36,15 @@ it.each([
 ])("names the file after the report, its day and the subject %s", async (subject, name) => {
   expect(await shareTestReport(subject)).toMatchObject({ name, mimeType: "application/pdf" });
 });
+
+it.each(["Łeba", "Нева", "远洋", "W".repeat(200)])(
+  "omits the subject %s, which the footer cannot print",
+  async (subject) => {
+    const { bytes } = await shareTestReport(subject);
+
+    expect((await readStampedTexts(bytes))[0]).toContain("Handover report · 11 Mar 2027");
+  },
+);
 
 it("keeps letters outside Windows-1252 in the document title", async () => {
   const { bytes } = await shareTestReport("Łeba Нева 远洋");

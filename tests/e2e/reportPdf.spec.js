@@ -38,6 +38,7 @@ test("a long handover printed by Chromium has the footer and its number on every
     Array.from({ length: pageCount }, (_value, index) => [
       FOOTER_TEXT,
       `Page ${index + 1} of ${pageCount}`,
+      "MV Test · Handover report · 11 Mar 2027",
     ]),
   );
 });

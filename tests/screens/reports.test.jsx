@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createTestMachine } from "../support/logbookRecords";
 import { insertEntryRow } from "../support/reportRecords";
 import { extractBodyText } from "../support/reportText";
 import {
@@ -15,6 +16,8 @@ import { createBlankPdf } from "../support/testPrint";
 import { createTestVessel, failStatements, makeVesselReadOnly } from "../support/testWorkspace";
 
 async function openHandover(workspace) {
+  // The dashboard of a vessel without records shows the setup steps instead of its shortcuts.
+  await createTestMachine(workspace);
   await renderApp(workspace);
   await pressButton("Handover");
 }

@@ -3,7 +3,7 @@ import { formatDay } from "@/src/lib/dates";
 import { formatCount, joinDetails } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 
-import { renderRemark, renderSignatures } from "../blocks";
+import { renderRemark, renderSignatures, renderText } from "../blocks";
 import { buildReport } from "../buildReport";
 import { renderCertificates } from "../certificateTable";
 import { describePeriod, HANDOVER_SECTIONS } from "./handoverOptions";
@@ -20,6 +20,9 @@ import {
   renderOpenItems,
   renderRecommendations,
 } from "./workSections";
+
+const NOTICE =
+  "Open items, running hours, quantities and certificates are as recorded when this report was prepared. It is a draft until the responsible officer has verified it, and does not replace official books or approved documents.";
 
 /** `renderContent(rows, context)` gives a section's content; the other keys go to buildReport. */
 const SECTION_LAYOUTS = {
@@ -45,13 +48,8 @@ const SECTION_LAYOUTS = {
   logEntries: { lead: "Daily activities and watch notes.", renderContent: renderLogEntries },
   calculations: { renderContent: renderCalculations },
   signatures: {
-    lead: "We have gone through this report together, and the duties are handed over as it describes.",
     isUnbroken: true,
-    renderContent: (_rows, { options }) =>
-      renderSignatures([
-        { role: "Handed over by", name: options.outgoingName, rank: options.outgoingRank },
-        { role: "Taken over by", name: options.relieverName },
-      ]),
+    renderContent: (_rows, context) => renderAcceptance(context),
   },
 };
 
@@ -78,17 +76,19 @@ export function buildHandoverReport({
       vessel.flag,
     ]),
     day: today,
+    // An empty value leaves room to write it in by pen.
     facts: [
       { label: "Period", value: describePeriod(options) },
       { label: "Prepared", value: `${formatDay(today)} ${time}` },
-      { label: "Port or position", value: options.port },
+      { label: "Port or position", value: options.port ?? "" },
       {
         label: "Handed over by",
-        value: joinDetails([options.outgoingName, options.outgoingRank]) || null,
+        value: joinDetails([options.outgoingName, options.outgoingRank]),
       },
-      { label: "Taken over by", value: options.relieverName },
+      { label: "Taken over by", value: options.relieverName ?? "" },
       { label: "Open items", value: countsBySection.openItems.listedCount },
     ],
+    notice: NOTICE,
     remark: describeExcludedSections(options.sectionIds),
     sections: includedSections.map(({ id, label }) => {
       const { renderContent, ...layout } = SECTION_LAYOUTS[id];
@@ -99,6 +99,19 @@ export function buildHandoverReport({
       return { ...layout, heading: label, content };
     }),
   });
+}
+
+/** Names the vessel and the period, because the signatures can fall on a page of their own. */
+function renderAcceptance({ vessel, options }) {
+  return [
+    renderText(
+      `We have gone through this handover report for ${vessel.name}, covering ${describePeriod(options)}. The duties are handed over as it describes.`,
+    ),
+    renderSignatures([
+      { role: "Handed over by", name: options.outgoingName, rank: options.outgoingRank },
+      { role: "Taken over by", name: options.relieverName },
+    ]),
+  ];
 }
 
 function describeExcludedSections(sectionIds) {

@@ -3,12 +3,12 @@ import { MACHINERY_CATEGORIES } from "@/src/lib/machineryCategories";
 import { formatNumber } from "@/src/lib/numbers";
 import { getWallTime } from "@/src/lib/timeZones";
 
-import { MISSING_TEXT, renderFacts, renderRemark, renderSubheading, renderText } from "../blocks";
+import { MISSING_TEXT, renderFacts, renderText } from "../blocks";
+import { html } from "../html";
 import { renderTable } from "../table";
 
 export function renderParticulars(vessel) {
   return renderFacts([
-    { label: "Name", value: vessel.name },
     { label: "IMO number", value: vessel.imo },
     { label: "Type", value: vessel.type },
     { label: "Flag", value: vessel.flag },
@@ -39,11 +39,17 @@ export function renderMachinery(machines) {
 }
 
 export function renderNotes(notes, { timeZone }) {
-  if (notes.length === 0) return renderRemark("No technical notes are recorded.");
-  return notes.map(({ title, body, updatedAt }) => [
-    renderSubheading(title),
-    renderText(body, `Updated ${formatDay(getWallTime(updatedAt, timeZone).day)}`),
-  ]);
+  return renderTable({
+    columns: [{ heading: "Subject", widthPercent: 28 }, { heading: "Note" }],
+    rows: notes.map(({ title, body, updatedAt }) => [
+      renderText(
+        html`<b>${title}</b>`,
+        `Updated ${formatDay(getWallTime(updatedAt, timeZone).day)}`,
+      ),
+      body && renderText(body),
+    ]),
+    emptyText: "No technical notes are recorded.",
+  });
 }
 
 export function renderCalculations(calculations, { timeZone }) {

@@ -75,12 +75,12 @@ export function renderRecommendations(entries) {
 }
 
 function renderDatedTable(items, { getDay, columns, buildCells, emptyText }) {
+  // Formatting is the costliest step of a row, and many rows share a day.
+  const days = [...new Set(items.map(getDay))];
+  const textsByDay = new Map(days.map((day) => [day, day ? formatDay(day) : "Not dated"]));
   return renderTable({
     columns: [{ heading: "Date", widthPercent: DATE_WIDTH_PERCENT }, ...columns],
-    rows: items.map((item) => [
-      getDay(item) ? formatDay(getDay(item)) : "Not dated",
-      ...buildCells(item),
-    ]),
+    rows: items.map((item) => [textsByDay.get(getDay(item)), ...buildCells(item)]),
     emptyText,
   });
 }

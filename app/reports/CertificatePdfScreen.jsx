@@ -1,41 +1,43 @@
 import Banner from "@/src/components/Banner";
 import { useCertificateReport } from "@/src/hooks/useReports";
 
-import { useOpenTab } from "../navigation/useOpenTab";
 import ReportPreview from "./ReportPreview";
+
+const NAME_PROMPT = {
+  message: "Your name is not on this PDF yet.",
+  actionLabel: "Fill in your profile",
+  routeName: "ProfileForm",
+};
+const CERTIFICATE_PROMPT = {
+  message: "You have no personal certificates to list yet.",
+  actionLabel: "Add a certificate",
+  routeName: "CertificateForm",
+};
 
 export default function CertificatePdfScreen({ navigation }) {
   const reportQuery = useCertificateReport();
-  const report = reportQuery.data;
-  const isIncomplete = report && (!report.hasName || report.certificateCount === 0);
+  const prompt = reportQuery.data && findMissingDataPrompt(reportQuery.data);
   return (
     <ReportPreview
       title="Certificate PDF"
       subtitle="Your profile and certificates"
       query={reportQuery}
-      toolbar={isIncomplete ? <MissingDataBanner report={report} navigation={navigation} /> : null}
+      toolbar={
+        prompt && (
+          <Banner
+            message={prompt.message}
+            action={{
+              label: prompt.actionLabel,
+              onPress: () => navigation.navigate(prompt.routeName),
+            }}
+          />
+        )
+      }
     />
   );
 }
 
-function MissingDataBanner({ report, navigation }) {
-  const openTab = useOpenTab();
-  if (!report.hasName) {
-    return (
-      <Banner
-        tone="warning"
-        message="Your name is not on this PDF yet."
-        action={{
-          label: "Fill in your profile",
-          onPress: () => navigation.navigate("ProfileForm"),
-        }}
-      />
-    );
-  }
-  return (
-    <Banner
-      message="You have no personal certificates to list yet."
-      action={{ label: "Add them", onPress: () => openTab("Records", { section: "certificates" }) }}
-    />
-  );
+function findMissingDataPrompt({ hasName, certificateCount }) {
+  if (!hasName) return NAME_PROMPT;
+  return certificateCount === 0 ? CERTIFICATE_PROMPT : null;
 }

@@ -7,12 +7,14 @@ import ListRow from "@/src/components/ListRow";
 import QueryScreen from "@/src/components/QueryScreen";
 import RowGroup from "@/src/components/RowGroup";
 import SectionHeading from "@/src/components/SectionHeading";
+import { showToast } from "@/src/components/toast";
 import { useToday } from "@/src/hooks/useClock";
 import { useProfile } from "@/src/hooks/useProfile";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useHandoverCounts } from "@/src/hooks/useReports";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import {
+  describeSizeError,
   HANDOVER_SECTION_IDS,
   handoverOptionsSchema,
 } from "@/src/reports/handover/handoverOptions";
@@ -44,11 +46,18 @@ function HandoverForm({ profile, navigation }) {
   const period = { startDay, endDay };
   const countsQuery = useHandoverCounts(vessel.id, period);
 
+  function openPreview() {
+    const sizeError = describeSizeError(countsQuery.data ?? {}, getValues("sectionIds"));
+    return sizeError ? showToast(sizeError, { tone: "danger" }) : submitForm();
+  }
+
   return (
     <FormScreen
       title="Handover"
       subtitle={vessel.name}
-      footer={<Button label="Preview handover" icon="document-text-outline" onPress={submitForm} />}
+      footer={
+        <Button label="Preview handover" icon="document-text-outline" onPress={openPreview} />
+      }
     >
       <SectionHeading title="Period" />
       <HandoverPeriodFields control={control} period={period} setValue={setValue} />

@@ -57,16 +57,14 @@ it.each([
 
 it("lists a logged task and its log entry as one row", async () => {
   const workspace = await createTestVessel();
-  const loggedEntryId = await insertEntryRow(workspace, {
-    kind: "maintenance",
-    text: "Clean strainer",
-  });
-  await insertTaskRow(workspace, {
+  workspace.adapters.clock.setNow("2027-03-06T10:00:00Z");
+  const listId = await insertTaskRow(workspace, {
     status: "Done",
     doneOn: "2027-03-05",
     text: "Clean strainer",
-    loggedEntryId,
   });
+
+  await workspace.services.tasks.logDoneTasks(listId);
 
   expect(await listRowSections(workspace)).toEqual(["completedWork"]);
 });

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTestMachine } from "../support/logbookRecords";
-import { insertEntryRow } from "../support/reportRecords";
+import { insertCertificateRow, insertEntryRow } from "../support/reportRecords";
 import { extractBodyText } from "../support/reportText";
 import {
   fillFields,
   flushUpdates,
+  openTab,
   pressButton,
   pressControl,
   pressOption,
@@ -15,15 +16,21 @@ import {
 import { createBlankPdf } from "../support/testPrint";
 import { createTestVessel, failStatements, makeVesselReadOnly } from "../support/testWorkspace";
 
-async function openHandover(workspace) {
+let workspace;
+
+beforeEach(async () => {
+  workspace = await createTestVessel();
   // The dashboard of a vessel without records shows the setup steps instead of its shortcuts.
   await createTestMachine(workspace);
+});
+
+async function openHandover() {
   await renderApp(workspace);
   await pressButton("Handover");
 }
 
-async function shareHandover(workspace) {
-  await openHandover(workspace);
+async function shareHandover() {
+  await openHandover();
   await pressButton("Preview handover");
   await pressButton("Share PDF");
 }
@@ -34,9 +41,8 @@ async function findPreviewText() {
 
 describe("handover options", () => {
   it("takes the outgoing engineer from the profile", async () => {
-    const workspace = await createTestVessel();
     await workspace.services.profile.updateProfile({ name: "Test Name", rank: "Chief Engineer" });
-    await openHandover(workspace);
+    await openHandover();
 
     await pressButton("Preview handover");
 
@@ -44,7 +50,7 @@ describe("handover options", () => {
   });
 
   it("leaves out a section that is not checked", async () => {
-    await openHandover(await createTestVessel());
+    await openHandover();
 
     await pressControl("checkbox", "Technical notes");
     await pressButton("Preview handover");
@@ -53,9 +59,8 @@ describe("handover options", () => {
   });
 
   it("counts the records outside a shorter period", async () => {
-    const workspace = await createTestVessel();
     await insertEntryRow(workspace, { kind: "maintenance", date: "2027-02-09", text: "Cleaned" });
-    await openHandover(workspace);
+    await openHandover();
 
     await pressOption("30 days");
 
@@ -63,8 +68,7 @@ describe("handover options", () => {
   });
 
   it("shows an error when the first day is after the last day", async () => {
-    const workspace = await createTestVessel();
-    await openHandover(workspace);
+    await openHandover();
 
     await selectDay(workspace, "First day", "2027-03-12");
 
@@ -72,7 +76,7 @@ describe("handover options", () => {
   });
 
   it("closes without a discard prompt after a preview", async () => {
-    await openHandover(await createTestVessel());
+    await openHandover();
     await fillFields({ "Port or position": "Rotterdam" });
     await pressButton("Preview handover");
 
@@ -85,28 +89,25 @@ describe("handover options", () => {
 
 describe("report preview", () => {
   it("shares the PDF of a read-only vessel", async () => {
-    const workspace = await createTestVessel();
     await makeVesselReadOnly(workspace);
 
-    await shareHandover(workspace);
+    await shareHandover();
 
     expect(workspace.adapters.sharing.sharedFiles).toHaveLength(1);
   });
 
   it("shows progress while printing", async () => {
-    const workspace = await createTestVessel();
     workspace.adapters.print.renderPdf = () => new Promise(() => {});
 
-    await shareHandover(workspace);
+    await shareHandover();
 
     expect(screen.getByText("Laying out the pages…")).toBeOnTheScreen();
   });
 
   it("opens no share sheet after the screen is closed", async () => {
-    const workspace = await createTestVessel();
     let resolvePdf;
     workspace.adapters.print.renderPdf = () => new Promise((resolve) => (resolvePdf = resolve));
-    await shareHandover(workspace);
+    await shareHandover();
 
     await pressButton("Back");
     resolvePdf(await createBlankPdf(1));
@@ -116,17 +117,15 @@ describe("report preview", () => {
   });
 
   it("says when the storage is full", async () => {
-    const workspace = await createTestVessel();
     workspace.adapters.print.renderPdf = () => Promise.reject(new Error("No space left on device"));
 
-    await shareHandover(workspace);
+    await shareHandover();
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   });
 
   it("loads the report on retry after a failed read", async () => {
-    const workspace = await createTestVessel();
-    await openHandover(workspace);
+    await openHandover();
     failStatements(workspace, /JOIN notes/);
     await pressButton("Preview handover");
     workspace.adapters.sqlite.onStatement = null;
@@ -134,5 +133,36 @@ describe("report preview", () => {
     await pressButton("Try again");
 
     expect(await findPreviewText()).toContain("MV Test");
+  });
+});
+
+describe("certificate PDF", () => {
+  async function openCertificatePdf() {
+    await renderApp(workspace);
+    await openTab("Me");
+    await pressButton("Certificate PDF");
+  }
+
+  it("shares the personal certificates under the engineer's name", async () => {
+    await workspace.services.profile.updateProfile({ name: "Test Name" });
+    await insertCertificateRow(workspace, { vesselId: null, title: "Medical" });
+    await openCertificatePdf();
+
+    await pressButton("Share PDF");
+
+    expect(workspace.adapters.print.printedDocuments[0]).toContain("Medical");
+    expect(workspace.adapters.sharing.sharedFiles[0].name).toBe(
+      "Certificate summary 2027-03-11 Test Name.pdf",
+    );
+  });
+
+  it("shows a name that is entered from its prompt", async () => {
+    await openCertificatePdf();
+
+    await pressButton(/Fill in your profile/);
+    await fillFields({ "Full name": "Test Name" });
+    await pressButton("Save profile");
+
+    expect(await findPreviewText()).toContain("Test Name");
   });
 });

@@ -46,14 +46,15 @@ export function insertEntryRow(workspace, columns) {
   });
 }
 
-/** Inserts the task into a new work list, "Port jobs". */
+/** Inserts the task into a new work list, "Port jobs", and returns the list's id. */
 export async function insertTaskRow(workspace, columns) {
   const listId = await insertRow(workspace, "workLists", {
     vesselId: workspace.vesselId,
     name: "Port jobs",
     createdAt: "2026-01-01T08:00:00.000Z",
   });
-  return insertRow(workspace, "tasks", { listId, sortIndex: 0, ...columns });
+  await insertRow(workspace, "tasks", { listId, sortIndex: 0, ...columns });
+  return listId;
 }
 
 export function insertCertificateRow(workspace, columns) {

@@ -1,7 +1,13 @@
-import { fillFields, pressButton } from "../pageActions";
+import { fillFields, openTab, pressButton } from "../pageActions";
 
 function waitForPreview(page) {
   return page.frameLocator("iframe").getByRole("heading", { level: 1 }).waitFor();
+}
+
+async function openCertificatePdf(page) {
+  await openTab(page, "Me");
+  await pressButton(page, "Certificate PDF");
+  await waitForPreview(page);
 }
 
 export const SCENARIOS = [
@@ -19,6 +25,27 @@ export const SCENARIOS = [
       await pressButton(page, "Preview handover");
       await waitForPreview(page);
       await captureScreen("handover-preview");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await openCertificatePdf(page);
+      await captureScreen("certificate-pdf");
+    },
+  },
+  {
+    name: "empty certificate report",
+    query: "data=empty",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Add your vessel");
+      await fillFields(page, { "Vessel name": "MV Test" });
+      await pressButton(page, "Save vessel");
+      await openCertificatePdf(page);
+      await captureScreen("certificate-pdf-empty");
+      // The print stand-in waits for each page's image, so this holds it in the printing stage.
+      await page.evaluate(() => {
+        Image.prototype.decode = () => new Promise(() => {});
+      });
+      await pressButton(page, "Share PDF");
+      await captureScreen("certificate-pdf-progress");
     },
   },
 ];

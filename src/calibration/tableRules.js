@@ -1,13 +1,37 @@
-import { formatQuantity } from "@/src/lib/numbers";
+import { formatQuantity, parseDecimal } from "@/src/lib/numbers";
 
 export const MIN_ROW_COUNT = 2;
 export const MAX_ROW_COUNT = 20_000;
+export const MAX_COLUMN_COUNT = 60;
+export const MAX_SOURCE_BYTES = 10 * 1024 * 1024;
+export const SOURCE_SIZE_MESSAGE = "A sounding table file or paste can be at most 10 MB.";
+const CAPACITY_TOLERANCE = 0.1;
 
 /** Returns why a table cannot have `rowCount` rows, or null when it can. */
 export function describeRowCountError(rowCount) {
   if (rowCount < MIN_ROW_COUNT) return `A sounding table needs at least ${MIN_ROW_COUNT} rows.`;
   if (rowCount > MAX_ROW_COUNT) return `A sounding table can have at most ${MAX_ROW_COUNT} rows.`;
   return null;
+}
+
+/** Returns what makes `table` doubtful for a tank, whose two fields are given as form text. */
+export function findTableWarnings(table, fields) {
+  if (table.calibration.length === 0) return [];
+  const capacityM3 = parseDecimal(fields.capacityM3);
+  const heightCm = parseDecimal(fields.referenceHeightCm);
+  const { volumeM3 } = table.calibration.at(-1);
+  const warnings = [];
+  if (capacityM3 > 0 && Math.abs(volumeM3 - capacityM3) > CAPACITY_TOLERANCE * capacityM3) {
+    warnings.push(
+      `The table ends at ${formatQuantity(volumeM3, "m³")}, but the capacity is ${formatQuantity(capacityM3, "m³")}. Check the units, and that this is the whole table of the right tank.`,
+    );
+  }
+  if (heightCm > 0 && table.referenceHeightCm && table.referenceHeightCm !== heightCm) {
+    warnings.push(
+      `The table's reference height is ${formatQuantity(table.referenceHeightCm, "cm")}, but the tank's is ${formatQuantity(heightCm, "cm")}.`,
+    );
+  }
+  return warnings;
 }
 
 /**

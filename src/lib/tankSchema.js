@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { createNumberSchema, createTextSchema } from "./schemas";
-import { TANK_CONTENTS } from "./tankContents";
+import { getTankContent, TANK_CONTENTS } from "./tankContents";
 
 export const VOLUME_RANGE = { min: 0, max: 100_000, unit: "m³" };
 export const LEVEL_RANGE = { min: 0, max: 10_000, unit: "cm" };
@@ -28,3 +28,7 @@ export const tankSchema = z
     path: ["referenceHeightCm"],
     message: "Ullage needs the reference height.",
   });
+
+export function getDefaultIoppSection(content) {
+  return getTankContent(content)?.ioppSection ?? null;
+}

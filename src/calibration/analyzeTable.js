@@ -1,0 +1,75 @@
+import { resolveGroupSeparator } from "./parsing/cellNumbers";
+import { findLevelColumn, findRoleErrors, splitBlocks } from "./parsing/columnBlocks";
+import { assignUnits } from "./parsing/columnUnits";
+import { normalizeHeading } from "./parsing/headingWords";
+import { readGrid } from "./parsing/readGrid";
+import { readRows } from "./parsing/readRows";
+import { findTableErrors } from "./parsing/rowChecks";
+import { suggestColumns } from "./parsing/suggestColumns";
+import { describeRowCountError } from "./tableRules";
+
+const MAX_NOTES_LENGTH = 20_000;
+const EMPTY_ANALYSIS = { columns: [], block: [], rows: [], skippedLines: [], unitQuestions: [] };
+
+/**
+ * Reads and checks every cell of `text`; resolveTable turns the result into a sounding table.
+ * `choices` overrides the suggestions: `{ roles, levelUnit, volumeUnit, hasThousands }`, where
+ * `roles` maps a column index to `{ role, value? }`.
+ *
+ * Each of `errors` has a `message`, and what the user needs to resolve it: `lineNumber` and `text`
+ * with an optional `replacement`, or a `columnIndex` to map, or a `fix` with new `roles`.
+ */
+export function analyzeTable(text, choices = {}) {
+  const grid = readGrid(text);
+  if (grid.error) return { ...EMPTY_ANALYSIS, errors: [grid.error] };
+
+  const layout = {
+    ...EMPTY_ANALYSIS,
+    skippedLines: grid.skippedLines,
+    ...mapColumns(grid, choices),
+  };
+  const usedColumns = layout.columns.filter(({ role }) => role !== "unused");
+  const roleErrors = findRoleErrors(usedColumns);
+  if (roleErrors.length > 0) return { ...layout, errors: roleErrors };
+
+  const { hasThousands } = choices;
+  const { groupSeparator, ambiguousCell } = resolveGroupSeparator(grid, usedColumns, hasThousands);
+  if (ambiguousCell && hasThousands === undefined) {
+    const message = `${ambiguousCell.text} on line ${ambiguousCell.lineNumber} could have decimals or a thousands separator. Choose what it means.`;
+    return { ...layout, ambiguousCell, errors: [{ message }] };
+  }
+  return { ...layout, ambiguousCell, ...readSortedRows(grid, usedColumns, groupSeparator) };
+}
+
+function mapColumns(grid, choices) {
+  const skippedText = grid.skippedLines.map(({ cells }) => cells.join(" ")).join("\n");
+  const notes = normalizeHeading(skippedText.slice(0, MAX_NOTES_LENGTH));
+  const columns = suggestColumns(grid, notes).map((column) => {
+    const { index, heading, sampleCells } = column;
+    const chosenRole = choices.roles?.[index];
+    return chosenRole ? { index, heading, sampleCells, ...chosenRole } : column;
+  });
+  return assignUnits(grid, columns, { notes, choices });
+}
+
+function readSortedRows(grid, usedColumns, groupSeparator) {
+  const blocks = splitBlocks(usedColumns);
+  const [block] = blocks;
+  const isByUllage = findLevelColumn(block).role === "ullage";
+  const { rows: sourceRows, errors: cellErrors } = readRows(grid, blocks, groupSeparator);
+  const direction = isByUllage ? -1 : 1;
+  const rows = [...sourceRows].sort(
+    (first, second) => direction * (first.readingCm - second.readingCm),
+  );
+
+  const rowCountMessage = describeRowCountError(rows.length);
+  if (rowCountMessage) {
+    return {
+      isByUllage,
+      errors: cellErrors.length > 0 ? cellErrors : [{ message: rowCountMessage }],
+    };
+  }
+  const errors = [...cellErrors, ...findTableErrors({ sourceRows, sortedRows: rows, blocks })];
+  errors.sort((first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0));
+  return { block, rows, isByUllage, errors };
+}

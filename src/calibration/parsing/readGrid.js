@@ -1,0 +1,110 @@
+import {
+  describeRowCountError,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  MAX_SOURCE_BYTES,
+  SOURCE_SIZE_MESSAGE,
+} from "../tableRules";
+import { isNumericCell } from "./cellNumbers";
+import { findHeadingRecords } from "./headingRecords";
+import { splitRecords, WHITESPACE } from "./splitRecords";
+import { splitLines } from "./textLines";
+
+/** Leaves room for page headers and empty lines around the largest table. */
+const MAX_LINE_COUNT = 5 * MAX_ROW_COUNT;
+const WORD_PATTERN = /[^\d\s.,]{2}/;
+const NO_ROWS_MESSAGE =
+  "No table rows were found. Each line needs a level and a volume, as numbers without units.";
+const ENCODING_MESSAGE = "This is not UTF-8 text. Save the table as CSV or xlsx and try again.";
+
+/**
+ * Sorts the lines of `text` into data `rows`, `headingRecords` and `skippedLines`, and returns them
+ * with `delimiter` and `columnCount`. Returns `{ error }` when there is no table to read.
+ */
+export function readGrid(text) {
+  if (text.length > MAX_SOURCE_BYTES) return { error: { message: SOURCE_SIZE_MESSAGE } };
+  if (text.includes("\0")) return { error: { message: ENCODING_MESSAGE } };
+  const lines = splitLines(text);
+  if (lines.length > MAX_LINE_COUNT) return { error: { message: describeRowCountError(Infinity) } };
+
+  const { delimiter, records, unclosedQuoteRecord } = splitRecords(lines);
+  if (unclosedQuoteRecord) {
+    return { error: buildLineError(unclosedQuoteRecord, "A quotation mark is not closed.") };
+  }
+  const numericRecords = records.filter(({ cells }) => startsWithNumber(cells));
+  const columnCount = Math.max(2, findMode(numericRecords.map(({ cells }) => cells.length)));
+  const firstColumnIndex = findMode(numericRecords.map(({ cells }) => cells.findIndex(Boolean)));
+  const shape = { delimiter, columnCount, firstColumnIndex };
+  if (columnCount - firstColumnIndex > MAX_COLUMN_COUNT) {
+    return { error: { message: `A sounding table can have at most ${MAX_COLUMN_COUNT} columns.` } };
+  }
+  const firstRowIndex = findFirstRowIndex(records, shape);
+  if (firstRowIndex === -1) return { error: { message: NO_ROWS_MESSAGE } };
+
+  const grid = { ...shape, ...classifyRecords(records, firstRowIndex, shape) };
+  if (grid.rows.length <= MAX_ROW_COUNT) return grid;
+  return { error: { message: describeRowCountError(grid.rows.length) } };
+}
+
+export function buildLineError({ lineNumber, text }, reason) {
+  return { lineNumber, text, message: `Line ${lineNumber}: ${reason}` };
+}
+
+function classifyRecords(records, firstRowIndex, shape) {
+  const preamble = records.slice(0, firstRowIndex);
+  const preambleTexts = new Set(preamble.map(({ text }) => text.trim()));
+  const headingRecords = findHeadingRecords(preamble, shape);
+  const rows = [];
+  const skippedLines = preamble.filter(
+    (record) => !headingRecords.some(({ lineNumber }) => lineNumber === record.lineNumber),
+  );
+  for (const record of records.slice(firstRowIndex)) {
+    const isRow = !preambleTexts.has(record.text.trim()) && resemblesRow(record.cells, shape);
+    (isRow ? rows : skippedLines).push(record);
+  }
+  return { rows, headingRecords, skippedLines };
+}
+
+function startsWithNumber(cells) {
+  return isNumericCell(cells.find(Boolean) ?? "");
+}
+
+/** A mistyped first row, such as "O 2.40", belongs to the rows and not to the headings. */
+function findFirstRowIndex(records, shape) {
+  let index = records.findIndex(({ cells }) => canBeFirstRow(cells, shape));
+  while (index > 0 && isMistypedRow(records[index - 1].cells, shape)) index -= 1;
+  return index;
+}
+
+function isMistypedRow(cells, { firstColumnIndex }) {
+  const startsLikeNumber = /^[\dOoIl]/.test(cells[firstColumnIndex] ?? "");
+  return startsLikeNumber && !cells.some((cell) => WORD_PATTERN.test(cell));
+}
+
+function canBeFirstRow(cells, { delimiter, columnCount, firstColumnIndex }) {
+  if (!isNumericCell(cells[firstColumnIndex] ?? "")) return false;
+  const isTrimHeading =
+    delimiter === WHITESPACE && cells.length === columnCount - 1 && cells[0].startsWith("-");
+  return (
+    !isTrimHeading && 2 * cells.filter(isNumericCell).length >= cells.filter(hasContent).length
+  );
+}
+
+function hasContent(cell) {
+  return cell !== "" && cell !== "-";
+}
+
+/** A row with a mistyped level, such as "1O", must become an error instead of a skipped line. */
+function resemblesRow(cells, { firstColumnIndex }) {
+  const firstCell = cells[firstColumnIndex] ?? "";
+  if (/^[-+.,]?\d/.test(firstCell)) return true;
+  return !WORD_PATTERN.test(firstCell) && cells.some(isNumericCell);
+}
+
+/** Returns the most frequent of `values`, the smallest on a tie, and 0 when there are none. */
+function findMode(values) {
+  const counts = new Map();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  const entries = [...counts].sort((first, second) => second[1] - first[1] || first[0] - second[0]);
+  return entries[0]?.[0] ?? 0;
+}

@@ -55,6 +55,13 @@ export async function insertTank(transaction, { clock, createId, vesselId, input
   return tank;
 }
 
+/** The sounding table stays as it is when `input.calibration` is undefined. */
+export async function updateTankRow(transaction, tankId, input) {
+  const { openingQuantityM3, ...changes } = parseInput(tankSchema, input);
+  await transaction.updateRow("tanks", tankId, changes);
+  if (input.calibration) await replaceSoundingTable(transaction, tankId, input);
+}
+
 /** An empty `calibration` leaves the tank without a sounding table. */
 export async function replaceSoundingTable(
   transaction,

@@ -1,9 +1,7 @@
 import { formatDay } from "@/src/lib/dates";
 import { UserFacingError } from "@/src/lib/errors";
-import { parseInput } from "@/src/lib/schemas";
-import { tankSchema } from "@/src/lib/tankSchema";
 
-import { insertTank, replaceSoundingTable, selectTanks, selectTankWithTable } from "./tankRows";
+import { insertTank, selectTanks, selectTankWithTable, updateTankRow } from "./tankRows";
 import { runRecordTransaction, runVesselTransaction } from "./vesselTransaction";
 
 export function createTankService({ database, clock, createId }) {
@@ -13,16 +11,9 @@ export function createTankService({ database, clock, createId }) {
     );
   }
 
-  /** The sounding table stays as it is when `input.calibration` is undefined. */
-  async function updateTank(tankId, input) {
-    const { openingQuantityM3, ...changes } = parseInput(tankSchema, input);
-    await runRecordTransaction(
-      database,
-      { tableName: "tanks", id: tankId },
-      async (transaction) => {
-        await transaction.updateRow("tanks", tankId, changes);
-        if (input.calibration) await replaceSoundingTable(transaction, tankId, input);
-      },
+  function updateTank(tankId, input) {
+    return runRecordTransaction(database, { tableName: "tanks", id: tankId }, (transaction) =>
+      updateTankRow(transaction, tankId, input),
     );
   }
 

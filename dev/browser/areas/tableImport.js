@@ -1,3 +1,5 @@
+import { clipboard } from "@/src/adapters/clipboard";
+
 export function createTableImportStandIns() {
-  return {};
+  return { clipboard };
 }

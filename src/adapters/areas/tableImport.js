@@ -1,3 +1,5 @@
+import { clipboard } from "../clipboard";
+
 export function createTableImportAdapters() {
-  return {};
+  return { clipboard };
 }

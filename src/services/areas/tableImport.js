@@ -1,3 +1,5 @@
-export function createTableImportServices() {
-  return {};
+import { createTableImportService } from "../tableImportService";
+
+export function createTableImportServices(dependencies) {
+  return { tableImport: createTableImportService(dependencies) };
 }

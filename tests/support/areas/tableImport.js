@@ -1,3 +1,5 @@
+import { createTestClipboard } from "../testClipboard";
+
 export function createTableImportStandIns() {
-  return {};
+  return { clipboard: createTestClipboard() };
 }

@@ -1,0 +1,29 @@
+import Banner from "@/src/components/Banner";
+
+import ColumnRoles from "./ColumnRoles";
+import SkippedLines from "./SkippedLines";
+import TableCard from "./TableCard";
+import TableErrors from "./TableErrors";
+import UnitFields from "./UnitFields";
+import { useTableEditing } from "./useTableEditing";
+
+/** Shows how `source` was read as the resolved `table`, and lets the user change each part. */
+export default function TablePreview({ source, table, warnings, onChange }) {
+  const editing = useTableEditing(source, onChange);
+  return (
+    <>
+      <TableErrors errors={table.errors} editing={editing} />
+      {warnings.map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
+      {table.calibration.length > 0 ? <TableCard table={table} /> : null}
+      {table.columns.length > 0 ? (
+        <>
+          <UnitFields table={table} choices={source.choices} onChange={editing.changeChoices} />
+          <ColumnRoles columns={table.columns} onPressColumn={editing.openRoleOptions} />
+        </>
+      ) : null}
+      <SkippedLines lines={table.skippedLines} onPressLine={editing.openLineEditor} />
+    </>
+  );
+}

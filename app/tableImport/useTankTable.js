@@ -1,0 +1,66 @@
+import { useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import {
+  findReferenceHeightCm,
+  getStoredParts,
+  isTableComplete,
+  resolveTable,
+} from "@/src/calibration/resolveTable";
+import { findTableWarnings } from "@/src/calibration/tableRules";
+import { createTableSource } from "@/src/calibration/tableSource";
+import { formatFieldText, parseDecimal } from "@/src/lib/numbers";
+
+/**
+ * The sounding table of the tank `form`. `source` and `table` are null while the saved table of
+ * `tank` stays. `changes` holds the table's part of the tank input, and is null while incomplete.
+ */
+export function useTankTable({ control, setValue }, tank) {
+  const [source, setSource] = useState(() =>
+    tank?.calibrationRowCount ? null : createTableSource(""),
+  );
+  const [signs, setSigns] = useState({});
+  const [hasNoTable, capacityM3, referenceHeightCm] = useWatch({
+    control,
+    name: ["hasNoTable", "capacityM3", "referenceHeightCm"],
+  });
+  const heightCm = source?.analysis.isByUllage ? parseDecimal(referenceHeightCm) : null;
+  const table = useMemo(
+    () => source && resolveTable(source.analysis, { ...signs, referenceHeightCm: heightCm }),
+    [source, signs, heightCm],
+  );
+
+  function changeSource(nextSource) {
+    setSource(nextSource);
+    setValue("hasNewRows", Boolean(nextSource?.text), { shouldDirty: true });
+    const tableHeightCm = nextSource && findReferenceHeightCm(nextSource.analysis);
+    if (tableHeightCm && referenceHeightCm === "") {
+      setValue("referenceHeightCm", formatFieldText(tableHeightCm), { shouldValidate: true });
+    }
+  }
+
+  /** Another table can follow other conventions, so no choice carries over. */
+  function replaceText(text) {
+    setSigns({});
+    changeSource(createTableSource(text));
+  }
+
+  function buildChanges() {
+    if (hasNoTable) return { calibration: [] };
+    if (!table) return {};
+    return isTableComplete(table) ? getStoredParts(table) : null;
+  }
+
+  return {
+    hasNoTable,
+    source,
+    table,
+    signs,
+    warnings:
+      table && !hasNoTable ? findTableWarnings(table, { capacityM3, referenceHeightCm }) : [],
+    changes: buildChanges(),
+    changeSource,
+    replaceText,
+    setSigns,
+  };
+}

@@ -1,0 +1,72 @@
+import { readTableText } from "../../support/soundingTables";
+import { pasteTable } from "../clipboardActions";
+import { fillFields, pressButton, pressOption, selectOption } from "../pageActions";
+
+export const SCENARIOS = [
+  {
+    name: "tank form",
+    async visitScreens(page, captureScreen) {
+      await openTankAction(page, "Add a tank");
+      await fillFields(page, { "Tank name": "Sludge Tank Aft", Capacity: "126" });
+      await selectOption(page, "Content", "Sludge");
+      await captureScreen("tank-form");
+      await fillFields(page, { Rows: "0 2.40\n100 37.40\n200 8.04\n290 125.94" });
+      await scrollToText(page, "Sounding table");
+      await captureScreen("tank-form-row-error");
+      await pasteTable(page, readTableText("trim_and_heel.csv"));
+      await scrollToText(page, "How does the table print trim by the stern?");
+      await captureScreen("tank-form-preview");
+      await pressOption(page, "Stern is +");
+      await pressButton(page, "Save tank");
+      await page.getByRole("button", { name: /^No.1 FO Tank P/ }).click({ delay: 900 });
+      await pressButton(page, "Edit tank");
+      await scrollToText(page, "Sounding table");
+      await captureScreen("tank-form-saved-table");
+    },
+  },
+  {
+    name: "table import",
+    async visitScreens(page, captureScreen) {
+      await openTankAction(page, "Import sounding tables");
+      await captureScreen("import-empty");
+      await chooseFiles(page, ["workbook.xlsx", "full_cells.csv", "missing_minus_signs.csv"]);
+      await pressButton(page, "Content of full_cells");
+      await pressOption(page, "VLSFO");
+      await scrollToText(page, "How does the table print trim by the stern?");
+      await captureScreen("import-list");
+      await pressOption(page, "Stern is +");
+      await pressButton(page, "MGO Storage");
+      await scrollToText(page, "Import into");
+      await captureScreen("import-preview");
+      await pressButton(page, "full_cells");
+      await scrollToText(page, "full_cells");
+      await captureScreen("import-row-errors");
+      await pressButton(page, "missing_minus_signs");
+      await scrollToText(page, "Set column 2");
+      await captureScreen("import-column-errors");
+      await pressButton(page, "Set column 2");
+      await captureScreen("import-column-role");
+    },
+  },
+];
+
+async function openTankAction(page, actionLabel) {
+  await pressButton(page, "Tanks");
+  await pressButton(page, "Add tanks");
+  await pressButton(page, actionLabel);
+}
+
+async function chooseFiles(page, fileNames) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Choose files"),
+  ]);
+  await fileChooser.setFiles(fileNames.map((name) => `tests/fixtures/soundingTables/${name}`));
+}
+
+function scrollToText(page, text) {
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}

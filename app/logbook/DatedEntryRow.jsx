@@ -23,12 +23,14 @@ export default function DatedEntryRow({ entry, onOpenActions }) {
         <Inline gap="sm" wraps style={styles.dateLine}>
           <AppText variant="rowTitle">{formatDay(entry.date)}</AppText>
           <AppText variant="secondary">{formatDayAge(entry.date, today)}</AppText>
-          <EntryStatusChip entry={entry} />
         </Inline>
         <AppText numberOfLines={5}>{entry.text}</AppText>
-        <AppText variant="secondary">
-          {joinDetails([getLogKind(entry.kind).label, describeEntryContext(entry)])}
-        </AppText>
+        <Inline gap="sm">
+          <EntryStatusChip entry={entry} />
+          <AppText variant="secondary" style={styles.details}>
+            {joinDetails([getLogKind(entry.kind).label, describeEntryContext(entry)])}
+          </AppText>
+        </Inline>
       </Touchable>
       <IconButton
         icon="ellipsis-vertical"
@@ -41,6 +43,7 @@ export default function DatedEntryRow({ entry, onOpenActions }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 2, paddingLeft: 14, paddingVertical: SPACING.md },
+  content: { flex: 1, gap: SPACING.xs, paddingLeft: 14, paddingVertical: SPACING.md },
+  details: { flex: 1 },
   dateLine: { rowGap: 2 },
 });

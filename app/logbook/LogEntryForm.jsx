@@ -1,6 +1,8 @@
+import { useWatch } from "react-hook-form";
+
+import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
 import DateField from "@/src/components/fields/DateField";
-import SelectField from "@/src/components/fields/SelectField";
 import TextField from "@/src/components/fields/TextField";
 import FormScreen from "@/src/components/FormScreen";
 import QueryContent from "@/src/components/QueryContent";
@@ -9,10 +11,12 @@ import { useToday } from "@/src/hooks/useClock";
 import { useMachines } from "@/src/hooks/useMachinery";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useActiveVessel } from "@/src/hooks/useVessels";
-import { formatRelativeDay } from "@/src/lib/dates";
+import { formatDay, formatRelativeDay } from "@/src/lib/dates";
+import { formatDayAge } from "@/src/lib/logDays";
 import { logEntrySchema } from "@/src/lib/logEntrySchema";
 
 import LogKindField from "./LogKindField";
+import MachineField from "./MachineField";
 
 /** `onSave(values)` stores the entry and closes the screen. */
 export default function LogEntryForm({ title, defaultValues, onSave }) {
@@ -34,6 +38,7 @@ export default function LogEntryForm({ title, defaultValues, onSave }) {
       subtitle={vessel.name}
       footer={<Button label="Save entry" onPress={submitForm} />}
     >
+      <OtherDayBanner control={control} />
       <LogKindField control={control} />
       <TextField
         control={control}
@@ -50,16 +55,15 @@ export default function LogEntryForm({ title, defaultValues, onSave }) {
   );
 }
 
-function MachineField({ control, machines }) {
-  if (machines.length === 0) return null;
-  const options = machines.map((machine) => ({ value: machine.id, label: machine.name }));
+/** The keyboard hides the date field, so a date other than today is also stated above the text. */
+function OtherDayBanner({ control }) {
+  const today = useToday();
+  const date = useWatch({ control, name: "date" });
+  if (date === today) return null;
   return (
-    <SelectField
-      control={control}
-      name="machineryId"
-      label="Machinery"
-      options={[{ value: null, label: "None" }, ...options]}
-      hint="Optional. The entry then shows in that machine's history."
+    <Banner
+      icon="calendar-outline"
+      message={`This entry is dated ${formatDay(date)} (${formatDayAge(date, today)}).`}
     />
   );
 }

@@ -4,6 +4,7 @@ import EmptyState from "@/src/components/EmptyState";
 import SearchInput from "@/src/components/fields/SearchInput";
 import FilterChips from "@/src/components/FilterChips";
 import NoSearchResults from "@/src/components/NoSearchResults";
+import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import StackScreen from "@/src/components/StackScreen";
 import { useLogSearch } from "@/src/hooks/useLogbook";
 import { useActiveVessel } from "@/src/hooks/useVessels";
@@ -24,14 +25,14 @@ export default function LogSearchScreen() {
   const entriesQuery = useLogSearch({ vesselId: vessel.id, query, kind });
   const hasQuery = query.trim() !== "";
   const includesMaintenance = kind === null || kind === "maintenance";
+  const showsLastDone = hasQuery && includesMaintenance && entriesQuery.data?.length > 0;
   const clearKindAction = kind && { label: "Show all kinds", onPress: () => setKind(null) };
 
   const header = (
     <>
+      <ReadOnlyBanner />
       <FilterChips options={KIND_FILTERS} value={kind} onChange={setKind} />
-      {hasQuery && includesMaintenance ? (
-        <LastDonePanel vesselId={vessel.id} query={query} />
-      ) : null}
+      {showsLastDone ? <LastDonePanel vesselId={vessel.id} query={query} /> : null}
     </>
   );
   const emptyState = hasQuery ? (

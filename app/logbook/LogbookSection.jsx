@@ -14,10 +14,10 @@ import { formatCount } from "@/src/lib/text";
 
 import TabScreen from "../navigation/TabScreen";
 import LogEntryRow from "./LogEntryRow";
-import { useOpenLogbook } from "./useOpenLogbook";
+import { useEntryActions } from "./useEntryActions";
 import WeekStrip from "./WeekStrip";
 
-/** Shows the day in the Work tab's route param `day`, or today without one. */
+/** Shows the day in the Work tab's route param `day`. Without one it follows today. */
 export default function LogbookSection({ tabProps }) {
   const navigation = useNavigation();
   const today = useToday();
@@ -25,9 +25,13 @@ export default function LogbookSection({ tabProps }) {
   const vessel = useActiveVessel();
   const entriesQuery = useDayEntries(vessel.id, day);
   const { data: openCount } = useOpenEntryCount(vessel.id);
-  const openLogbook = useOpenLogbook();
+  const openEntryActions = useEntryActions();
   const guardWrite = useWriteGuard();
   const addEntry = guardWrite(() => navigation.navigate("LogEntryForm", { logbookDay: day }));
+
+  function selectDay(selectedDay) {
+    navigation.setParams({ day: selectedDay === today ? null : selectedDay });
+  }
 
   const actions = [
     {
@@ -39,7 +43,7 @@ export default function LogbookSection({ tabProps }) {
   ];
   const header = (
     <>
-      <WeekStrip selectedDay={day} onSelect={openLogbook} />
+      <WeekStrip selectedDay={day} onSelect={selectDay} />
       {openCount > 0 ? (
         <Banner
           tone="warning"
@@ -66,7 +70,9 @@ export default function LogbookSection({ tabProps }) {
           <CardList
             header={header}
             sections={groupEntriesByKind(entries)}
-            renderRow={(entry) => <LogEntryRow entry={entry} />}
+            renderRow={(entry) => (
+              <LogEntryRow entry={entry} onOpenActions={() => openEntryActions(entry)} />
+            )}
             emptyState={emptyState}
           />
         )}

@@ -31,6 +31,7 @@ export default function WeekStrip({ selectedDay, onSelect }) {
     firstDay: days[0],
     lastDay: days.at(-1),
   });
+  const hasTodayLink = selectedDay !== today;
 
   function shiftWeek(weekCount) {
     onSelect(addCalendarDays(selectedDay, weekCount * DAYS_PER_WEEK));
@@ -46,12 +47,10 @@ export default function WeekStrip({ selectedDay, onSelect }) {
         >
           <Icon name="calendar-outline" />
           <AppText variant="rowTitle" style={styles.monthText}>
-            {formatDay(selectedDay, "MMM yyyy")}
+            {formatDay(selectedDay, hasTodayLink ? "MMM yyyy" : "MMMM yyyy")}
           </AppText>
         </Touchable>
-        {selectedDay === today ? null : (
-          <TextButton label="Today" onPress={() => onSelect(today)} />
-        )}
+        {hasTodayLink ? <TextButton label="Today" onPress={() => onSelect(today)} /> : null}
         <IconButton icon="chevron-back" label="Previous week" onPress={() => shiftWeek(-1)} />
         <IconButton icon="chevron-forward" label="Next week" onPress={() => shiftWeek(1)} />
       </Inline>

@@ -20,6 +20,7 @@ import { useMachineActions } from "./useMachineActions";
 export default function MachineryListScreen({ navigation }) {
   const vessel = useActiveVessel();
   const machinesQuery = useMachines(vessel.id);
+  const hasMachines = machinesQuery.data?.length > 0;
   const [category, setCategory] = useState(null);
   const openMachineActions = useMachineActions();
   const guardWrite = useWriteGuard();
@@ -28,7 +29,7 @@ export default function MachineryListScreen({ navigation }) {
   const toolbar = (
     <>
       <ReadOnlyBanner />
-      {machinesQuery.data ? (
+      {hasMachines ? (
         <FilterChips
           options={buildFilters(machinesQuery.data)}
           value={category}
@@ -40,7 +41,7 @@ export default function MachineryListScreen({ navigation }) {
   const emptyState = (
     <EmptyState
       icon="cog-outline"
-      title={category ? "Nothing in this category" : "List your machinery"}
+      title={hasMachines ? "Nothing in this category" : "List your machinery"}
       message="Keep each machine's particulars and running hours, with the work logged on it."
       action={{ label: "Add a machine", onPress: addMachine }}
     />

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { addLogEntry, renderLogbook } from "../support/logbookActions";
-import { createTestLogEntry } from "../support/logbookRecords";
+import { createTestLogEntry, createTestMachine } from "../support/logbookRecords";
 import {
   fillFields,
   flushUpdates,
@@ -10,6 +10,7 @@ import {
   pressButton,
   pressOption,
   selectDay,
+  selectOption,
 } from "../support/screenActions";
 import { createTestVessel, failStatements, makeVesselReadOnly } from "../support/testWorkspace";
 
@@ -24,16 +25,19 @@ function getDayOption(name) {
 }
 
 it("shows a saved entry on its date, under its kind", async () => {
+  await createTestMachine(workspace);
   await renderLogbook(workspace);
 
   await pressButton("New log entry");
   await pressOption("Watch note");
   await fillFields({ Entry: "Unit 4 exhaust high" });
   await selectDay(workspace, "Date", "2027-03-02");
+  await selectOption("Machinery", "No.2 Generator");
   await pressButton("Save entry");
 
   expect(getDayOption("Tuesday 2 March, has entries")).toBeChecked();
   expect(screen.getByText("Watch notes · 1")).toBeOnTheScreen();
+  expect(screen.getByText("No.2 Generator")).toBeOnTheScreen();
 });
 
 it("edits an entry of a day chosen in the calendar", async () => {

@@ -12,6 +12,10 @@ export const SCENARIOS = [
       await captureScreen("log-today");
       await pressButton(page, /Review$/);
       await captureScreen("log-outstanding");
+      await pressOption(page, "Resolved");
+      await page.getByText("Sight glass gasket draws air.").waitFor();
+      await captureScreen("log-resolved");
+      await pressOption(page, "Open");
       await pressButton(page, "More actions for Meat room");
       await captureScreen("log-actions");
       await pressButton(page, "Show that day's log");
@@ -25,7 +29,10 @@ export const SCENARIOS = [
       await captureScreen("log-search-no-results");
       await pressButton(page, "Back");
       await pressButton(page, "New log entry");
-      await selectOption(page, "Machinery", "No.2 Generator");
+      await pressButton(page, "Machinery: None");
+      await fillFields(page, { "Search machinery": "generator" });
+      await captureScreen("log-machine-picker");
+      await pressOption(page, "No.2 Generator");
       await captureScreen("log-form");
     },
   },

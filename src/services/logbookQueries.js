@@ -1,5 +1,6 @@
-import { buildSearchCondition } from "@/src/database/search";
 import { requireRecord } from "@/src/lib/errors";
+
+import { buildLogSearchCondition } from "./logSearchCondition";
 
 const SELECT_ENTRIES = `
   SELECT entry.id, entry.date, entry.kind, entry.text, entry.machineryId, entry.sourceTaskId,
@@ -10,8 +11,6 @@ const SELECT_ENTRIES = `
 const OLDEST_FIRST = "ORDER BY entry.date, entry.createdAt, entry.rowid";
 const LATEST_FIRST = "ORDER BY entry.date DESC, entry.createdAt DESC, entry.rowid DESC";
 const IS_OPEN = "kind = 'outstanding' AND resolvedOn IS NULL";
-/** An entry that is linked to a machine rarely repeats its name, so a search covers both. */
-const SEARCH_TEXT = "entry.searchText || ' ' || coalesce(machinery.searchText, '')";
 
 /** The read methods of the logbook service. Entries include `machineName` and `workListName`. */
 export function createLogbookQueries(database) {
@@ -47,7 +46,7 @@ export function createLogbookQueries(database) {
 
   /** A blank `query` matches every entry, and a null `kind` matches every kind. */
   function searchEntries({ vesselId, query, kind = null }, page) {
-    const search = buildSearchCondition(SEARCH_TEXT, query);
+    const search = buildLogSearchCondition(query);
     return selectPage(
       `WHERE entry.vesselId = ? AND kind = coalesce(?, kind) AND ${search.sql} ${LATEST_FIRST}`,
       [vesselId, kind, ...search.parameters],
@@ -57,7 +56,7 @@ export function createLogbookQueries(database) {
 
   /** Returns the latest maintenance entry up to `today` that matches `query`, or null. */
   function findLastMaintenance({ vesselId, query, today }) {
-    const search = buildSearchCondition(SEARCH_TEXT, query);
+    const search = buildLogSearchCondition(query);
     return database.selectRow(
       `${SELECT_ENTRIES} WHERE entry.vesselId = ? AND date <= ? AND kind = 'maintenance'
        AND ${search.sql} ${LATEST_FIRST} LIMIT 1`,

@@ -38,6 +38,25 @@ it.each([
   expect(await searchTexts(query)).toEqual([text]);
 });
 
+it.each([
+  ["T/C", "Washed the turbocharger", "Watch handed over"],
+  ["tc", "Washed the T/C", "Watch handed over"],
+  ["LO purifier", "Cleaned lube oil purifier", "Cleaned fuel purifier pilot valves"],
+  ["LO", "L.O. filter changed", "Low load"],
+  ["ME", "Indicator cards taken (ME)", "Meter read on time"],
+])("matches the abbreviation in %s with %s and not with %s", async (query, text, otherText) => {
+  await createEntries([{ text }, { text: otherText }]);
+
+  expect(await searchTexts(query)).toEqual([text]);
+});
+
+it("matches an abbreviation with the machine's category", async () => {
+  const machine = await createTestMachine(workspace);
+  await createEntries([{ text: "Linked", machineryId: machine.id }, { text: "Other" }]);
+
+  expect(await searchTexts("DG")).toEqual(["Linked"]);
+});
+
 it("matches words across the text and the machine's current name", async () => {
   const machine = await createTestMachine(workspace);
   await createEntries([

@@ -1,4 +1,5 @@
 import { requireRecord } from "@/src/lib/errors";
+import { getMachineryCategory } from "@/src/lib/machineryCategories";
 import { machinerySchema, runningHoursSchema } from "@/src/lib/machinerySchema";
 import { parseInput } from "@/src/lib/schemas";
 import { normalizeSearchText } from "@/src/lib/text";
@@ -16,7 +17,8 @@ export function createMachineryService({ database, createId }) {
   /** Returns summaries, sorted by name. */
   async function listMachines(vesselId) {
     const machines = await database.selectRows(
-      "SELECT id, category, name, make, model, runningHours FROM machinery WHERE vesselId = ?",
+      `SELECT id, category, name, make, model, runningHours, searchText FROM machinery
+       WHERE vesselId = ?`,
       [vesselId],
     );
     return machines.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
@@ -58,5 +60,6 @@ export function createMachineryService({ database, createId }) {
 
 function buildMachineColumns(input) {
   const fields = parseInput(machinerySchema, input);
-  return { ...fields, searchText: normalizeSearchText(fields.name) };
+  const { label } = getMachineryCategory(fields.category);
+  return { ...fields, searchText: normalizeSearchText(`${fields.name} ${label}`) };
 }

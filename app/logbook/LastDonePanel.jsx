@@ -8,9 +8,9 @@ import { formatDayAge } from "@/src/lib/logDays";
 import { capitalizeText, joinDetails } from "@/src/lib/text";
 
 /** The age of the latest maintenance entry that matches `query`. Renders nothing without one. */
-export default function LastDonePanel({ vesselId, query }) {
+export default function LastDonePanel({ vesselId, query, loadedEntries }) {
   const today = useToday();
-  const { data: entry } = useLastMaintenance(vesselId, query);
+  const entry = useLastMaintenance({ vesselId, query, loadedEntries });
   if (!entry) return null;
 
   return (

@@ -25,14 +25,16 @@ export default function LogSearchScreen() {
   const entriesQuery = useLogSearch({ vesselId: vessel.id, query, kind });
   const hasQuery = query.trim() !== "";
   const includesMaintenance = kind === null || kind === "maintenance";
-  const showsLastDone = hasQuery && includesMaintenance && entriesQuery.data?.length > 0;
+  const showsLastDone = hasQuery && includesMaintenance;
   const clearKindAction = kind && { label: "Show all kinds", onPress: () => setKind(null) };
 
   const header = (
     <>
       <ReadOnlyBanner />
       <FilterChips options={KIND_FILTERS} value={kind} onChange={setKind} />
-      {showsLastDone ? <LastDonePanel vesselId={vessel.id} query={query} /> : null}
+      {showsLastDone ? (
+        <LastDonePanel vesselId={vessel.id} query={query} loadedEntries={entriesQuery.data} />
+      ) : null}
     </>
   );
   const emptyState = hasQuery ? (

@@ -4,15 +4,15 @@ import { useToday } from "./useClock";
 import { useServiceMutation } from "./useServiceMutation";
 import { usePagedServiceQuery, useServiceQuery } from "./useServiceQuery";
 
-/** Keeps the screen from going blank while another day or search loads. */
-const KEEP_PREVIOUS_DATA = { placeholderData: keepPreviousData };
-
 export function useLogEntry(entryId) {
   return useServiceQuery("logbook", "getEntry", [entryId]);
 }
 
+/** Keeps the previous entries while another `date` loads, so the screen does not go blank. */
 export function useDayEntries(vesselId, date) {
-  return useServiceQuery("logbook", "listEntries", [{ vesselId, date }], KEEP_PREVIOUS_DATA);
+  return useServiceQuery("logbook", "listEntries", [{ vesselId, date }], {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useLoggedDays({ vesselId, firstDay, lastDay }) {
@@ -23,9 +23,19 @@ export function useLogSearch({ vesselId, query, kind }) {
   return usePagedServiceQuery("logbook", "searchEntries", [{ vesselId, query, kind }]);
 }
 
-export function useLastMaintenance(vesselId, query) {
-  const parameters = [{ vesselId, query, today: useToday() }];
-  return useServiceQuery("logbook", "findLastMaintenance", parameters, KEEP_PREVIOUS_DATA);
+/**
+ * Returns the latest maintenance entry up to today that matches `query`, if any. It queries only
+ * when `loadedEntries`, the search's pages so far, have hits but no such entry.
+ */
+export function useLastMaintenance({ vesselId, query, loadedEntries }) {
+  const today = useToday();
+  const loadedEntry = loadedEntries.find(
+    ({ kind, date }) => kind === "maintenance" && date <= today,
+  );
+  const { data } = useServiceQuery("logbook", "findLastMaintenance", [{ vesselId, query, today }], {
+    enabled: loadedEntries.length > 0 && !loadedEntry,
+  });
+  return loadedEntry ?? data;
 }
 
 export function useMachineEntries(machineryId) {

@@ -85,9 +85,11 @@ it("explains why a read-only vessel takes no entry", async () => {
   expect(screen.getByText("This vessel is read-only")).toBeOnTheScreen();
 });
 
-it("shows when a searched job was last done", async () => {
+it.each([1, 45])("shows when a job was last done, behind %i later hits", async (hitCount) => {
   await createTestLogEntry(workspace, { date: "2027-03-10" });
-  await createTestLogEntry(workspace, { kind: "outstanding", text: "Purifier bowl vibrates" });
+  for (let index = 0; index < hitCount; index += 1) {
+    await createTestLogEntry(workspace, { kind: "watchNote", text: "Purifier bowl vibrates" });
+  }
   await renderLogbook(workspace);
 
   await pressButton("Search the logbook");

@@ -15,6 +15,7 @@ import BunkerTankField from "./BunkerTankField";
 import CalculationLoader from "./CalculationLoader";
 import CalculatorFrame from "./CalculatorFrame";
 import CorrectionFields from "./CorrectionFields";
+import { useCalculationSaving } from "./useCalculationSaving";
 import { useCalculatorForm } from "./useCalculatorForm";
 
 const TITLE = "Bunker calculator";
@@ -36,8 +37,8 @@ export default function BunkerCalculatorScreen({ route }) {
     <QueryScreen query={tanksQuery} title={TITLE}>
       {(tanks) => (
         <CalculationLoader calculationId={calculationId} title={TITLE}>
-          {(calculation) => (
-            <BunkerCalculator tanks={tanks} initialTankId={tankId} calculation={calculation} />
+          {(savedProps) => (
+            <BunkerCalculator tanks={tanks} initialTankId={tankId} {...savedProps} />
           )}
         </CalculationLoader>
       )}
@@ -45,7 +46,7 @@ export default function BunkerCalculatorScreen({ route }) {
   );
 }
 
-function BunkerCalculator({ tanks, initialTankId, calculation }) {
+function BunkerCalculator({ tanks, initialTankId, calculation, onSaved }) {
   const form = useCalculatorForm(calculation?.inputs ?? buildInitialValues(tanks, initialTankId));
   const { values, setFieldValue } = form;
   // A saved calculation can name a tank that has since been deleted.
@@ -53,6 +54,15 @@ function BunkerCalculator({ tanks, initialTankId, calculation }) {
   const tank = tankQuery.data ?? null;
   const evaluation = evaluateBunker(tank, values);
   const { errors, outputs } = evaluation;
+  const saving = useCalculationSaving({
+    kind: "bunker",
+    defaultTitle: tank?.name ?? "Bunker quantity",
+    form,
+    result: outputs && { outputs, resultText: formatQuantity(outputs.massInAirT, "t", 2) },
+    areTanksLoaded: !tankQuery.isFetching,
+    calculation,
+    onSaved,
+  });
 
   function applyTankDefaults(tankId) {
     if (tankId === null) return;
@@ -63,20 +73,12 @@ function BunkerCalculator({ tanks, initialTankId, calculation }) {
 
   return (
     <CalculatorFrame
-      kind="bunker"
       title={TITLE}
-      defaultRecordTitle={tank?.name ?? "Bunker quantity"}
       form={form}
-      calculation={calculation}
-      notes={BUNKER_NOTES}
+      saving={saving}
       panel={buildPanel(evaluation)}
-      result={
-        outputs && {
-          outputs,
-          resultText: formatQuantity(outputs.massInAirT, "t", 2),
-          steps: buildBunkerSteps(tank, evaluation),
-        }
-      }
+      steps={outputs ? buildBunkerSteps(tank, evaluation) : []}
+      notes={BUNKER_NOTES}
     >
       <SegmentedControl
         label="Measured by"

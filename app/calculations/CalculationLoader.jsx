@@ -1,17 +1,31 @@
+import { useState } from "react";
+
 import QueryScreen from "@/src/components/QueryScreen";
 import { useCalculation } from "@/src/hooks/useCalculations";
 
-/** Renders `children(calculation)`: the saved record of `calculationId`, or null without an id. */
+/**
+ * Renders `children({ calculation, onSaved })`, which useCalculationSaving takes. `calculation` is
+ * the record of `calculationId`, or null without an id, and then follows each save.
+ */
 export default function CalculationLoader({ calculationId, title, children }) {
-  if (!calculationId) return children(null);
+  const [savedCalculation, setSavedCalculation] = useState(null);
+
+  function renderChildren(openedCalculation) {
+    return children({
+      calculation: savedCalculation ?? openedCalculation,
+      onSaved: setSavedCalculation,
+    });
+  }
+
+  if (!calculationId) return renderChildren(null);
   return (
-    <SavedCalculation calculationId={calculationId} title={title}>
-      {children}
-    </SavedCalculation>
+    <OpenedCalculation calculationId={calculationId} title={title}>
+      {renderChildren}
+    </OpenedCalculation>
   );
 }
 
-function SavedCalculation({ calculationId, title, children }) {
+function OpenedCalculation({ calculationId, title, children }) {
   const calculationQuery = useCalculation(calculationId);
   return (
     <QueryScreen query={calculationQuery} title={title}>

@@ -1,8 +1,8 @@
 import AppText from "@/src/components/AppText";
 import Banner from "@/src/components/Banner";
-import Button from "@/src/components/Button";
 import TextField from "@/src/components/fields/TextField";
 import FormScreen from "@/src/components/FormScreen";
+import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import ResultPanel from "@/src/components/ResultPanel";
 import WorkingCard from "@/src/components/WorkingCard";
 import { useDiscardGuard } from "@/src/hooks/useDiscardGuard";
@@ -10,61 +10,28 @@ import { useSheets } from "@/src/hooks/useSheets";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { VERIFICATION_NOTICE } from "@/src/lib/notices";
 
-import { useCalculationSaving } from "./useCalculationSaving";
+import SaveButtons from "./SaveButtons";
 
 /**
  * The screen around a calculator's fields: the pinned result, the working, the title and saving.
  *
- * - `form` comes from useCalculatorForm and has a `title` field. Its text is saved as the inputs.
- * - `calculation` is the saved record that was opened, or null.
- * - `panel` holds the props of ResultPanel.
- * - `result` is `{ outputs, resultText, steps }`, or null while an input is invalid.
+ * - `form` comes from useCalculatorForm, and `saving` from useCalculationSaving.
+ * - `panel` holds the props of ResultPanel, and `steps` and `notes` those of WorkingCard.
+ * - `footer` replaces the standard save buttons.
  */
 export default function CalculatorFrame({
-  kind,
   title,
-  defaultRecordTitle = title,
   form,
-  calculation,
+  saving,
   panel,
-  result,
+  steps = [],
   notes,
+  footer,
   children,
 }) {
   const vessel = useActiveVessel();
   const { openSheet } = useSheets();
-  const { values, isDirty } = form;
-  const { savedCalculation, saveAsNew, updateSaved } = useCalculationSaving({
-    initialCalculation: calculation,
-    record: {
-      kind,
-      title: values.title.trim() || defaultRecordTitle,
-      inputs: values,
-      outputs: result?.outputs,
-      resultText: result?.resultText,
-    },
-    onSaved: () => form.resetForm(values, { keepValues: true }),
-  });
-  useDiscardGuard(isDirty);
-
-  const isOutdated =
-    Boolean(savedCalculation) &&
-    !isDirty &&
-    JSON.stringify(savedCalculation.outputs) !== JSON.stringify(result?.outputs);
-  const canSaveAgain = Boolean(result) && (isDirty || isOutdated);
-  const footer = savedCalculation ? (
-    <>
-      <Button
-        label="Save as new"
-        variant="secondary"
-        isDisabled={!canSaveAgain}
-        onPress={saveAsNew}
-      />
-      <Button label="Update" isDisabled={!canSaveAgain} onPress={updateSaved} />
-    </>
-  ) : (
-    <Button label="Save to vessel" isDisabled={!result} onPress={saveAsNew} />
-  );
+  useDiscardGuard(form.isDirty);
 
   function openMethodNotes() {
     openSheet({
@@ -83,22 +50,24 @@ export default function CalculatorFrame({
         onPress: openMethodNotes,
       }}
       toolbar={<ResultPanel {...panel} />}
-      footer={footer}
+      footer={footer ?? <SaveButtons {...saving} />}
     >
-      {isOutdated ? (
+      <ReadOnlyBanner />
+      {saving.isOutdated ? (
         <Banner
           tone="warning"
-          title={`Saved as ${savedCalculation.resultText}.`}
-          message="The tank has changed since. The saved result stays until you press Update."
+          title={`Saved as ${saving.calculation.resultText}.`}
+          message="Tank records have changed since. The saved result stays until you press Update."
         />
       ) : null}
       {children}
-      <WorkingCard steps={result?.steps ?? []} notes={notes} />
+      <WorkingCard steps={steps} notes={notes} />
       <TextField
         control={form.control}
         name="title"
         label="Title when saved"
-        placeholder={defaultRecordTitle}
+        placeholder={saving.defaultTitle}
+        errorMessage={saving.titleError}
         isLast
       />
     </FormScreen>

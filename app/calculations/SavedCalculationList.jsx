@@ -1,29 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { getTool } from "@/src/calculators/tools";
 import AppText from "@/src/components/AppText";
 import CardList from "@/src/components/CardList";
 import EmptyState from "@/src/components/EmptyState";
 import ListRow from "@/src/components/ListRow";
+import NoSearchResults from "@/src/components/NoSearchResults";
 import QueryContent from "@/src/components/QueryContent";
 import { useCalculationMutations, useCalculations } from "@/src/hooks/useCalculations";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { useDeleteAction } from "@/src/hooks/useDeleteAction";
 import { useSheets } from "@/src/hooks/useSheets";
 import { useActiveVessel } from "@/src/hooks/useVessels";
-import { capitalizeText } from "@/src/lib/text";
+import { capitalizeText, joinDetails } from "@/src/lib/text";
 
-export default function SavedCalculationList({ onShowCalculators }) {
+export default function SavedCalculationList({ query, onShowCalculators }) {
   const navigation = useNavigation();
   const vessel = useActiveVessel();
-  const calculationsQuery = useCalculations(vessel?.id ?? null);
+  const calculationsQuery = useCalculations(vessel?.id ?? null, query);
   const { deleteCalculation } = useCalculationMutations();
   const { openActions } = useSheets();
   const buildDeleteAction = useDeleteAction();
   const formatInstant = useInstantFormatter();
 
-  function openCalculation(calculation) {
-    navigation.navigate("BunkerCalculator", { calculationId: calculation.id });
+  function openCalculation({ id, kind }) {
+    navigation.navigate(getTool(kind).routeName, { calculatorId: kind, calculationId: id });
   }
 
   function openCalculationActions(calculation) {
@@ -33,8 +35,7 @@ export default function SavedCalculationList({ onShowCalculators }) {
       actions: [
         { label: "Edit", icon: "create-outline", onPress: () => openCalculation(calculation) },
         buildDeleteAction({
-          noun: "calculation",
-          message: `"${calculation.title}" and its figures will be deleted.`,
+          ...describeDeletion(calculation),
           onDelete: () => deleteCalculation(calculation.id),
         }),
       ],
@@ -42,10 +43,14 @@ export default function SavedCalculationList({ onShowCalculators }) {
   }
 
   function renderCalculation(calculation) {
+    const toolTitle = getTool(calculation.kind)?.title;
+    const timeText = calculation.recordedAt
+      ? `Recorded ${formatInstant(calculation.recordedAt)}`
+      : capitalizeText(formatInstant(calculation.updatedAt));
     return (
       <ListRow
         title={calculation.title}
-        subtitle={capitalizeText(formatInstant(calculation.updatedAt))}
+        subtitle={joinDetails([toolTitle !== calculation.title && toolTitle, timeText])}
         trailing={
           <AppText variant="figureBold" style={styles.result}>
             {calculation.resultText}
@@ -57,7 +62,9 @@ export default function SavedCalculationList({ onShowCalculators }) {
     );
   }
 
-  const emptyState = (
+  const emptyState = query.trim() ? (
+    <NoSearchResults query={query} />
+  ) : (
     <EmptyState
       icon="bookmark-outline"
       title="No saved calculations"
@@ -77,6 +84,15 @@ export default function SavedCalculationList({ onShowCalculators }) {
       )}
     </QueryContent>
   );
+}
+
+function describeDeletion({ title, resultText, recordedAt }) {
+  if (!recordedAt)
+    return { noun: "calculation", message: `"${title}" and its figures will be deleted.` };
+  return {
+    noun: "transfer",
+    message: `The transfer of ${resultText} will be undone. Both tanks' balances change, unless a tank has been sounded since.`,
+  };
 }
 
 const styles = StyleSheet.create({ result: { maxWidth: "55%", textAlign: "right" } });

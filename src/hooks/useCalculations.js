@@ -1,8 +1,10 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
 import { useServiceMutation } from "./useServiceMutation";
 import { usePagedServiceQuery, useServiceQuery } from "./useServiceQuery";
 
-export function useCalculations(vesselId) {
-  return usePagedServiceQuery("calculations", "listCalculations", [vesselId]);
+export function useCalculations(vesselId, query) {
+  return usePagedServiceQuery("calculations", "listCalculations", [vesselId, query]);
 }
 
 export function useCalculationCount(vesselId) {
@@ -11,6 +13,16 @@ export function useCalculationCount(vesselId) {
 
 export function useCalculation(calculationId) {
   return useServiceQuery("calculations", "getCalculation", [calculationId]);
+}
+
+/**
+ * Tanks with their balances before the transfer `calculationId`, which is null for a new one. The
+ * previous tanks stay while a save changes the id, so the form keeps its input.
+ */
+export function useTransferTanks(vesselId, calculationId) {
+  return useServiceQuery("calculations", "listTransferTanks", [vesselId, calculationId], {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useCalculationMutations() {

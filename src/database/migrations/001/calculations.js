@@ -7,6 +7,7 @@ CREATE TABLE calculations (
   inputs TEXT NOT NULL CHECK (json_valid(inputs)),
   outputs TEXT NOT NULL CHECK (json_valid(outputs)),
   resultText TEXT NOT NULL,
+  searchText TEXT NOT NULL DEFAULT '',
   updatedAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX calculationsByVessel ON calculations (vesselId, updatedAt);

@@ -1,0 +1,116 @@
+import {
+  buildTransferResult,
+  describeIoppRefusal,
+  evaluateTransfer,
+  listTransferWarnings,
+  TRANSFER_KIND,
+  TRANSFER_NOTES,
+} from "@/src/calculators/fuelQuantity/transfer";
+import Banner from "@/src/components/Banner";
+import NumberField from "@/src/components/fields/NumberField";
+import SelectField from "@/src/components/fields/SelectField";
+import { formatNumber, formatQuantity } from "@/src/lib/numbers";
+import { NAME_MAX_LENGTH } from "@/src/lib/schemas";
+import { buildTankOption } from "@/src/lib/tankContents";
+
+import CalculatorFrame from "./CalculatorFrame";
+import { TransferFooter, TransferStatus } from "./TransferActions";
+import TransferBalances from "./TransferBalances";
+import { useCalculationSaving } from "./useCalculationSaving";
+import { useCalculatorForm } from "./useCalculatorForm";
+
+export const TRANSFER_TITLE = "Internal transfer";
+const BLANK_VALUES = { sourceTankId: null, destinationTankId: null, quantityM3: "", title: "" };
+
+/** `tanks` have their balances before the transfer, which differ from `currentTanks` once it is recorded. */
+export default function TransferCalculator({
+  tanks,
+  currentTanks,
+  areTanksLoaded,
+  calculation,
+  onSaved,
+}) {
+  const form = useCalculatorForm({ ...BLANK_VALUES, ...calculation?.inputs });
+  const { errors, transfer } = evaluateTransfer(tanks, form.values);
+  const result = transfer && buildTransferResult(transfer);
+  const saving = useCalculationSaving({
+    kind: TRANSFER_KIND,
+    defaultTitle: buildDefaultTitle(transfer),
+    form,
+    result,
+    areTanksLoaded,
+    calculation,
+    onSaved,
+  });
+  const tankOptions = tanks.map(buildTankOption);
+
+  // A copy is not recorded, so it starts from the current balances.
+  function saveAsNew() {
+    const copy = evaluateTransfer(currentTanks, form.values).transfer;
+    return saving.saveAsNew(buildTransferResult(copy).outputs);
+  }
+
+  return (
+    <CalculatorFrame
+      title={TRANSFER_TITLE}
+      form={form}
+      saving={saving}
+      panel={buildPanel(transfer)}
+      steps={result?.steps}
+      notes={TRANSFER_NOTES}
+      footer={<TransferFooter transfer={transfer} saving={{ ...saving, saveAsNew }} />}
+    >
+      <TransferStatus transfer={transfer} saving={saving} />
+      <SelectField
+        {...form.getFieldProps("sourceTankId", errors)}
+        label="From tank"
+        options={tankOptions}
+      />
+      <SelectField
+        {...form.getFieldProps("destinationTankId", errors)}
+        label="To tank"
+        options={tankOptions}
+      />
+      <NumberField
+        {...form.getFieldProps("quantityM3", errors)}
+        label="Quantity"
+        unit="m³"
+        isLast
+      />
+      {transfer ? <TransferOutcome transfer={transfer} /> : null}
+    </CalculatorFrame>
+  );
+}
+
+function TransferOutcome({ transfer }) {
+  const ioppRefusal = describeIoppRefusal(transfer);
+  return (
+    <>
+      {listTransferWarnings(transfer).map((warning) => (
+        <Banner key={warning} tone="warning" message={warning} />
+      ))}
+      {ioppRefusal ? <Banner icon="book-outline" message={ioppRefusal} /> : null}
+      <TransferBalances transfer={transfer} />
+    </>
+  );
+}
+
+function buildDefaultTitle(transfer) {
+  if (!transfer) return TRANSFER_TITLE;
+  const title = `${transfer.source.tank.name} to ${transfer.destination.tank.name}`;
+  return title.length <= NAME_MAX_LENGTH ? title : TRANSFER_TITLE;
+}
+
+function buildPanel(transfer) {
+  const afterM3 = transfer?.destination.afterM3 ?? null;
+  const freeVolumeM3 = afterM3 === null ? null : transfer.destination.tank.capacityM3 - afterM3;
+  return {
+    label: "Receiving tank after",
+    value: formatNumber(afterM3, 3),
+    unit: "m³",
+    details: [
+      { label: "Room left in it", value: formatQuantity(freeVolumeM3, "m³", 3) },
+      { label: "Source tank after", value: formatQuantity(transfer?.source.afterM3, "m³", 3) },
+    ],
+  };
+}

@@ -1,0 +1,122 @@
+import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
+
+async function discardCalculator(page) {
+  await pressButton(page, "Back");
+  await pressButton(page, "Discard");
+}
+
+async function scrollToText(page, text) {
+  await page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+export const SCENARIOS = [
+  {
+    name: "calculator index",
+    async visitScreens(page, captureScreen) {
+      await openTab(page, "Tools");
+      await captureScreen("tools-index");
+      await pressButton(page, "Unit conversions");
+      await captureScreen("tools-category");
+      await pressButton(page, "Pressure units");
+      await fillFields(page, { Value: "7.5" });
+      await captureScreen("calculator-conversion");
+      await discardCalculator(page);
+      await pressButton(page, "Back");
+      await captureScreen("tools-recent");
+      await pressButton(page, "Search");
+      await fillFields(page, { "Search calculators": "visc" });
+      await captureScreen("tools-search");
+      await fillFields(page, { "Search calculators": "anchor" });
+      await captureScreen("tools-no-results");
+      await pressButton(page, "Close search");
+      await pressOption(page, "Saved");
+      await captureScreen("tools-saved");
+      await pressButton(page, "No.2 P with new bunkers");
+      await captureScreen("calculator-blend");
+      await pressButton(page, "Back");
+      await pressButton(page, "VLSFO preheat");
+      await captureScreen("calculator-estimate");
+      await pressButton(page, "Back");
+      await pressButton(page, "ME performance test");
+      await captureScreen("calculator-sfoc");
+      await pressButton(page, "Show working");
+      await scrollToText(page, "Hide working");
+      await captureScreen("calculator-working");
+    },
+  },
+  {
+    name: "calculator sketches",
+    async visitScreens(page, captureScreen) {
+      await openTab(page, "Tools");
+      await pressButton(page, "Tank geometry");
+      await pressButton(page, "Rectangular tank");
+      await captureScreen("sketch-blank");
+      await fillFields(page, {
+        "Length L": "4",
+        "Width W": "2.5",
+        "Height H": "3",
+        "Liquid level h": "1.2",
+      });
+      await captureScreen("sketch-rectangular");
+      await discardCalculator(page);
+      await pressButton(page, "Horizontal cylinder");
+      await selectOption(page, "Ends", "Torispherical");
+      await fillFields(page, {
+        "Liquid level h": "1.355",
+        "Diameter D": "2",
+        "Straight length L": "3.2",
+      });
+      await captureScreen("sketch-horizontal");
+      await discardCalculator(page);
+      await pressButton(page, "Vertical cylinder");
+      await pressOption(page, "Conical");
+      await fillFields(page, {
+        "Overall height H": "3",
+        "Bottom depth a": "0.6",
+        "Diameter D": "2",
+        "Liquid level h": "2.1",
+      });
+      await captureScreen("sketch-vertical");
+      await discardCalculator(page);
+      await pressButton(page, "Spherical tank");
+      await fillFields(page, { "Diameter D": "3", "Liquid level h": "3.2" });
+      await captureScreen("sketch-sphere-error");
+    },
+  },
+  {
+    name: "calculator transfer",
+    async visitScreens(page, captureScreen) {
+      await openTab(page, "Tools");
+      await pressButton(page, "Internal transfer");
+      await selectOption(page, "From tank", "MGO Storage Tank");
+      await selectOption(page, "To tank", "MGO Service Tank");
+      await fillFields(page, { Quantity: "22" });
+      await captureScreen("transfer-warning");
+      await fillFields(page, { Quantity: "2.5" });
+      await pressButton(page, "Save to vessel");
+      await page.getByText("Not recorded.").waitFor();
+      await captureScreen("transfer-saved");
+      await pressButton(page, /Record transfer/);
+      await captureScreen("transfer-confirmation");
+      await pressButton(page, /^Record$/);
+      await page.getByText("Transfer recorded.").waitFor();
+      await captureScreen("transfer-recorded");
+    },
+  },
+  {
+    name: "calculator without a vessel",
+    query: "data=empty",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Look around first");
+      await openTab(page, "Tools");
+      await pressButton(page, "Internal transfer");
+      await captureScreen("transfer-no-vessel");
+      await pressButton(page, "Back");
+      await pressOption(page, "Saved");
+      await captureScreen("tools-saved-empty");
+    },
+  },
+];

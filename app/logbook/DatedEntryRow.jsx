@@ -17,6 +17,8 @@ import EntryStatusChip from "./EntryStatusChip";
 /** An entry under its date and age. */
 export default function DatedEntryRow({ entry, onOpenActions }) {
   const today = useToday();
+  // The status chip identifies an outstanding entry.
+  const kindLabel = entry.kind === "outstanding" ? null : getLogKind(entry.kind).label;
   return (
     <Inline gap="none" align="stretch">
       <Touchable onPress={onOpenActions} onLongPress={onOpenActions} style={styles.content}>
@@ -28,7 +30,7 @@ export default function DatedEntryRow({ entry, onOpenActions }) {
         <Inline gap="sm">
           <EntryStatusChip entry={entry} />
           <AppText variant="secondary" style={styles.details}>
-            {joinDetails([getLogKind(entry.kind).label, describeEntryContext(entry)])}
+            {joinDetails([kindLabel, describeEntryContext(entry)])}
           </AppText>
         </Inline>
       </Touchable>

@@ -26,11 +26,16 @@ function buildTermCondition(columnName, term) {
   const letters = term.replace(/[./]/g, "");
   if (!ABBREVIATIONS.has(letters)) return buildSubstringCondition(columnName, term);
 
-  const spellings = ["", ".", "/"].map((separator) => [...letters].join(separator));
   return joinConditions("OR", [
     ...ABBREVIATIONS.get(letters).map((phrase) => buildSubstringCondition(columnName, phrase)),
-    ...spellings.map((spelling) => buildWordCondition(columnName, spelling)),
+    ...listSpellings(letters, term).map((spelling) => buildWordCondition(columnName, spelling)),
   ]);
+}
+
+/** Returns the typed `term` and the usual forms of its `letters`, such as "tc", "t.c" and "t/c". */
+function listSpellings(letters, term) {
+  const separators = letters.length === 2 ? ["", ".", "/"] : [""];
+  return [...new Set([term, ...separators.map((separator) => [...letters].join(separator))])];
 }
 
 function buildSubstringCondition(columnName, text) {

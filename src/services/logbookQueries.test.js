@@ -43,6 +43,7 @@ it.each([
   ["tc", "Washed the T/C", "Watch handed over"],
   ["LO purifier", "Cleaned lube oil purifier", "Cleaned fuel purifier pilot valves"],
   ["LO", "L.O. filter changed", "Low load"],
+  ["O.W.S.", "Tested the O.W.S. alarm", "Pump throws oil"],
   ["ME", "Indicator cards taken (ME)", "Meter read on time"],
 ])("matches the abbreviation in %s with %s and not with %s", async (query, text, otherText) => {
   await createEntries([{ text }, { text: otherText }]);

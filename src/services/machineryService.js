@@ -2,12 +2,9 @@ import { requireRecord } from "@/src/lib/errors";
 import { getMachineryCategory } from "@/src/lib/machineryCategories";
 import { machinerySchema, runningHoursSchema } from "@/src/lib/machinerySchema";
 import { parseInput } from "@/src/lib/schemas";
-import { normalizeSearchText } from "@/src/lib/text";
+import { compareNames, normalizeSearchText } from "@/src/lib/text";
 
 import { runRecordTransaction, runVesselTransaction } from "./vesselTransaction";
-
-/** Sorts "No.2" before "No.10". */
-const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
 
 export function createMachineryService({ database, createId }) {
   function runMachineTransaction(id, callback) {
@@ -21,7 +18,7 @@ export function createMachineryService({ database, createId }) {
        WHERE vesselId = ?`,
       [vesselId],
     );
-    return machines.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+    return machines.sort((first, second) => compareNames(first.name, second.name));
   }
 
   async function getMachine(id) {

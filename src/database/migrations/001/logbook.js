@@ -33,6 +33,7 @@ CREATE TABLE logEntries (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX logEntriesByDate ON logEntries (vesselId, date, createdAt);
+CREATE INDEX logEntriesByKind ON logEntries (vesselId, kind, date, resolvedOn);
 CREATE INDEX logEntriesByMachinery ON logEntries (machineryId, date, createdAt)
   WHERE machineryId IS NOT NULL;
 CREATE UNIQUE INDEX logEntriesByTask ON logEntries (sourceTaskId) WHERE sourceTaskId IS NOT NULL;

@@ -81,7 +81,7 @@ export function createFakeBilling({ mode: initialMode = "grants", ownedProductId
   async function restore() {
     await simulateConnection();
     if (mode === "refuses") throw createRefusalError("billingUnavailable");
-    return buildResponse();
+    return { outcome: "restored", ...buildResponse() };
   }
 
   function subscribeToPurchases(listener) {

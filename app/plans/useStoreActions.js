@@ -1,32 +1,37 @@
 import { useState } from "react";
 
 import { showToast } from "@/src/components/toast";
+import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useEntitlementMutations } from "@/src/hooks/useEntitlement";
 import { findTier } from "@/src/lib/storeProducts";
 import { formatPlanName, FREE_VESSEL_LIMIT } from "@/src/lib/vesselLimit";
 
 /**
- * Returns `startPurchase(productId)` and `startRestore()`. A success is confirmed with a toast. A
- * failure stays in `error` until the next attempt, because the store's own dialog can hide a toast.
+ * Returns the press handlers that call the store. A success is confirmed with a toast. A failure
+ * stays in `error` until the next attempt, because the store's own dialog can hide a toast.
  */
 export function useStoreActions() {
+  const { billing } = useAdapters();
   const { purchaseProduct, restorePurchases } = useEntitlementMutations();
   const [error, setError] = useState(null);
 
-  function startPurchase(productId) {
+  function captureError(promise) {
     setError(null);
-    return purchaseProduct(productId).then(
-      ({ outcome }) => confirmPurchase(productId, outcome),
-      setError,
-    );
+    return promise.catch(setError);
   }
 
-  function startRestore() {
-    setError(null);
-    return restorePurchases().then(confirmRestore, setError);
+  async function runPurchase(productId) {
+    const { outcome } = await purchaseProduct(productId);
+    confirmPurchase(productId, outcome);
   }
 
-  return { startPurchase, startRestore, error };
+  return {
+    error,
+    startPurchase: (productId) => captureError(runPurchase(productId)),
+    startRestore: () => captureError(restorePurchases().then(confirmRestore)),
+    openSubscriptionSettings: (productId) =>
+      captureError(billing.openSubscriptionSettings(productId)),
+  };
 }
 
 /** A cancellation is silent, and a pending payment has its own banner. */
@@ -39,7 +44,8 @@ function confirmPurchase(productId, outcome) {
   }
 }
 
-function confirmRestore({ vesselLimit, orbUnlocked }) {
+function confirmRestore({ outcome, entitlement: { vesselLimit, orbUnlocked } }) {
+  if (outcome === "cancelled") return;
   const names = [
     vesselLimit !== FREE_VESSEL_LIMIT &&
       `your plan for ${formatPlanName(vesselLimit).toLowerCase()}`,

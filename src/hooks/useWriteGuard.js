@@ -17,7 +17,7 @@ export function useWriteGuard() {
     return () =>
       openConfirmation({
         title: "This vessel is read-only",
-        message: `${vessel.name} is beyond your plan's vessel limit. You can still view and export its records.`,
+        message: `${vessel.name} is beyond your plan's vessel limit. You can still view and export its records. To edit it, subscribe or choose it in place of another vessel.`,
         confirmLabel: "See plans",
         cancelLabel: "Not now",
         confirmVariant: "primary",

@@ -6,6 +6,7 @@ const REFUSAL_MESSAGES = {
   productUnavailable: "This is not on sale for your store account or country.",
   alreadyOwned:
     "This has already been bought. Sign in to the store with the account that paid, then restore purchases.",
+  unconfirmed: "The purchase was not confirmed. If you were charged, restore purchases.",
   other: "Check your store account and payment method, then try again.",
 };
 

@@ -29,11 +29,11 @@ export function createEntitlementService({ database, clock, billing }) {
     return { outcome: response.outcome, ...(await applyResponse(response)) };
   }
 
-  /** Returns the entitlement that the store account owns. */
+  /** Returns `outcome` ("restored" or "cancelled") and the store account's `entitlement`. */
   async function restorePurchases() {
     const response = await billing.restore();
     await applyResponse(response, { isRestore: true });
-    return response.entitlement;
+    return { outcome: response.outcome, entitlement: response.entitlement };
   }
 
   /** Checks the store without any prompt. */

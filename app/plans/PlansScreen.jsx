@@ -17,7 +17,7 @@ import PlanSummary from "./PlanSummary";
 import { StoreErrorBanner } from "./StoreBanners";
 import SubscribeFooter from "./SubscribeFooter";
 import TierList from "./TierList";
-import { suggestTier } from "./tierSelection";
+import { isCurrentTier, suggestTier } from "./tierSelection";
 
 /** Route params: `{ reason: "vesselLimit" }` when the limit stopped the user from adding a vessel. */
 export default function PlansScreen({ route }) {
@@ -36,7 +36,7 @@ function Plans({ usage, isAddingVessel }) {
   const [pickedTier, setPickedTier] = useState(null);
   const tier = pickedTier ?? suggestTier(usage, { isAddingVessel });
   const footer =
-    isAddingVessel && hasVesselSlot(usage) ? (
+    isAddingVessel && hasVesselSlot(usage) && isCurrentTier(tier, usage) ? (
       <Button label="Add vessel" icon="add" onPress={() => navigation.replace("VesselForm")} />
     ) : (
       <SubscribeFooter tier={tier} usage={usage} catalog={catalog} />

@@ -15,7 +15,9 @@ export default function SubscribeFooter({ tier, usage, catalog }) {
   const { startPurchase, error } = useStoreActions();
   const product = catalog.findProduct(tier.productId);
   const pendingTier = TIERS.find(({ productId }) => catalog.findProduct(productId)?.isPending);
-  const canBuy = Boolean(product) && !isCurrentTier(tier, usage) && !pendingTier;
+  // A second tier bought during a pending payment would be billed as well.
+  const isOtherTierPending = Boolean(pendingTier) && pendingTier !== tier;
+  const canBuy = Boolean(product) && !isCurrentTier(tier, usage) && !isOtherTierPending;
   return (
     <Stack gap="sm" isFlexible>
       <StoreErrorBanner error={error} />

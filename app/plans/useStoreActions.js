@@ -34,11 +34,12 @@ export function useStoreActions() {
   };
 }
 
-/** A cancellation is silent, and a pending payment has its own banner. */
+/** A cancellation is silent. */
 function confirmPurchase(productId, outcome) {
   const tier = findTier(productId);
   const planName = tier && formatPlanName(tier.vesselLimit).toLowerCase();
   if (outcome === "scheduled") showToast(`Your plan changes to ${planName} at the next renewal.`);
+  if (outcome === "pending") showToast("Your order is with the store.");
   if (outcome === "purchased") {
     showToast(tier ? `Your plan now covers ${planName}.` : "ORB module unlocked.");
   }

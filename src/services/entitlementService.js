@@ -49,8 +49,9 @@ export function createEntitlementService({ database, clock, billing }) {
       await transaction.updateRow("entitlement", 1, merged);
       return ACCESS_FIELDS.some((field) => merged[field] !== cached[field]);
     });
-    // After the commit, so that the store delivers a purchase again when the write fails.
-    await billing.finishPurchases(response.unfinishedPurchases);
+    // After the commit, so that the store delivers a purchase again when the write fails. Not
+    // awaited, so that a slow acknowledgement does not delay what the user paid for.
+    billing.finishPurchases(response.unfinishedPurchases);
     return { hasChanged };
   }
 

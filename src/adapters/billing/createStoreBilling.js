@@ -9,7 +9,8 @@ import {
 } from "@/src/lib/storeProducts";
 
 import { requestPayment } from "./paymentDialog";
-import { isActivePurchase, readAccount } from "./storeAccount";
+import { createRecentPurchases } from "./recentPurchases";
+import { filterActivePurchases, findPurchaseState, readAccount } from "./storeAccount";
 import { applyTimeout, DIALOG_TIMEOUT_MS } from "./storeCalls";
 import { fetchCatalog } from "./storeCatalog";
 import { createStoreConnection } from "./storeConnection";
@@ -17,41 +18,29 @@ import { createStoreConnection } from "./storeConnection";
 /** The Billing interface (see docs/billing.md) on the App Store and Google Play. */
 export function createStoreBilling({ clock, androidPackageName }) {
   const listeners = new Set();
-  /** Paid purchases from events, by id, until they are finished. The account's list can lag them. */
-  const receivedPurchases = new Map();
-  /** iOS never lists a pending payment, so its product id is kept until the purchase arrives. */
-  const unlistedPendingIds = new Set();
+  const recent = createRecentPurchases(getNowMs);
   const { runOperation, runOnlineOperation } = createStoreConnection(receivePurchase);
-
-  function receivePurchase(storePurchase) {
-    if (storePurchase.purchaseState === "purchased") {
-      receivedPurchases.set(storePurchase.id, storePurchase);
-      unlistedPendingIds.delete(storePurchase.productId);
-    }
-    listeners.forEach((listener) => listener());
-  }
 
   function getNowMs() {
     return clock.getNow().getTime();
   }
 
-  function filterActive(purchases) {
-    return purchases.filter((storePurchase) => isActivePurchase(storePurchase, getNowMs()));
+  function receivePurchase(purchase) {
+    recent.addPurchase(purchase);
+    listeners.forEach((listener) => listener());
   }
 
-  function buildResponse({ purchases, isConclusive = false }) {
-    const received = [...receivedPurchases.values()];
-    // An acknowledgement can fail without an error, so each response repeats the missing ones.
-    const unacknowledged = filterActive(purchases).filter(
-      ({ id, isAcknowledgedAndroid }) =>
-        isAcknowledgedAndroid === false && !receivedPurchases.has(id),
+  function buildResponse({ purchases, isConclusive }) {
+    const activePurchases = filterActivePurchases(
+      [...recent.listRetained(), ...purchases],
+      getNowMs(),
     );
+    // An acknowledgement can fail without an error, so each response repeats the missing ones.
+    const unfinished = [...recent.listUnfinished(), ...purchases.filter(isUnacknowledged)];
     return {
-      entitlement: buildEntitlement(filterActive([...received, ...purchases])),
+      entitlement: buildEntitlement(activePurchases),
       isConclusive,
-      unfinishedPurchases: [...received, ...unacknowledged].filter(({ productId }) =>
-        PRODUCT_IDS.includes(productId),
-      ),
+      unfinishedPurchases: unfinished.filter(({ productId }) => PRODUCT_IDS.includes(productId)),
     };
   }
 
@@ -59,67 +48,57 @@ export function createStoreBilling({ clock, androidPackageName }) {
     return buildResponse(await readAccount(getNowMs()));
   }
 
+  function readCatalogAndAccount(productIds) {
+    return Promise.all([fetchCatalog(productIds), readAccount(getNowMs())]);
+  }
+
   async function getProducts() {
-    const [catalog, account] = await Promise.all([
-      fetchCatalog(PRODUCT_IDS),
-      readAccount(getNowMs()),
-    ]);
+    const [catalog, account] = await readCatalogAndAccount(PRODUCT_IDS);
     const products = catalog.map(({ id, displayPrice, period }) => {
-      const isPending = unlistedPendingIds.has(id) || hasPendingPayment(account.purchases, id);
+      const state = findPurchaseState(account.purchases, id, getNowMs());
+      const isPending = state ? state === "pending" : recent.pendingProductIds.has(id);
       return { id, displayPrice, period, isPending };
     });
     return { products, ...buildResponse(account) };
   }
 
-  async function purchase(productId) {
-    const [[product], account] = await Promise.all([
-      fetchCatalog([productId]),
-      readAccount(getNowMs()),
-    ]);
-    const ownedPurchases = filterActive(account.purchases);
-    const knownOutcome = findOutcome(account.purchases, productId);
-    if (knownOutcome) return { outcome: knownOutcome, ...buildResponse(account) };
-
-    const payment = await requestPayment(product, findSubscription(ownedPurchases));
-    if (payment.status === "alreadyOwned") return recoverPurchase(productId);
-    if (payment.status === "pending") unlistedPendingIds.add(productId);
-    if (payment.status !== "completed")
-      return { outcome: payment.status, ...buildResponse(account) };
-
-    payment.purchases.forEach(receivePurchase);
-    const outcome = isDowngrade(productId, buildEntitlement(ownedPurchases).vesselLimit)
-      ? "scheduled"
-      : findOutcome(payment.purchases, productId);
-    if (!outcome) throw createRefusalError("unconfirmed");
-    return { outcome, ...buildResponse({ purchases: account.purchases }) };
-  }
-
-  async function recoverPurchase(productId) {
-    const account = await readAccount(getNowMs());
-    const outcome = findOutcome(account.purchases, productId);
-    if (!outcome) throw createRefusalError("alreadyOwned");
+  async function purchaseProduct(productId) {
+    const [[product], account] = await readCatalogAndAccount([productId]);
+    const outcome =
+      findPurchaseState(account.purchases, productId, getNowMs()) ??
+      (await payForProduct(product, filterActivePurchases(account.purchases, getNowMs())));
     return { outcome, ...buildResponse(account) };
   }
 
-  function findOutcome(purchases, productId) {
-    if (filterActive(purchases).some((owned) => owned.productId === productId)) return "purchased";
-    return hasPendingPayment(purchases, productId) ? "pending" : null;
+  async function payForProduct(product, ownedPurchases) {
+    recent.pendingProductIds.delete(product.id);
+    const { status, purchases } = await requestPayment(product, findSubscription(ownedPurchases));
+    if (status === "pending") recent.pendingProductIds.add(product.id);
+    if (status === "pending" || status === "cancelled") return status;
+
+    const isAlreadyOwned = status === "alreadyOwned";
+    const results = isAlreadyOwned ? (await readAccount(getNowMs())).purchases : purchases;
+    results.forEach(recent.addPurchase);
+    // Both stores answer a downgrade with the old tier's purchase, which lasts until the renewal.
+    if (isDowngrade(product.id, buildEntitlement(ownedPurchases).vesselLimit)) return "scheduled";
+    const state = findPurchaseState(results, product.id, getNowMs());
+    if (!state) throw createRefusalError(isAlreadyOwned ? "alreadyOwned" : "unconfirmed");
+    return state;
   }
 
-  async function restore() {
+  async function restoreAccount() {
     try {
       await applyTimeout(restorePurchases(), DIALOG_TIMEOUT_MS);
     } catch (error) {
       if (error.code !== "user-cancelled") throw error;
-      return { outcome: "cancelled", ...buildResponse({ purchases: [] }) };
+      return { outcome: "cancelled", ...buildResponse({ purchases: [], isConclusive: false }) };
     }
     return { outcome: "restored", ...(await getEntitlement()) };
   }
 
-  /** Never rejects: the store reports an unfinished purchase again, which repeats this call. */
-  function finishPurchases(purchases) {
-    purchases.forEach(({ id }) => receivedPurchases.delete(id));
-    return Promise.allSettled(purchases.map(finishPurchase));
+  function finishPurchase(purchase) {
+    recent.markFinished(purchase);
+    return applyTimeout(finishTransaction({ purchase, isConsumable: false }));
   }
 
   function subscribeToPurchases(listener) {
@@ -134,21 +113,21 @@ export function createStoreBilling({ clock, androidPackageName }) {
 
   return {
     getProducts: () => runOnlineOperation(getProducts),
-    purchase: (productId) => runOnlineOperation(() => purchase(productId)),
-    restore: () => runOnlineOperation(restore),
+    purchase: (productId) => runOnlineOperation(() => purchaseProduct(productId)),
+    restore: () => runOnlineOperation(restoreAccount),
     getEntitlement: () => runOperation(getEntitlement),
-    finishPurchases,
+    // A failure needs no handling, because the store reports an unfinished purchase again.
+    finishPurchases: (purchases) =>
+      Promise.allSettled(removeDuplicates(purchases).map(finishPurchase)),
     subscribeToPurchases,
     openSubscriptionSettings,
   };
 }
 
-function hasPendingPayment(purchases, productId) {
-  return purchases.some(
-    (purchase) => purchase.productId === productId && purchase.purchaseState === "pending",
-  );
+function isUnacknowledged({ purchaseState, isAcknowledgedAndroid }) {
+  return purchaseState === "purchased" && isAcknowledgedAndroid === false;
 }
 
-function finishPurchase(purchase) {
-  return applyTimeout(finishTransaction({ purchase, isConsumable: false }));
+function removeDuplicates(purchases) {
+  return [...new Map(purchases.map((purchase) => [purchase.id, purchase])).values()];
 }

@@ -18,7 +18,18 @@ export async function readAccount(nowMs) {
   return { purchases, isConclusive };
 }
 
-export function isActivePurchase(purchase, nowMs) {
+export function filterActivePurchases(purchases, nowMs) {
+  return purchases.filter((purchase) => isActivePurchase(purchase, nowMs));
+}
+
+/** Returns "purchased" or "pending" for `productId`, or null when `purchases` hold neither. */
+export function findPurchaseState(purchases, productId, nowMs) {
+  const matches = purchases.filter((purchase) => purchase.productId === productId);
+  if (matches.some((purchase) => isActivePurchase(purchase, nowMs))) return "purchased";
+  return matches.some((purchase) => purchase.purchaseState === "pending") ? "pending" : null;
+}
+
+function isActivePurchase(purchase, nowMs) {
   return (
     purchase.purchaseState === "purchased" &&
     !purchase.isSuspendedAndroid &&

@@ -1,0 +1,93 @@
+import { formatQuantity, roundToDecimals } from "@/src/lib/numbers";
+
+import { OPERATIONS } from "../operations";
+import { formatDuration, formatVolume, roundQuantity } from "../wording";
+
+const MIN_TOLERANCE_M3 = 0.05;
+const TOLERANCE_FRACTION = 0.01;
+const BURNER_RATING = {
+  checkId: "incineratorRateExceeded",
+  unit: "L/h",
+  unitsPerM3: 1000,
+  decimalCount: 1,
+};
+const RATINGS = {
+  separator: {
+    checkId: "separatorRateExceeded",
+    settingName: "separatorRateM3PerH",
+    unit: "m³/h",
+    unitsPerM3: 1,
+    decimalCount: 3,
+  },
+  incinerator: { ...BURNER_RATING, settingName: "incineratorRateLPerH" },
+  boiler: { ...BURNER_RATING, settingName: "boilerRateLPerH" },
+};
+
+export function checkRange({ tankId, name, capacityM3, afterM3 }) {
+  if (afterM3 === null || (afterM3 >= 0 && afterM3 <= capacityM3)) return null;
+  const contentText = `${name} comes to ${formatVolume(afterM3)}`;
+  return {
+    checkId: "retainedOutOfRange",
+    tankId,
+    title: afterM3 < 0 ? "The balance goes below 0." : "The balance goes above capacity.",
+    message:
+      afterM3 < 0
+        ? `${contentText}. Check the quantity, or enter a sounding.`
+        : `${contentText}, and its capacity is ${formatVolume(capacityM3)}.`,
+  };
+}
+
+export function checkRate({ operation, input, startedAt, stoppedAt }, settings) {
+  const { equipment } = OPERATIONS[operation];
+  if (!equipment || !input.quantityM3) return null;
+  const { checkId, settingName, unit, unitsPerM3, decimalCount } = RATINGS[equipment];
+  const ratedRate = settings[settingName];
+  if (ratedRate === null) {
+    return {
+      checkId: "rateNotChecked",
+      isReminder: true,
+      title: "Rate not checked.",
+      message: `The ${equipment}'s rating is not in the ORB settings.`,
+    };
+  }
+
+  const durationMinutes = (Date.parse(stoppedAt) - Date.parse(startedAt)) / 60_000;
+  const rate = roundToDecimals((input.quantityM3 * unitsPerM3 * 60) / durationMinutes, 6);
+  if (rate <= ratedRate) return null;
+  const rateText = formatQuantity(roundToDecimals(rate, decimalCount), unit);
+  return {
+    checkId,
+    title: `Faster than the ${equipment}'s rating.`,
+    message: `${formatVolume(input.quantityM3)} in ${formatDuration(durationMinutes)} is ${rateText}; it is rated ${formatQuantity(ratedRate, unit)}.`,
+  };
+}
+
+/**
+ * `bookM3` is the tank's content after its previous entry. An inspector reads only the book, so a
+ * fall from that figure warns even when a sounding in between has already set the balance.
+ */
+export function checkDecrease(change, { ioppSection, bookM3 }) {
+  if (!ioppSection) return null;
+  const toleranceM3 = Math.max(
+    MIN_TOLERANCE_M3,
+    roundQuantity(change.capacityM3 * TOLERANCE_FRACTION),
+  );
+  const decrease = [
+    { expectedM3: bookM3, actualM3: change.beforeM3, basisText: "its previous entry left" },
+    { expectedM3: change.balanceM3, actualM3: change.beforeM3, basisText: "its balance was" },
+    { expectedM3: change.calculatedM3, actualM3: change.afterM3, basisText: "the figures give" },
+  ].find(
+    ({ expectedM3, actualM3 }) =>
+      expectedM3 !== null &&
+      actualM3 !== null &&
+      roundQuantity(expectedM3 - actualM3) > toleranceM3,
+  );
+  if (!decrease) return null;
+
+  const { expectedM3, actualM3, basisText } = decrease;
+  return {
+    checkId: "unexplainedDecrease",
+    title: `${formatVolume(expectedM3 - actualM3)} is not accounted for.`,
+    message: `${change.name} holds ${formatVolume(actualM3)}, but ${basisText} ${formatVolume(expectedM3)}. Check the sounding, and whether an operation is missing.`,
+  };
+}

@@ -1,0 +1,67 @@
+import { getWallTime } from "@/src/lib/timeZones";
+
+import { getBatchIndex } from "../tankEvents";
+
+// These fragments need a row named `position`, with the tankId, sortMinute, batchIndex and
+// orbEntryId of an entry's events. They ignore that entry's own events.
+const IS_EARLIER = `tankId = position.tankId AND orbEntryId IS NOT position.orbEntryId
+  AND (sortMinute, batchIndex) < (position.sortMinute, position.batchIndex)`;
+const LATEST_ONLY = "ORDER BY sortMinute DESC, batchIndex DESC, eventIndex DESC LIMIT 1";
+const BALANCE_BEFORE = `(
+  SELECT round(measurement.volumeM3 + (
+    SELECT total(volumeM3) FROM tankEvents WHERE ${IS_EARLIER}
+      AND (sortMinute, batchIndex, eventIndex)
+        > (measurement.sortMinute, measurement.batchIndex, measurement.eventIndex)
+  ), 6) + 0.0
+  FROM tankEvents AS measurement WHERE ${IS_EARLIER} AND isMeasurement ${LATEST_ONLY}
+)`;
+
+/**
+ * A column for a query on orbEntries: a JSON object of the balance that each of the entry's tanks
+ * has before it, by tank id, according to the events stored now.
+ */
+export const CURRENT_BALANCES_COLUMN = `(
+  SELECT json_group_object(position.tankId, ${BALANCE_BEFORE}) FROM tankEvents AS position
+  WHERE position.orbEntryId = orbEntries.id AND NOT position.isMeasurement
+) AS currentBalances`;
+
+/**
+ * Returns the vessel's tanks as they stood just before an entry at `occurredAt`. `entryId` is
+ * undefined for a new entry. Besides `balanceM3`, each tank has these, or null:
+ *   bookM3         its content after its previous ORB entry
+ *   soundedAt      the time of the sounding that gave the balance, when no event followed it
+ *   inventoryDay   the day of its latest item C 11.3
+ */
+export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId = "" }) {
+  const batchIndex = await getBatchIndex(reader, { columnName: "orbEntryId", id: entryId });
+  const rows = await reader.selectRows(
+    `WITH position AS (
+       SELECT id AS tankId, ? AS sortMinute, ? AS batchIndex, ? AS orbEntryId
+       FROM tanks WHERE vesselId = ?
+     )
+     SELECT tanks.*, ${BALANCE_BEFORE} AS balanceM3,
+       tanks.id IN (SELECT tankId FROM soundingTables) AS hasSoundingTable,
+       (SELECT iif(isMeasurement AND kind IN ('sounding', 'survey'), occurredAt, NULL)
+        FROM tankEvents WHERE ${IS_EARLIER} ${LATEST_ONLY}) AS soundedAt,
+       (SELECT value ->> 'afterM3' FROM json_each(previousEntry.tankChanges)
+        WHERE value ->> 'tankId' = tanks.id) AS bookM3,
+       inventory.occurredAt AS inventoryAt, inventory.input ->> 'timeZone' AS inventoryTimeZone
+     FROM position JOIN tanks ON tanks.id = position.tankId
+     LEFT JOIN orbEntries AS previousEntry ON previousEntry.id = iif(tanks.ioppSection IS NOT NULL, (
+       SELECT orbEntryId FROM tankEvents WHERE ${IS_EARLIER} AND orbEntryId IS NOT NULL ${LATEST_ONLY}
+     ), NULL)
+     LEFT JOIN orbEntries AS inventory ON inventory.id = iif(tanks.ioppSection = '3.1', (
+       SELECT id FROM orbEntries
+       WHERE vesselId = tanks.vesselId AND occurredAt <= ?
+         AND inventoryTankIds <> '[]' AND instr(inventoryTankIds, tanks.id)
+       ORDER BY occurredAt DESC LIMIT 1
+     ), NULL)
+     ORDER BY sortIndex`,
+    [occurredAt.slice(0, 16), batchIndex, entryId, vesselId, occurredAt],
+  );
+  return rows.map(({ inventoryAt, inventoryTimeZone, ...tank }) => ({
+    ...tank,
+    hasSoundingTable: tank.hasSoundingTable === 1,
+    inventoryDay: inventoryAt && getWallTime(inventoryAt, inventoryTimeZone).day,
+  }));
+}

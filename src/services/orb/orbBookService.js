@@ -1,0 +1,108 @@
+import { countDaysBetween } from "@/src/lib/dates";
+import { requireRecord } from "@/src/lib/errors";
+import { parseInput } from "@/src/lib/schemas";
+import { getWallTime } from "@/src/lib/timeZones";
+import { findWarnings } from "@/src/orb/checks";
+import { listOpenFollowUps } from "@/src/orb/checks/equipment";
+import { getInventoryDueDay } from "@/src/orb/checks/inventory";
+import { describeDifferences, describeTankEdits } from "@/src/orb/checks/recheck";
+import { getBookTimeZone, orbSettingsSchema } from "@/src/orb/settingsSchema";
+
+import { runVesselTransaction } from "../vesselTransaction";
+import { CURRENT_BALANCES_COLUMN, selectTanksBefore } from "./balanceQueries";
+import {
+  selectBookState,
+  selectCheckContext,
+  selectEntries,
+  selectNextDraftId,
+  selectOrbSettings,
+} from "./entryRows";
+
+/** Reads a vessel's saved entries and keeps its ORB settings. Reading needs no purchase. */
+export function createOrbBookService({ database, clock, createId }) {
+  function getOverview(vesselId) {
+    return database.runExclusive(async (reader) => {
+      const now = clock.getNow().toISOString();
+      const { firstEntryDay, stateEntries, settings } = await selectBookState(reader, vesselId);
+      const tanks = await selectTanksBefore(reader, vesselId, { occurredAt: now });
+      const bookDay = getWallTime(now, getBookTimeZone(settings, clock.getTimeZone())).day;
+      const dueDay = getInventoryDueDay({ tanks, firstEntryDay });
+      const { draftCount } = await reader.selectRow(
+        "SELECT count(*) AS draftCount FROM orbEntries WHERE vesselId = ? AND status = 'Draft'",
+        [vesselId],
+      );
+      return {
+        settings,
+        bookDay,
+        firstEntryDay,
+        draftCount,
+        nextDraftId: await selectNextDraftId(reader, vesselId),
+        followUps: listOpenFollowUps(stateEntries),
+        inventory: {
+          isRecorded: tanks.some((tank) => tank.inventoryDay),
+          dueDay,
+          remainingDayCount: dueDay && countDaysBetween(bookDay, dueDay),
+        },
+      };
+    });
+  }
+
+  /** Returns a page of summaries, latest first. */
+  async function listEntries(vesselId, { limit, offset }) {
+    const entries = await selectEntries(
+      database,
+      `SELECT id, date, code, operation, summary, status, tankChanges, ${CURRENT_BALANCES_COLUMN}
+       FROM orbEntries WHERE vesselId = ?
+       ORDER BY date DESC, bookedAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+      [vesselId, limit, offset],
+    );
+    return entries.map((entry) => ({ ...entry, differences: describeDifferences(entry) }));
+  }
+
+  /** Returns the printed text of the entries from `startDay` to `endDay`, in book order. */
+  function listPrintedEntries(vesselId, { startDay, endDay }) {
+    return selectEntries(
+      database,
+      `SELECT items, status FROM orbEntries WHERE vesselId = ? AND date BETWEEN ? AND ?
+       ORDER BY bookedAt, rowid`,
+      [vesselId, startDay, endDay],
+    );
+  }
+
+  /** Returns the entry as saved, with its `warnings` and `differences` against today's records. */
+  function getEntry(entryId) {
+    return database.runExclusive(async (reader) => {
+      const [entry] = await selectEntries(
+        reader,
+        `SELECT *, ${CURRENT_BALANCES_COLUMN} FROM orbEntries WHERE id = ?`,
+        [entryId],
+      );
+      const { vesselId, occurredAt } = requireRecord(entry, "orbEntries", entryId);
+      const tanks = await selectTanksBefore(reader, vesselId, { occurredAt, entryId });
+      const context = await selectCheckContext(reader, vesselId, entry);
+      return {
+        ...entry,
+        warnings: findWarnings(entry, { ...context, tanks }),
+        differences: [...describeDifferences(entry), ...describeTankEdits(entry, tanks)],
+        nextDraftId: await selectNextDraftId(reader, vesselId),
+      };
+    });
+  }
+
+  async function saveSettings(vesselId, input) {
+    const settings = parseInput(orbSettingsSchema, input);
+    await runVesselTransaction(database, vesselId, async (transaction) => {
+      await transaction.runStatement("DELETE FROM orbSettings WHERE vesselId = ?", [vesselId]);
+      await transaction.insertRow("orbSettings", { id: createId(), vesselId, ...settings });
+    });
+  }
+
+  return {
+    getOverview,
+    listEntries,
+    listPrintedEntries,
+    getEntry,
+    getSettings: (vesselId) => selectOrbSettings(database, vesselId),
+    saveSettings,
+  };
+}

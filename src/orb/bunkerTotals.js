@@ -1,5 +1,6 @@
 import { evaluateCorrection } from "@/src/calculators/bunker/evaluateBunker";
 import { calculateBunkerMass } from "@/src/lib/bunkerMass";
+import { UserFacingError } from "@/src/lib/errors";
 import { sumValues } from "@/src/lib/numbers";
 import { getTankContent } from "@/src/lib/tankContents";
 
@@ -16,6 +17,19 @@ export function getObservedDensityTPerM3({ density15TPerM3, temperatureC }, scop
   const correction = evaluateCorrection(null, { vcfMethod, density15TPerM3, temperatureC });
   if (correction.errors) return null;
   return calculateBunkerMass({ ...correction, observedVolumeM3: 1 }).massInAirT;
+}
+
+/** Returns a row's `gauging` for a sounded volume. `values` holds the density and the temperature. */
+export function convertSoundingToGauging(volumeM3, values, scope) {
+  const densityTPerM3 = getObservedDensityTPerM3(values, scope);
+  if (densityTPerM3 !== null) return { volumeM3, totalT: roundQuantity(volumeM3 * densityTPerM3) };
+  throw new UserFacingError(
+    `No VCF for density15TPerM3 ${values.density15TPerM3} at temperatureC ${values.temperatureC}`,
+    {
+      code: "invalidInput",
+      userMessage: "Enter the density and temperature first, so that the sounding gives tonnes.",
+    },
+  );
 }
 
 /** A row's gauged volume applies for as long as its total is the one that was gauged. */

@@ -1,5 +1,7 @@
+import { UserFacingError } from "@/src/lib/errors";
+
 import { getObservedDensityTPerM3, getRowVolumeM3 } from "./bunkerTotals";
-import { roundQuantity } from "./wording";
+import { formatVolume, roundQuantity } from "./wording";
 
 /** Returns `{ field, path, value }` for each tank that `input` names. `path` is its form path. */
 export function listTankReferences(operation, input) {
@@ -17,6 +19,22 @@ export function calculateContents({ balanceM3, deltaM3, soundedBeforeM3, sounded
   const beforeM3 = soundedBeforeM3 ?? roundQuantity(balanceM3);
   const calculatedM3 = beforeM3 === null ? null : roundQuantity(beforeM3 + deltaM3);
   return { beforeM3, calculatedM3, afterM3: soundedAfterM3 ?? calculatedM3 };
+}
+
+/** The quantity that took a tank from `beforeM3` to the sounded `afterM3`, in the direction of `sign`. */
+export function calculateSoundedQuantityM3({ beforeM3, afterM3, sign }) {
+  if (beforeM3 === null) {
+    throw new UserFacingError("beforeM3 is null", {
+      code: "invalidInput",
+      userMessage: "Enter what the tank held before the operation first.",
+    });
+  }
+  const quantityM3 = roundQuantity(sign * (roundQuantity(afterM3) - beforeM3));
+  if (quantityM3 > 0) return quantityM3;
+  throw new UserFacingError(`afterM3 ${afterM3} and beforeM3 ${beforeM3} contradict sign ${sign}`, {
+    code: "invalidInput",
+    userMessage: `The tank held ${formatVolume(beforeM3)} before, so it must hold ${sign < 0 ? "less" : "more"} now. Check the reading and the Before figure.`,
+  });
 }
 
 /** What the entry does to `tank`, whose balanceM3 is the one at the entry's position. */

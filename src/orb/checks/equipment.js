@@ -16,13 +16,18 @@ export const STATE_OPERATIONS = [
 
 export function checkDischarge({ operation, startedAt, stoppedAt }, stateEntries) {
   if (OPERATIONS[operation].equipment !== "separator") return null;
+
   // A failure or a sealing at the stop time is what ended the discharge.
-  const earlierEntries = stateEntries.filter(({ occurredAt }) =>
-    stoppedAt ? occurredAt < stoppedAt : occurredAt <= startedAt,
-  );
+  function isBeforeStop(instant) {
+    return stoppedAt ? instant < stoppedAt : instant <= startedAt;
+  }
+
+  const earlierEntries = stateEntries.filter((entry) => isBeforeStop(entry.occurredAt));
   const failure = findLatestEntry(earlierEntries, FAILURE_OPERATIONS);
   const valveEntry = findLatestEntry(earlierEntries, VALVE_OPERATIONS);
-  const hasFailed = failure && (!failure.input.restoredAt || failure.input.restoredAt > startedAt);
+  const hasFailed =
+    (failure && !failure.input.restoredAt) ||
+    stateEntries.some(({ input }) => input.restoredAt > startedAt && isBeforeStop(input.failedAt));
   const isSealed =
     valveEntry && (valveEntry.operation === "valveSealing" || valveEntry.occurredAt > startedAt);
   if (!hasFailed && !isSealed) return null;

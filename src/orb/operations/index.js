@@ -1,3 +1,5 @@
+import { normalizeSearchText, splitSearchTerms } from "@/src/lib/text";
+
 import * as bilge from "./bilge";
 import * as bunkering from "./bunkering";
 import * as equipment from "./equipment";
@@ -21,7 +23,7 @@ export const OPERATIONS = Object.fromEntries(
   ),
 );
 
-export const OPERATION_GROUPS = [
+const OPERATION_GROUPS = [
   {
     title: "Most used",
     operationIds: [
@@ -81,3 +83,23 @@ export const OPERATION_GROUPS = [
     ],
   },
 ];
+
+export function describeCode({ code, itemNumbers }) {
+  return itemNumbers ? `Code ${code} ${itemNumbers}` : `Code ${code}`;
+}
+
+/** Returns each group's `{ title, operations }`, with the operations that match every word of `query`. */
+export function searchOperationGroups(query) {
+  const terms = splitSearchTerms(query);
+  return OPERATION_GROUPS.map(({ title, operationIds }) => ({
+    title,
+    operations: operationIds
+      .map((id) => OPERATIONS[id])
+      .filter((operation) => {
+        const searchText = normalizeSearchText(
+          [operation.title, describeCode(operation), operation.equipment].join(" "),
+        );
+        return terms.every((term) => searchText.includes(term));
+      }),
+  }));
+}

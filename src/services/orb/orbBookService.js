@@ -1,13 +1,15 @@
 import { countDaysBetween } from "@/src/lib/dates";
 import { requireRecord } from "@/src/lib/errors";
 import { parseInput } from "@/src/lib/schemas";
-import { getWallTime } from "@/src/lib/timeZones";
+import { getToday, getWallTime } from "@/src/lib/timeZones";
 import { findWarnings } from "@/src/orb/checks";
 import { listOpenFollowUps } from "@/src/orb/checks/equipment";
 import { getInventoryDueDay } from "@/src/orb/checks/inventory";
 import { describeDifferences, describeTankEdits } from "@/src/orb/checks/recheck";
 import { getBookTimeZone, orbSettingsSchema } from "@/src/orb/settingsSchema";
+import { buildOrbReport } from "@/src/reports/buildOrbReport";
 
+import { selectTanks } from "../tankRows";
 import { runVesselTransaction } from "../vesselTransaction";
 import { CURRENT_BALANCES_COLUMN, selectTanksBefore } from "./balanceQueries";
 import {
@@ -33,6 +35,7 @@ export function createOrbBookService({ database, clock, createId }) {
       );
       return {
         settings,
+        ioppTanks: (await selectTanks(reader, vesselId)).filter((tank) => tank.ioppSection),
         bookDay,
         firstEntryDay,
         draftCount,
@@ -59,14 +62,17 @@ export function createOrbBookService({ database, clock, createId }) {
     return entries.map((entry) => ({ ...entry, differences: describeDifferences(entry) }));
   }
 
-  /** Returns the printed text of the entries from `startDay` to `endDay`, in book order. */
-  function listPrintedEntries(vesselId, { startDay, endDay }) {
-    return selectEntries(
+  /** Builds the PDF report of the entries from `startDay` to `endDay`, in book order. */
+  async function getReport(vesselId, { startDay, endDay }) {
+    const vessel = await database.selectRow("SELECT * FROM vessels WHERE id = ?", [vesselId]);
+    const entries = await selectEntries(
       database,
       `SELECT items, status FROM orbEntries WHERE vesselId = ? AND date BETWEEN ? AND ?
        ORDER BY bookedAt, rowid`,
       [vesselId, startDay, endDay],
     );
+    requireRecord(vessel, "vessels", vesselId);
+    return buildOrbReport({ vessel, entries, startDay, endDay, today: getToday(clock) });
   }
 
   /** Returns the entry as saved, with its `warnings` and `differences` against today's records. */
@@ -100,7 +106,7 @@ export function createOrbBookService({ database, clock, createId }) {
   return {
     getOverview,
     listEntries,
-    listPrintedEntries,
+    getReport,
     getEntry,
     getSettings: (vesselId) => selectOrbSettings(database, vesselId),
     saveSettings,

@@ -14,7 +14,7 @@ import { writeTankEvents } from "../tankEvents";
 import { selectTanks } from "../tankRows";
 import { runRecordTransaction, runVesselTransaction } from "../vesselTransaction";
 import { selectTanksBefore } from "./balanceQueries";
-import { selectCheckContext, selectNextDraftId, serializeEntry } from "./entryRows";
+import { selectCheckContext, serializeEntry } from "./entryRows";
 
 /**
  * Writes entries. `values` are those of entrySchema. A save with warnings rejects with an
@@ -86,7 +86,6 @@ export function createOrbEntryService({ database, clock, createId }) {
     await runDraftTransaction(id, (transaction) => transaction.deleteRow("orbEntries", id));
   }
 
-  /** Resolves to the id of the vessel's next draft, or null. */
   function markTranscribed(id) {
     return runDraftTransaction(id, async (transaction, row) => {
       const change = findNegativeRetained({ tankChanges: JSON.parse(row.tankChanges) });
@@ -100,7 +99,6 @@ export function createOrbEntryService({ database, clock, createId }) {
         );
       }
       await transaction.updateRow("orbEntries", id, { status: "Transcribed" });
-      return selectNextDraftId(transaction, row.vesselId);
     });
   }
 

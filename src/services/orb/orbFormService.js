@@ -3,6 +3,7 @@ import { OPERATIONS } from "@/src/orb/operations";
 import { getBookTimeZone } from "@/src/orb/settingsSchema";
 import { suggestInput } from "@/src/orb/suggestedInput";
 
+import { selectProfile } from "../profileService";
 import { selectTanksBefore } from "./balanceQueries";
 import { selectEntries, selectOrbSettings } from "./entryRows";
 
@@ -15,7 +16,14 @@ export function createOrbFormService({ database, clock }) {
       const { input, tanks } = entryId
         ? await selectSavedInput(reader, vesselId, entryId)
         : await selectNewInput(reader, vesselId, OPERATIONS[operation], now);
-      return { input: { recordedAt: now, ...input }, tanks, now };
+      const { name, rank } = await selectOfficer(reader, vesselId);
+      const signatories = {
+        officerName: name,
+        officerRank: rank,
+        recorderName: name,
+        recorderRank: rank,
+      };
+      return { input: { ...signatories, recordedAt: now, ...input }, tanks, now };
     });
   }
 
@@ -27,11 +35,6 @@ export function createOrbFormService({ database, clock }) {
       operation.continues &&
       (await selectLatestEntry(reader, vesselId, operation.continues.operation));
     const isAlreadyContinued = previousEntry?.occurredAt > continuedEntry?.occurredAt;
-    const lastOfficer = await reader.selectRow(
-      `SELECT input ->> 'officerName' AS officerName, input ->> 'officerRank' AS officerRank
-       FROM orbEntries WHERE vesselId = ? ORDER BY date DESC, bookedAt DESC LIMIT 1`,
-      [vesselId],
-    );
     const input = {
       ...suggestInput(operation, {
         now,
@@ -39,7 +42,6 @@ export function createOrbFormService({ database, clock }) {
         previousInput: previousEntry?.input,
         continuedInput: isAlreadyContinued ? undefined : continuedEntry?.input,
       }),
-      ...lastOfficer,
       timeBasis: settings.timeBasis,
       timeZone: getBookTimeZone(settings, clock.getTimeZone()),
     };
@@ -72,4 +74,16 @@ async function selectLatestEntry(reader, vesselId, operationId) {
     [vesselId, operationId],
   );
   return entry;
+}
+
+/** The user's profile or, while that has no name, the officer of the latest entry. */
+async function selectOfficer(reader, vesselId) {
+  const profile = await selectProfile(reader);
+  if (profile.name) return profile;
+  const lastOfficer = await reader.selectRow(
+    `SELECT input ->> 'officerName' AS name, input ->> 'officerRank' AS rank
+     FROM orbEntries WHERE vesselId = ? ORDER BY date DESC, bookedAt DESC LIMIT 1`,
+    [vesselId],
+  );
+  return lastOfficer ?? profile;
 }

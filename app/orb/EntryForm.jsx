@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { Keyboard } from "react-native";
+
+import Button from "@/src/components/Button";
+import FormScreen from "@/src/components/FormScreen";
+import { showToast } from "@/src/components/toast";
+import { useOrbMutations, useOrbPreview } from "@/src/hooks/useOrb";
+import { useRecordForm } from "@/src/hooks/useRecordForm";
+import { entrySchema } from "@/src/orb/entrySchema";
+
+import EntryFields from "./EntryFields";
+import EntryReview from "./EntryReview";
+import StepBar, { describeStep } from "./StepBar";
+
+/** The details step and the review step of a new draft, or of the draft `entryId`. */
+export default function EntryForm({ defaultValues, ...fieldProps }) {
+  const { vesselId, entryId, operation } = fieldProps;
+  const navigation = useNavigation();
+  const previewEntry = useOrbPreview();
+  const { createEntry, updateEntry } = useOrbMutations();
+  const [preview, setPreview] = useState(null);
+  const closeReview = useCallback(() => setPreview(null), []);
+  const form = useRecordForm({ schema: entrySchema, defaultValues, onSubmit: openReview });
+
+  async function openReview(input) {
+    setPreview(await previewEntry(vesselId, input, entryId));
+    Keyboard.dismiss();
+  }
+
+  async function submitDetails() {
+    try {
+      await form.submitForm();
+    } catch (error) {
+      Object.entries(error.fieldErrors ?? {}).forEach(([name, message], index) =>
+        form.setError(name, { message }, { shouldFocus: index === 0 }),
+      );
+      throw error;
+    }
+  }
+
+  async function saveDraft(options) {
+    const { input } = preview.entry;
+    await (entryId ? updateEntry(entryId, input, options) : createEntry(vesselId, input, options));
+    showToast("Draft saved.");
+    // The operation list is the first step of this flow, so it closes with the form.
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.pop(previousRoute.name === "OrbOperationList" ? 2 : 1);
+  }
+
+  function convertToMissedEntry() {
+    form.setValue("isMissed", true, { shouldDirty: true });
+    closeReview();
+    showToast("Say why it was missed, at the end of the form.", { tone: "accent" });
+  }
+
+  if (preview) {
+    return (
+      <EntryReview
+        {...preview}
+        onEdit={closeReview}
+        onSave={(options) => form.runUnguarded(() => saveDraft(options))}
+        onConvertToMissed={convertToMissedEntry}
+      />
+    );
+  }
+  return (
+    <FormScreen
+      title={operation.title}
+      subtitle={describeStep("Details")}
+      toolbar={<StepBar step="Details" />}
+      footer={<Button label="Review entry" onPress={submitDetails} />}
+    >
+      <EntryFields {...fieldProps} form={form} />
+    </FormScreen>
+  );
+}

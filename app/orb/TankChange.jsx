@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import AppText from "@/src/components/AppText";
+import Inline from "@/src/components/Inline";
+import LevelBar from "@/src/components/LevelBar";
+import Stack from "@/src/components/Stack";
+import StatusChip from "@/src/components/StatusChip";
+import { formatFigure, formatVolume } from "@/src/orb/wording";
+
+/** A tank's content before and after an entry. An unknown content is null. */
+export default function TankChange({ change: { name, capacityM3, beforeM3, afterM3 } }) {
+  const tone = afterM3 < 0 || afterM3 > capacityM3 ? "danger" : undefined;
+  const beforeText = beforeM3 === null ? "" : `${formatFigure(beforeM3)} → `;
+  return (
+    <Stack accessible gap="sm">
+      <Inline justify="space-between" gap="xs" wraps>
+        <AppText variant="rowTitle" style={styles.shrinkable}>
+          {name}
+        </AppText>
+        <Inline gap="sm" wraps style={styles.shrinkable}>
+          {tone ? <StatusChip tone={tone} label={afterM3 < 0 ? "Below 0" : "Overfull"} /> : null}
+          <AppText variant="figureSmall" color={tone}>
+            {afterM3 === null ? "Not sounded" : beforeText + formatVolume(afterM3)}
+          </AppText>
+        </Inline>
+      </Inline>
+      <LevelBar fraction={(afterM3 ?? 0) / capacityM3} color={tone} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

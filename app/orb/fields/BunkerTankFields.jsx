@@ -1,0 +1,88 @@
+import { useFieldArray, useWatch } from "react-hook-form";
+
+import Button from "@/src/components/Button";
+import Card from "@/src/components/Card";
+import NumberField from "@/src/components/fields/NumberField";
+import SelectField from "@/src/components/fields/SelectField";
+import TextButton from "@/src/components/TextButton";
+import { convertSoundingToGauging } from "@/src/orb/bunkerTotals";
+import { formatBunkerRow } from "@/src/orb/formValues";
+
+import SoundableField, { setQuantity } from "./SoundableField";
+import { buildTankOptions } from "./TankField";
+
+/** The tonnes moved and the total afterwards, for each tank of a bunkering or de-bunkering. */
+export default function BunkerTankFields({ form, field, tanks }) {
+  const {
+    fields: rows,
+    append,
+    remove,
+  } = useFieldArray({ control: form.control, name: field.name });
+  return (
+    <>
+      {rows.map((row, index) => (
+        <BunkerTankCard
+          key={row.id}
+          form={form}
+          field={field}
+          tanks={tanks}
+          index={index}
+          onRemove={rows.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {rows.length < tanks.filter(field.scope.includesTank).length ? (
+        <Button
+          label="Add another tank"
+          icon="add"
+          variant="secondary"
+          onPress={() => append(formatBunkerRow({}), { shouldFocus: false })}
+        />
+      ) : null}
+    </>
+  );
+}
+
+function BunkerTankCard({ form, field, tanks, index, onRemove }) {
+  const { control } = form;
+  const path = `${field.name}.${index}`;
+  const tankId = useWatch({ control, name: `${path}.tankId` });
+  const rowLabel = `Tank ${index + 1}`;
+
+  function applySounding(volumeM3) {
+    const gauging = convertSoundingToGauging(volumeM3, form.getValues(), field.scope);
+    form.setValue(`${path}.gauging`, gauging);
+    setQuantity(form, `${path}.totalT`, gauging.totalT);
+  }
+
+  return (
+    <Card>
+      <SelectField
+        control={control}
+        name={`${path}.tankId`}
+        label={rowLabel}
+        options={buildTankOptions(tanks, field.scope)}
+        onSelect={(nextTankId) => nextTankId !== tankId && form.setValue(`${path}.gauging`, null)}
+      />
+      <NumberField
+        control={control}
+        name={`${path}.quantityT`}
+        label={field.quantityLabel}
+        aria-label={`${rowLabel} ${field.quantityLabel.toLowerCase()}`}
+        unit="t"
+      />
+      <SoundableField
+        form={form}
+        name={`${path}.totalT`}
+        label="Now containing"
+        aria-label={`${rowLabel} now containing`}
+        unit="t"
+        tank={tanks.find(({ id }) => id === tankId)}
+        prompt="Sounding after the operation"
+        onSounding={applySounding}
+      />
+      {onRemove ? (
+        <TextButton label={`Remove ${rowLabel.toLowerCase()}`} onPress={onRemove} />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import Button from "@/src/components/Button";
+import { showToast } from "@/src/components/toast";
+import { useAppStore } from "@/src/contexts/WorkspaceContext";
+import { formatDay } from "@/src/lib/dates";
+import { formatCount, joinDetails } from "@/src/lib/text";
+import { getWallTime } from "@/src/lib/timeZones";
+import { formatVolume } from "@/src/orb/wording";
+
+import SoundableField, { setQuantity } from "./SoundableField";
+
+/** The measured content of each tank. The soundings of the inventory's day fill them on request. */
+export default function InventoryFields({ form, field, tanks, occurredAt }) {
+  const timeZone = useAppStore((state) => state.timeZone);
+  const inventoryDay = occurredAt && getWallTime(occurredAt, timeZone).day;
+  const rows = form.getValues(field.name).map(({ tankId }, index) => {
+    const tank = tanks.find(({ id }) => id === tankId);
+    const sounding = tank.soundedAt && getWallTime(tank.soundedAt, timeZone);
+    const soundingTime = sounding && sounding.day === inventoryDay ? sounding.time : null;
+    return { name: `${field.name}.${index}.retainedM3`, tank, soundingTime };
+  });
+  const soundedRows = rows.filter((row) => row.soundingTime);
+
+  function copySoundings() {
+    for (const { name, tank } of soundedRows) setQuantity(form, name, tank.balanceM3);
+    showToast(`Filled in ${soundedRows.length} of ${formatCount(rows.length, "tank")}.`);
+  }
+
+  return (
+    <>
+      {soundedRows.length > 0 ? (
+        <Button
+          label={`Use the soundings of ${formatDay(inventoryDay, "d MMM")}`}
+          icon="download-outline"
+          variant="secondary"
+          onPress={copySoundings}
+        />
+      ) : null}
+      {rows.map(({ name, tank, soundingTime }) => (
+        <SoundableField
+          key={name}
+          form={form}
+          name={name}
+          label={tank.name}
+          hint={joinDetails([
+            `Capacity ${formatVolume(tank.capacityM3)}`,
+            soundingTime && `sounded ${formatVolume(tank.balanceM3)} at ${soundingTime}`,
+          ])}
+          tank={tank}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import NumberField from "@/src/components/fields/NumberField";
+import { calculateSoundedQuantityM3 } from "@/src/orb/tankChanges";
+
+import SoundableField, { setQuantity } from "./SoundableField";
+import { useTankContents } from "./useTankContents";
+
+export default function QuantityField({ form, field, operation, tanks }) {
+  const tankField = operation.fields.find(
+    ({ printsRetained, quantityName }) => printsRetained && quantityName === field.name,
+  );
+  if (tankField)
+    return <TankQuantityField form={form} field={field} tankField={tankField} tanks={tanks} />;
+  return (
+    <NumberField control={form.control} name={field.name} label={field.label} unit={field.unit} />
+  );
+}
+
+/** A sounding after the operation gives both the retained content and the quantity moved. */
+function TankQuantityField({ form, field, tankField, tanks }) {
+  const { tank, beforeM3 } = useTankContents(form, tankField, tanks);
+
+  function applySounding(afterM3) {
+    setQuantity(
+      form,
+      field.name,
+      calculateSoundedQuantityM3({ beforeM3, afterM3, sign: tankField.sign }),
+    );
+    setQuantity(form, `${tankField.name}.retainedM3`, afterM3);
+  }
+
+  return (
+    <SoundableField
+      form={form}
+      name={field.name}
+      label={field.label}
+      tank={tank}
+      prompt="Sounding after the operation. The quantity is the difference from before."
+      onSounding={applySounding}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { StyleSheet } from "react-native";
+
+import AppText from "@/src/components/AppText";
+import NumberField from "@/src/components/fields/NumberField";
+import Icon from "@/src/components/Icon";
+import Touchable from "@/src/components/Touchable";
+import { useSheets } from "@/src/hooks/useSheets";
+import { formatQuantityText } from "@/src/orb/formValues";
+import { SPACING } from "@/src/theme";
+
+import SoundingPrompt from "./SoundingPrompt";
+
+/**
+ * A NumberField with a key that takes a sounding of `tank`, when that tank has a sounding table.
+ * The volume fills the field, unless `onSounding(volumeM3)` handles it.
+ */
+export default function SoundableField({
+  form,
+  name,
+  label,
+  unit = "m³",
+  tank,
+  prompt,
+  onSounding,
+  ...fieldProps
+}) {
+  const { openSheet } = useSheets();
+
+  function openSoundingPrompt() {
+    openSheet({
+      title: tank.name,
+      subtitle: prompt,
+      renderContent: (closeSheet) => (
+        <SoundingPrompt
+          tankId={tank.id}
+          onSubmit={onSounding ?? ((volumeM3) => setQuantity(form, name, volumeM3))}
+          onClose={closeSheet}
+        />
+      ),
+    });
+  }
+
+  const keyProps = tank?.hasSoundingTable && {
+    trailing: (
+      <>
+        <AppText variant="secondary">{unit}</AppText>
+        <Touchable label={`Sounding for ${label}`} onPress={openSoundingPrompt} style={styles.key}>
+          <Icon name="analytics-outline" size={16} color="accent" />
+          <AppText variant="label" color="accent">
+            Sounding
+          </AppText>
+        </Touchable>
+      </>
+    ),
+  };
+  return (
+    <NumberField
+      {...fieldProps}
+      {...keyProps}
+      control={form.control}
+      name={name}
+      label={label}
+      unit={unit}
+    />
+  );
+}
+
+export function setQuantity(form, name, quantity) {
+  form.setValue(name, formatQuantityText(quantity), { shouldDirty: true, shouldValidate: true });
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+});

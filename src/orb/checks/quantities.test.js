@@ -1,0 +1,122 @@
+import { describe, expect, it } from "vitest";
+
+import {
+  buildDischarge,
+  buildEvaporation,
+  buildInventory,
+  createOrbVessel,
+  listCheckIds,
+  parseMarchTime,
+  recordVolume,
+  saveEntry,
+} from "@/tests/support/orbWorkspace";
+
+async function createRatedVessel() {
+  const workspace = await createOrbVessel({ sludge: 5, wasteOil: 2, holding: 12 });
+  await workspace.services.orbBook.saveSettings(workspace.vesselId, {
+    separatorRateM3PerH: 2.5,
+    incineratorRateLPerH: 50,
+  });
+  return workspace;
+}
+
+function buildBurning(source, quantityM3, operation = "sludgeIncineration") {
+  return { ...buildEvaporation(source, quantityM3), operation, durationMinutes: 480 };
+}
+
+describe("rates", () => {
+  it.each([
+    [7.5, []],
+    [7.501, ["separatorRateExceeded"]],
+  ])("checks %s m³ in 3 hours against 2.5 m³/h", async (quantityM3, expectedIds) => {
+    const workspace = await createRatedVessel();
+
+    expect(
+      await listCheckIds(workspace, buildDischarge(workspace.tanks.holding, { quantityM3 })),
+    ).toEqual(expectedIds);
+  });
+
+  it.each([
+    [0.4, []],
+    [0.41, ["incineratorRateExceeded"]],
+  ])("checks %s m³ in 8 hours against 50 L/h", async (quantityM3, expectedIds) => {
+    const workspace = await createRatedVessel();
+
+    expect(await listCheckIds(workspace, buildBurning(workspace.tanks.sludge, quantityM3))).toEqual(
+      expectedIds,
+    );
+  });
+
+  it("says that the rate was not checked when the rating is missing", async () => {
+    const workspace = await createRatedVessel();
+
+    expect(
+      await listCheckIds(workspace, buildBurning(workspace.tanks.sludge, 1, "sludgeBoilerBurning")),
+    ).toEqual(["rateNotChecked"]);
+  });
+});
+
+describe("unexplainedDecrease", () => {
+  it.each([
+    ["accepts sludge that rose", 6.5, []],
+    ["accepts a fall of 1 % of capacity", 4.876, []],
+    ["warns of a larger fall", 4.875, ["unexplainedDecrease"]],
+  ])("%s at an inventory", async (_title, sludgeM3, expectedIds) => {
+    const workspace = await createRatedVessel();
+
+    expect(
+      await listCheckIds(workspace, buildInventory(workspace.tanks, "01 08:00", [sludgeM3, 2])),
+    ).toEqual(expectedIds);
+  });
+
+  it("warns when a sounded retained quantity is below the calculated one", async () => {
+    const workspace = await createRatedVessel();
+
+    expect(
+      await listCheckIds(
+        workspace,
+        buildEvaporation({ ...workspace.tanks.sludge, retainedM3: 3 }, 1),
+      ),
+    ).toEqual(["unexplainedDecrease"]);
+  });
+
+  it("compares with the previous entry although a sounding has lowered the balance", async () => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    await saveEntry(workspace, buildInventory(tanks, "01 08:00", [5, 2]));
+    await recordVolume(workspace, tanks.sludge, 3, parseMarchTime("08 07:00"));
+
+    expect(await listCheckIds(workspace, buildInventory(tanks, "08 08:00", [3, 2]))).toEqual([
+      "unexplainedDecrease",
+    ]);
+  });
+});
+
+describe("weeklyInventoryOverdue", () => {
+  it.each([
+    ["08 23:59", []],
+    ["09 00:00", ["weeklyInventoryOverdue"]],
+  ])("checks an entry at %s after an inventory on 1 March", async (dayAndTime, expectedIds) => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    await saveEntry(workspace, buildInventory(tanks, "01 08:00", [5, 2]));
+
+    expect(await listCheckIds(workspace, buildEvaporation(tanks.sludge, 1, dayAndTime))).toEqual(
+      expectedIds,
+    );
+  });
+
+  it("counts from the tank whose item 11.3 is oldest", async () => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    await saveEntry(workspace, buildInventory(tanks, "01 08:00", [5, 2]));
+    await saveEntry(workspace, {
+      operation: "manualSludgeCollection",
+      completedAt: parseMarchTime("07 08:00"),
+      destination: tanks.sludge,
+      quantityM3: 0.1,
+      sourceDescription: "drip trays",
+    });
+
+    const { inventory } = await workspace.services.orbBook.getOverview(workspace.vesselId);
+
+    expect(inventory).toEqual({ isRecorded: true, dueDay: "2027-03-08", remainingDayCount: -3 });
+  });
+});

@@ -8,6 +8,7 @@ import { showToast } from "@/src/components/toast";
 import { useOrbMutations, useOrbPreview } from "@/src/hooks/useOrb";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { entrySchema } from "@/src/orb/entrySchema";
+import { InvalidEntryError } from "@/src/orb/saveErrors";
 
 import EntryFields from "./EntryFields";
 import EntryReview from "./EntryReview";
@@ -32,10 +33,11 @@ export default function EntryForm({ defaultValues, ...fieldProps }) {
     try {
       await form.submitForm();
     } catch (error) {
-      Object.entries(error.fieldErrors ?? {}).forEach(([name, message], index) =>
+      if (!(error instanceof InvalidEntryError)) throw error;
+      Object.entries(error.fieldErrors).forEach(([name, message], index) =>
         form.setError(name, { message }, { shouldFocus: index === 0 }),
       );
-      throw error;
+      showToast("Check the fields marked in red.", { tone: "danger" });
     }
   }
 

@@ -1,6 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
 import { describeHeel, describeTrim } from "@/src/calibration/tankReading";
 import AppText from "@/src/components/AppText";
+import Icon from "@/src/components/Icon";
 import ListRow from "@/src/components/ListRow";
+import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { useDeleteAction } from "@/src/hooks/useDeleteAction";
 import { useSheets } from "@/src/hooks/useSheets";
@@ -16,14 +21,23 @@ const EVENT_ICONS = {
   orb: "book-outline",
 };
 const DELETABLE_KINDS = ["opening", "sounding"];
+const MARKER_SIZE = 28;
 
-export default function TankEventRow({ event }) {
+/** One event on a tank's timeline. An ORB event opens its entry. */
+export default function TankEventRow({ event, isFirst, isLast }) {
+  const navigation = useNavigation();
   const formatInstant = useInstantFormatter();
   const { openActions } = useSheets();
   const { deleteSounding } = useTankMutations();
   const buildDeleteAction = useDeleteAction();
+  const styles = useStyles();
+  const isDeletable = DELETABLE_KINDS.includes(event.kind);
   const formatVolume = event.isMeasurement ? formatQuantity : formatChange;
   const timeText = capitalizeText(formatInstant(event.occurredAt));
+
+  function openOrbEntry() {
+    navigation.navigate("OrbEntryDetail", { entryId: event.orbEntryId });
+  }
 
   function openEventActions() {
     const { trimM, heelDeg } = event.reading ?? {};
@@ -46,11 +60,58 @@ export default function TankEventRow({ event }) {
 
   return (
     <ListRow
-      icon={EVENT_ICONS[event.kind]}
+      leading={<TimelineMarker event={event} isFirst={isFirst} isLast={isLast} />}
       title={event.description}
       subtitle={timeText}
-      trailing={<AppText variant="figure">{formatVolume(event.volumeM3, null, 3)}</AppText>}
-      onOpenActions={DELETABLE_KINDS.includes(event.kind) ? openEventActions : undefined}
+      trailing={
+        <>
+          <AppText variant={event.isMeasurement ? "figureBold" : "figure"}>
+            {formatVolume(event.volumeM3, null, 3)}
+          </AppText>
+          {isDeletable ? null : (
+            <View style={styles.accessory}>
+              {event.orbEntryId ? (
+                <Icon name="chevron-forward" size={18} color="captionText" />
+              ) : null}
+            </View>
+          )}
+        </>
+      }
+      onPress={event.orbEntryId ? openOrbEntry : undefined}
+      onOpenActions={isDeletable ? openEventActions : undefined}
     />
   );
 }
+
+/** A measurement has a filled marker, and a change has an outlined one. */
+function TimelineMarker({ event: { kind, isMeasurement }, isFirst, isLast }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      <View style={[styles.connector, isFirst && styles.hidden]} />
+      <View style={[styles.marker, isMeasurement && styles.filledMarker]}>
+        <Icon name={EVENT_ICONS[kind]} size={14} color={isMeasurement ? "inverseText" : "accent"} />
+      </View>
+      <View style={[styles.connector, isLast && styles.hidden]} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // The negative margin spans the row's padding, so the connectors of adjacent rows meet.
+  track: { alignSelf: "stretch", alignItems: "center", marginVertical: -10 },
+  connector: { flex: 1, width: 2, backgroundColor: colors.divider },
+  hidden: { opacity: 0 },
+  marker: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: MARKER_SIZE / 2,
+  },
+  filledMarker: { backgroundColor: colors.accent },
+  // Takes the width of the "more" button, so that the figures of all rows align.
+  accessory: { width: 22 },
+}));

@@ -44,7 +44,11 @@ export default function SoundableField({
     trailing: (
       <>
         <AppText variant="secondary">{unit}</AppText>
-        <Touchable label={`Sounding for ${label}`} onPress={openSoundingPrompt} style={styles.key}>
+        <Touchable
+          label={`Sounding for ${fieldProps["aria-label"] ?? label}`}
+          onPress={openSoundingPrompt}
+          style={styles.key}
+        >
           <Icon name="analytics-outline" size={16} color="accent" />
           <AppText variant="label" color="accent">
             Sounding

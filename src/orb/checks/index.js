@@ -4,7 +4,7 @@ import { OPERATIONS } from "../operations";
 import { formatInterval } from "../wording";
 import { checkDischarge, checkPairedEntry } from "./equipment";
 import { checkInventory } from "./inventory";
-import { checkDecrease, checkRange, checkRate } from "./quantities";
+import { checkDecrease, checkRange, checkRate, checkSoundingTime } from "./quantities";
 
 /**
  * Returns the `{ checkId, title, message }` warnings for `entry`. Saving it needs the user's
@@ -15,12 +15,10 @@ export function findWarnings(entry, context) {
   return [
     ...entry.tankChanges.map(checkRange),
     checkRate(entry, settings),
-    ...entry.tankChanges.map((change) =>
-      checkDecrease(
-        change,
-        tanks.find((tank) => tank.id === change.tankId),
-      ),
-    ),
+    ...entry.tankChanges.flatMap((change) => {
+      const tank = tanks.find(({ id }) => id === change.tankId);
+      return [checkDecrease(change, tank), checkSoundingTime(change, tank, entry)];
+    }),
     checkDischarge(entry, stateEntries),
     checkOverlap(entry, concurrentEntries),
     checkOrder(entry, lastTranscribedEntry),

@@ -1,7 +1,7 @@
 import { formatQuantity, roundToDecimals } from "@/src/lib/numbers";
 
 import { OPERATIONS } from "../operations";
-import { formatDuration, formatVolume, roundQuantity } from "../wording";
+import { formatDuration, formatTime, formatVolume, roundQuantity } from "../wording";
 
 const MIN_TOLERANCE_M3 = 0.05;
 const TOLERANCE_FRACTION = 0.01;
@@ -89,5 +89,17 @@ export function checkDecrease(change, { ioppSection, bookM3 }) {
     checkId: "unexplainedDecrease",
     title: `${formatVolume(expectedM3 - actualM3)} is not accounted for.`,
     message: `${change.name} holds ${formatVolume(actualM3)}, but ${basisText} ${formatVolume(expectedM3)}. Check the sounding, and whether an operation is missing.`,
+  };
+}
+
+/** A sounding taken after the start already includes part of the quantity. */
+export function checkSoundingTime(change, { soundedAt }, { startedAt, input }) {
+  const isCalculated = change.soundedBeforeM3 === null && change.soundedAfterM3 === null;
+  if (!isCalculated || !startedAt || !soundedAt) return null;
+  if (soundedAt.slice(0, 16) <= startedAt.slice(0, 16)) return null;
+  return {
+    checkId: "soundedDuringOperation",
+    title: "Part of the quantity may count twice.",
+    message: `${change.name} was sounded at ${formatTime(soundedAt, input)}, while this was running. Enter its content before or after.`,
   };
 }

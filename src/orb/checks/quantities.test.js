@@ -91,6 +91,19 @@ describe("unexplainedDecrease", () => {
   });
 });
 
+it.each([
+  ["05 13:00", []],
+  ["05 14:00", ["soundedDuringOperation"]],
+])(
+  "checks a sounding at %s against a discharge that started at 13:00",
+  async (dayAndTime, expectedIds) => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    await recordVolume(workspace, tanks.holding, 10, parseMarchTime(dayAndTime));
+
+    expect(await listCheckIds(workspace, buildDischarge(tanks.holding))).toEqual(expectedIds);
+  },
+);
+
 describe("weeklyInventoryOverdue", () => {
   it.each([
     ["08 23:59", []],

@@ -38,6 +38,7 @@ function buildValveEntry(operation, dayAndTime) {
     completedAt: parseMarchTime(dayAndTime),
     valveName: "BV-17",
     sealNumber: "1",
+    reason: "normal operation",
   };
 }
 

@@ -12,7 +12,7 @@ import {
 } from "../fields";
 import { BILGE_TANKS, SLUDGE_TANKS } from "../tankScopes";
 import { createBlock, formatInterval, formatPosition, formatVolume } from "../wording";
-import { buildSludgeTankBlock } from "./inventories";
+import { buildSludgeTankBlock } from "./sludgeTankBlock";
 
 const SOURCE = defineSource(BILGE_TANKS);
 

@@ -1,19 +1,9 @@
 import { defineTime } from "../fields";
 import { BILGE_TANKS, SLUDGE_TANKS } from "../tankScopes";
 import { createBlock, formatVolume } from "../wording";
+import { buildSludgeTankBlock } from "./sludgeTankBlock";
 
 const INVENTORY_TIME = defineTime("completedAt", "Inventory");
-
-/** Items 11.1 to 11.3 for `tank`, followed by `extraRows`. */
-export function buildSludgeTankBlock(tank, ...extraRows) {
-  return createBlock(
-    "C",
-    ["11.1", tank.name],
-    ["11.2", formatVolume(tank.capacityM3)],
-    ["11.3", formatVolume(tank.afterM3)],
-    ...extraRows,
-  );
-}
 
 export const weeklySludgeInventory = {
   title: "Weekly sludge inventory",

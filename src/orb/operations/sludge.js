@@ -12,7 +12,7 @@ import {
 } from "../fields";
 import { BILGE_TANKS, FUEL_TANKS, SLUDGE_TANKS, UNLISTED_TANKS } from "../tankScopes";
 import { createBlock, formatDuration, formatVolume, roundQuantity } from "../wording";
-import { buildSludgeTankBlock } from "./inventories";
+import { buildSludgeTankBlock } from "./sludgeTankBlock";
 
 const RUNNING_TIME = { type: "duration", name: "durationMinutes", label: "Running" };
 

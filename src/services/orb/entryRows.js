@@ -70,3 +70,11 @@ export async function selectNextDraftId(reader, vesselId) {
   );
   return row?.id ?? null;
 }
+
+function convertJsonColumns(row, convertValue) {
+  const columnNames = JSON_COLUMNS.filter((name) => name in row);
+  return {
+    ...row,
+    ...Object.fromEntries(columnNames.map((name) => [name, convertValue(row[name])])),
+  };
+}

@@ -77,7 +77,7 @@ function StatusLine({ progress }) {
         aria-live="polite"
         style={styles.centered}
       >
-        {progress ? STAGE_LABELS[progress.stage] : "Pinch to zoom. The PDF has numbered A4 pages."}
+        {progress ? STAGE_LABELS[progress.stage] : "Pinch to zoom. Shared as A4 pages."}
       </AppText>
       {progress ? <LevelBar fraction={progress.fraction} trackColor="divider" /> : null}
     </Stack>
@@ -85,7 +85,7 @@ function StatusLine({ progress }) {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: SPACING.sm },
-  status: { justifyContent: "center", minHeight: 44, paddingHorizontal: SPACING.sm },
+  body: { paddingHorizontal: SPACING.lg },
+  status: { justifyContent: "center", minHeight: 44 },
   centered: { textAlign: "center" },
 });

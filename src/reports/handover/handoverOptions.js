@@ -4,7 +4,7 @@ import { formatDay } from "@/src/lib/dates";
 import { sumValues } from "@/src/lib/numbers";
 import { createDaySchema, createTextSchema } from "@/src/lib/schemas";
 
-/** About 300 pages. The phone's print engine holds the whole document in memory. */
+/** About 400 pages. The phone's print engine holds the whole document in memory. */
 export const MAX_HANDOVER_RECORD_COUNT = 10_000;
 
 /** In print order: the present state, which the reliever needs first, then the history. */

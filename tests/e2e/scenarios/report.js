@@ -38,6 +38,9 @@ export const SCENARIOS = [
       await pressButton(page, "Add your vessel");
       await fillFields(page, { "Vessel name": "MV Test" });
       await pressButton(page, "Save vessel");
+      await page.getByText("Set up this vessel").waitFor();
+      // Reloading removes the toast, which would cover the progress line.
+      await page.reload();
       await openCertificatePdf(page);
       await captureScreen("certificate-pdf-empty");
       // The print stand-in waits for each page's image, so this holds it in the printing stage.

@@ -3,6 +3,7 @@ import { VERIFICATION_NOTICE } from "@/src/lib/notices";
 import { renderFacts, renderRemark } from "./blocks";
 import { html } from "./html";
 import { STYLESHEET } from "./stylesheet";
+import { TABLE_STYLESHEET } from "./tableStylesheet";
 
 /** The printable width of A4 plus the screen padding, so the preview wraps lines as the PDF does. */
 export const PREVIEW_WIDTH_PX = 745;
@@ -37,7 +38,7 @@ export function buildReport({
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
         <title>${subject}: ${title}</title>
-        ${STYLESHEET}
+        ${[STYLESHEET, TABLE_STYLESHEET]}
       </head>
       <body>
         <header>

@@ -1,6 +1,7 @@
 import { formatDay } from "@/src/lib/dates";
 import { MACHINERY_CATEGORIES } from "@/src/lib/machineryCategories";
 import { formatNumber } from "@/src/lib/numbers";
+import { compareNames } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 
 import { MISSING_TEXT, renderFacts, renderText } from "../blocks";
@@ -22,7 +23,7 @@ export function renderMachinery(machines) {
     heading: groupLabel,
     rows: machines
       .filter((machine) => machine.category === value)
-      .sort((first, second) => first.name.localeCompare(second.name, "en", { numeric: true }))
+      .sort((first, second) => compareNames(first.name, second.name))
       .map(buildMachineCells),
   }));
   return renderTable({

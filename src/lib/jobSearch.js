@@ -1,27 +1,41 @@
 import { LIBRARY_JOBS } from "./jobLibrary";
-import { ABBREVIATIONS, SYNONYMS, SYSTEM_KEYWORDS } from "./jobVocabulary";
-import { splitSearchTerms } from "./text";
+import { ABBREVIATIONS, PHRASE_SYNONYMS, SYNONYMS, SYSTEM_KEYWORDS } from "./jobVocabulary";
+import { normalizeSearchText, splitSearchTerms } from "./text";
 
 const PUNCTUATION_PATTERN = /[-–.,:;/()'’"“”]+/g;
+/** Library jobs name no unit, so "No.2" and "#2" would match nothing. */
+const UNIT_NUMBER_PATTERN = /(\bno\.? ?|#)\d+/g;
 /** A shorter term starts too many synonyms: "re" starts "reefer", "renew" and "replace". */
 const MIN_SYNONYM_PREFIX_LENGTH = 5;
 
 // Each word has a space on both sides, so " pump" matches a word's start and " pump " a whole word.
 // The library is ASCII and has three punctuation marks, so it needs no slower normalization.
-const SEARCH_TEXTS = LIBRARY_JOBS.map((job) =>
-  ` ${job.text} | ${SYSTEM_KEYWORDS[job.system] ?? ""} `
+const SEARCH_INDEX = LIBRARY_JOBS.map((job) => ({
+  job,
+  searchText: ` ${job.text} | ${SYSTEM_KEYWORDS[job.system] ?? ""} `
     .toLowerCase()
     .replaceAll("-", " ")
     .replaceAll(",", " ")
     .replaceAll("'", " "),
-);
+}));
 
 /**
  * Returns the jobs that match every term of `query`, in library order. A term matches the start of
- * a word or of a synonym. An abbreviation matches only its meaning, so "ME" excludes "meter". If
- * nothing matches and the user is still typing the last term, that term is read as a word's start.
+ * a word or of a synonym. An abbreviation matches only its meaning, so "ME" excludes "meter".
  */
 export function searchJobs(query) {
+  const literalQuery = normalizeSearchText(query).replace(UNIT_NUMBER_PATTERN, " ");
+  const synonymQuery = PHRASE_SYNONYMS.reduce(
+    (text, [phrase, replacement]) => text.replace(phrase, replacement),
+    literalQuery,
+  );
+  if (synonymQuery === literalQuery) return findJobs(literalQuery);
+  const matchingJobs = new Set([...findJobs(literalQuery), ...findJobs(synonymQuery)]);
+  return LIBRARY_JOBS.filter((job) => matchingJobs.has(job));
+}
+
+/** An unfinished last term that matches nothing as an abbreviation is read as a word's start. */
+function findJobs(query) {
   const terms = splitSearchTerms(query);
   const patternGroups = terms.map(
     (term) => buildAbbreviationPatterns(term) ?? buildWordPatterns(term),
@@ -51,9 +65,11 @@ function findSynonyms(word) {
 
 /** Keeps the jobs whose search text contains a pattern from each of `patternGroups`. */
 function filterJobs(patternGroups) {
-  return LIBRARY_JOBS.filter((_job, index) =>
-    patternGroups.every((patterns) =>
-      patterns.some((pattern) => SEARCH_TEXTS[index].includes(pattern)),
-    ),
-  );
+  let entries = SEARCH_INDEX;
+  for (const patterns of patternGroups) {
+    entries = entries.filter(({ searchText }) =>
+      patterns.some((pattern) => searchText.includes(pattern)),
+    );
+  }
+  return entries.map((entry) => entry.job);
 }

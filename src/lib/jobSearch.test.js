@@ -45,6 +45,7 @@ it.each([
   ["purifier lo", "Inspect purifier lock ring threads and alignment marks"],
   ["AE", "Clear air diffusers in the sewage aeration chamber"],
   ["DG", "Wash fresh water generator demister"],
+  ["SCR", "Replace oil separator element in the screw compressor"],
   ["T/C", "Empty and clean scavenge drain tank"],
 ])("does not match the abbreviation in %j to %j", (query, unrelatedText) => {
   expect(searchTexts(query)).not.toContain(unrelatedText);
@@ -72,10 +73,24 @@ it.each([
   ["separator bowl", "Crack test purifier bowl body"],
   ["replace piston rings", "Renew main engine piston rings"],
   ["economiz", "Soot blow exhaust gas economiser"],
+  ["ME fuel valves", "Replace main engine fuel injectors with overhauled spares"],
   ["aux engine overspeed", "Test generator overspeed trip"],
 ])("matches the synonym in %j", (query, expectedText) => {
   expect(searchTexts(query)).toContain(expectedText);
 });
+
+it("keeps the literal matches of a phrase that has a synonym", () => {
+  expect(searchTexts("air bottle")).toContain(
+    "Charge emergency air bottle with the emergency compressor",
+  );
+});
+
+it.each(["No.2 DG overspeed", "DG no 2 overspeed", "DG#2 overspeed"])(
+  "ignores the unit number in %j",
+  (query) => {
+    expect(searchTexts(query)).toEqual(["Test generator overspeed trip"]);
+  },
+);
 
 it("matches a plural term to its singular", () => {
   expect(searchTexts("glands")).toContain("Repack leaking pump gland");

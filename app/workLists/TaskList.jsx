@@ -9,6 +9,7 @@ import { getTaskStatus } from "@/src/lib/workLists";
 
 import TaskRow from "./TaskRow";
 import { useTaskActions } from "./useTaskActions";
+import { useTaskToggle } from "./useTaskToggle";
 import WorkListProgress from "./WorkListProgress";
 
 const STATUS_ORDER = ["InProgress", "Pending", "Done"];
@@ -17,7 +18,8 @@ const LOGGED_TOGGLE_ITEM = { id: "loggedToggle" };
 
 export default function TaskList({ workList, emptyState }) {
   const [isLoggedExpanded, setIsLoggedExpanded] = useState(false);
-  const { toggleTask, openTaskActions } = useTaskActions();
+  const toggleTask = useTaskToggle();
+  const openTaskActions = useTaskActions();
   const { tasks, taskCount, doneCount, loggedCount } = workList;
 
   function renderRow(item) {
@@ -28,7 +30,7 @@ export default function TaskList({ workList, emptyState }) {
       <ListRow
         title={`Logged · ${loggedCount}`}
         aria-expanded={isLoggedExpanded}
-        leading={<Icon name="book-outline" size={28} color="secondaryText" />}
+        leading={<Icon name="journal-outline" size={28} color="secondaryText" />}
         trailing={<Icon name={isLoggedExpanded ? "chevron-up" : "chevron-down"} size={18} />}
         onPress={() => setIsLoggedExpanded(!isLoggedExpanded)}
       />

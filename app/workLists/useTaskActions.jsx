@@ -4,25 +4,26 @@ import ActionList from "@/src/components/sheets/ActionList";
 import { showToast } from "@/src/components/toast";
 import { useToday } from "@/src/hooks/useClock";
 import { useDeleteAction } from "@/src/hooks/useDeleteAction";
+import { useMachines } from "@/src/hooks/useMachinery";
 import { useSheets } from "@/src/hooks/useSheets";
+import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useTaskMutations } from "@/src/hooks/useWorkLists";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { TASK_STATUSES, taskTextSchema } from "@/src/lib/workLists";
 
+import { useOpenLogbook } from "../logbook/useOpenLogbook";
 import { describeTask } from "./describeTask";
 
-/** Returns `toggleTask(task)` and `openTaskActions(task)`. */
+/** Returns `openTaskActions(task)`. */
 export function useTaskActions() {
   const today = useToday();
-  const { openSheet, openTextPrompt } = useSheets();
-  const { setTaskStatus, updateTaskText, deleteTask } = useTaskMutations();
+  const { openSheet, openOptions, openTextPrompt } = useSheets();
+  const { data: machines } = useMachines(useActiveVessel().id);
+  const openLogbook = useOpenLogbook();
+  const { setTaskStatus, updateTaskText, setTaskMachine, deleteTask } = useTaskMutations();
   const buildDeleteAction = useDeleteAction();
   const guardWrite = useWriteGuard();
   const changeStatus = guardWrite(setTaskStatus);
-
-  function toggleTask(task) {
-    return changeStatus(task.id, task.status === "Done" ? "Pending" : "Done");
-  }
 
   function promptEdit(task) {
     openTextPrompt({
@@ -41,13 +42,38 @@ export function useTaskActions() {
     });
   }
 
+  function promptMachine(task) {
+    openOptions({
+      title: "Choose machinery",
+      subtitle: "Once logged, the task shows in that machine's history.",
+      options: [
+        { value: null, label: "None" },
+        ...machines.map(({ id, name }) => ({ value: id, label: name })),
+      ],
+      value: task.machineryId,
+      onSelect: (machineryId) => setTaskMachine(task.id, machineryId),
+    });
+  }
+
   function buildActions(task) {
-    const logbookNote = task.loggedEntryId ? " Its logbook entry stays." : "";
+    const isLogged = task.loggedEntryId !== null;
+    const canChooseMachine = !isLogged && machines?.length > 0;
+    const logbookNote = isLogged ? " Its logbook entry stays." : "";
     return [
       task.status === "Pending" && {
         label: "Edit task",
         icon: "create-outline",
         onPress: guardWrite(() => promptEdit(task)),
+      },
+      canChooseMachine && {
+        label: "Choose machinery",
+        icon: "cog-outline",
+        onPress: guardWrite(() => promptMachine(task)),
+      },
+      isLogged && {
+        label: "Show in logbook",
+        icon: "journal-outline",
+        onPress: () => openLogbook(task.loggedOn),
       },
       buildDeleteAction({
         noun: "task",
@@ -82,13 +108,11 @@ export function useTaskActions() {
     );
   }
 
-  function openTaskActions(task) {
+  return function openTaskActions(task) {
     openSheet({
       title: task.text,
       subtitle: describeTask(task, today),
       renderContent: (closeSheet) => renderActions(task, closeSheet),
     });
-  }
-
-  return { toggleTask, openTaskActions };
+  };
 }

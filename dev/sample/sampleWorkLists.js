@@ -25,11 +25,12 @@ const WORK_LISTS = [
   },
   {
     name: "No.3 Generator 2000-hour service",
+    machineName: "No.3 Generator",
     hoursAgo: 48,
     isLogged: true,
     tasks: [
-      { query: "DG sump oil", text: "Change No.3 Generator sump oil", status: "Done" },
-      { query: "DG tappet clearances", text: "Adjust No.3 Generator tappets", status: "Done" },
+      { query: "DG centrifugal filter", status: "Done" },
+      { query: "DG tappet clearances", status: "Done" },
       { query: "DG injectors spray", status: "InProgress" },
       { query: "DG overspeed" },
       { query: "DG peak pressures" },
@@ -47,20 +48,24 @@ const WORK_LISTS = [
       { query: "emergency steering" },
       { query: "sea chest strainers" },
       { text: "Prepare sludge hose and drip trays" },
-      { query: "FO purifier bowl", text: "Clean No.2 fuel purifier bowl", status: "Done" },
+      { query: "bow thruster", text: "Test run bow thruster", status: "Done" },
       { query: "boiler low water", status: "Done" },
     ],
   },
 ];
 
 export async function seedWorkLists({ clock, services, vessel }) {
-  for (const { name, hoursAgo, isLogged, tasks } of WORK_LISTS) {
+  const machines = await services.machinery.listMachines(vessel.id);
+  for (const { name, machineName, hoursAgo, isLogged, tasks } of WORK_LISTS) {
     clock.setHoursAgo(hoursAgo);
     const { id: listId } = await services.workLists.createWorkList(vessel.id, name);
     await services.tasks.addTasks(listId, tasks.map(buildTaskInput));
     const workList = await services.workLists.getWorkList(listId);
+    const machine = machines.find((candidate) => candidate.name === machineName);
     for (const [index, { status }] of tasks.entries()) {
-      if (status) await services.tasks.setTaskStatus(workList.tasks[index].id, status);
+      const taskId = workList.tasks[index].id;
+      if (machine) await services.tasks.setTaskMachine(taskId, machine.id);
+      if (status) await services.tasks.setTaskStatus(taskId, status);
     }
     if (isLogged) await services.tasks.logDoneTasks(listId);
   }

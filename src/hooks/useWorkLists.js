@@ -23,6 +23,7 @@ export function useTaskMutations() {
     addTasks: useServiceMutation("tasks", "addTasks"),
     setTaskStatus: useServiceMutation("tasks", "setTaskStatus"),
     updateTaskText: useServiceMutation("tasks", "updateTaskText"),
+    setTaskMachine: useServiceMutation("tasks", "setTaskMachine"),
     deleteTask: useServiceMutation("tasks", "deleteTask"),
     logDoneTasks: useServiceMutation("tasks", "logDoneTasks"),
   };

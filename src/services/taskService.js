@@ -15,8 +15,8 @@ export function createTaskService({ database, clock, createId }) {
   /** A task has no vesselId column, so its list determines whether it is writable. */
   async function runTaskTransaction(id, callback) {
     const { listId } = await selectTask(database, id);
-    await runListTransaction(listId, async (transaction) =>
-      callback(transaction, await selectTask(transaction, id)),
+    await runListTransaction(listId, async (transaction, { vesselId }) =>
+      callback(transaction, { ...(await selectTask(transaction, id)), vesselId }),
     );
   }
 
@@ -32,12 +32,7 @@ export function createTaskService({ database, clock, createId }) {
     const status = parseInput(taskStatusSchema, input);
     await runTaskTransaction(id, async (transaction, task) => {
       if (task.status === status) return;
-      if (task.loggedEntryId) {
-        throw new UserFacingError(`Task ${id} has loggedEntryId ${task.loggedEntryId}`, {
-          code: "taskLogged",
-          userMessage: "This task is in the logbook. Delete its entry there to reopen it.",
-        });
-      }
+      assertTaskUnlogged(task);
       const doneOn = status === "Done" ? getToday(clock) : null;
       await transaction.updateRow("tasks", id, { status, doneOn });
     });
@@ -56,6 +51,21 @@ export function createTaskService({ database, clock, createId }) {
     });
   }
 
+  /** The task's log entry inherits `machineryId`, which can be null. */
+  function setTaskMachine(id, machineryId) {
+    return runTaskTransaction(id, async (transaction, task) => {
+      assertTaskUnlogged(task);
+      if (machineryId) {
+        const machine = await transaction.selectRow(
+          "SELECT id FROM machinery WHERE id = ? AND vesselId = ?",
+          [machineryId, task.vesselId],
+        );
+        requireRecord(machine, "machinery", machineryId);
+      }
+      await transaction.updateRow("tasks", id, { machineryId });
+    });
+  }
+
   function deleteTask(id) {
     return runTaskTransaction(id, (transaction) => transaction.deleteRow("tasks", id));
   }
@@ -65,7 +75,7 @@ export function createTaskService({ database, clock, createId }) {
     return runListTransaction(listId, async (transaction, { vesselId }) => {
       const date = getToday(clock);
       const tasks = await transaction.selectRows(
-        `SELECT id, text FROM tasks
+        `SELECT id, text, machineryId FROM tasks
          WHERE listId = ? AND status = 'Done' AND loggedEntryId IS NULL ORDER BY sortIndex`,
         [listId],
       );
@@ -74,7 +84,7 @@ export function createTaskService({ database, clock, createId }) {
           clock,
           createId,
           vesselId,
-          input: { date, kind: "maintenance", text: task.text },
+          input: { date, kind: "maintenance", text: task.text, machineryId: task.machineryId },
           sourceTaskId: task.id,
         });
         await transaction.updateRow("tasks", task.id, { loggedEntryId: entry.id });
@@ -83,7 +93,15 @@ export function createTaskService({ database, clock, createId }) {
     });
   }
 
-  return { addTasks, setTaskStatus, updateTaskText, deleteTask, logDoneTasks };
+  return { addTasks, setTaskStatus, updateTaskText, setTaskMachine, deleteTask, logDoneTasks };
+}
+
+function assertTaskUnlogged({ id, loggedEntryId }) {
+  if (!loggedEntryId) return;
+  throw new UserFacingError(`Task ${id} has loggedEntryId ${loggedEntryId}`, {
+    code: "taskLogged",
+    userMessage: "This task is in the logbook. Delete its entry there to reopen it.",
+  });
 }
 
 async function selectTask(reader, id) {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from "vitest";
 
+import { createTestMachine } from "@/tests/support/logbookRecords";
 import {
   createTestWorkList,
   PARTLY_DONE_TASKS,
@@ -9,6 +10,7 @@ import {
   createTestVessel,
   failStatements,
   makeVesselReadOnly,
+  setEntitlement,
 } from "@/tests/support/testWorkspace";
 
 let workspace;
@@ -94,6 +96,37 @@ it("logs Done tasks as maintenance on the day of logging", async () => {
   ]);
 });
 
+it("gives a log entry the machine of its task", async () => {
+  const machine = await createTestMachine(workspace);
+  await tasks.setTaskMachine(doneTask.id, machine.id);
+
+  await tasks.logDoneTasks(listId);
+
+  expect(await selectLogEntries(workspace)).toMatchObject([
+    { machineryId: machine.id },
+    { machineryId: null },
+  ]);
+});
+
+it("refuses a machine of another vessel", async () => {
+  await setEntitlement(workspace, { vesselLimit: 3 });
+  const otherVessel = await workspace.services.vessels.createVessel({ name: "MV Other" });
+  const machine = await createTestMachine({ ...workspace, vesselId: otherVessel.id });
+
+  await expect(tasks.setTaskMachine(doneTask.id, machine.id)).rejects.toMatchObject({
+    code: "recordNotFound",
+  });
+});
+
+it("keeps a task when its machine is deleted", async () => {
+  const machine = await createTestMachine(workspace);
+  await tasks.setTaskMachine(pendingTask.id, machine.id);
+
+  await workspace.services.machinery.deleteMachine(machine.id);
+
+  expect(await reloadTask(pendingTask)).toMatchObject({ machineryId: null });
+});
+
 it("logs each task once when two calls overlap", async () => {
   const entryCounts = await Promise.all([tasks.logDoneTasks(listId), tasks.logDoneTasks(listId)]);
 
@@ -140,6 +173,7 @@ it.each([
   ["addTasks", () => tasks.addTasks(listId, [{ text: "New" }])],
   ["setTaskStatus", () => tasks.setTaskStatus(pendingTask.id, "Done")],
   ["updateTaskText", () => tasks.updateTaskText(pendingTask.id, "New")],
+  ["setTaskMachine", () => tasks.setTaskMachine(pendingTask.id, null)],
   ["deleteTask", () => tasks.deleteTask(pendingTask.id)],
   ["logDoneTasks", () => tasks.logDoneTasks(listId)],
 ])("refuses %s on a read-only vessel", async (_methodName, runWrite) => {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from "vitest";
 
+import { FIRST_PAGE } from "@/tests/support/logbookRecords";
 import {
   createTestWorkList,
   PARTLY_DONE_TASKS,
@@ -10,8 +11,6 @@ import {
   makeVesselReadOnly,
   setEntitlement,
 } from "@/tests/support/testWorkspace";
-
-const FIRST_PAGE = { limit: 40, offset: 0 };
 
 let workspace;
 let workLists;

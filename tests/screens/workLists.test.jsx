@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { createTestMachine } from "../support/logbookRecords";
 import { fillFields, longPressButton, pressButton, pressOption } from "../support/screenActions";
 import { createTestWorkList, PARTLY_DONE_TASKS } from "../support/testWorkLists";
 import { createTestVessel, makeVesselReadOnly } from "../support/testWorkspace";
@@ -11,6 +12,39 @@ it("marks a task Done in one tap", async () => {
   await pressCheckbox("Drain air bottles");
 
   expect(screen.getByText("3 of 3 done")).toBeOnTheScreen();
+});
+
+it.each([
+  { delayMs: 150, expectedProgress: "1 of 2 done" },
+  { delayMs: 400, expectedProgress: "2 of 2 done" },
+])(
+  "shows $expectedProgress when the next row is tapped $delayMs ms after a tick",
+  async ({ delayMs, expectedProgress }) => {
+    await renderWorkList({ "Clean strainer": "Pending", "Test steering": "Pending" });
+    await pressCheckbox("Clean strainer");
+
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+    await pressCheckbox("Test steering");
+
+    expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+  },
+);
+
+it("opens a logged task's entry, which names the chosen machine", async () => {
+  const workspace = await createTestVessel();
+  await createTestMachine(workspace, { name: "No.2 Generator" });
+  await createTestWorkList(workspace, { "Adjust tappets": "Done" });
+  await openWorkList(workspace);
+  await pressButton("More actions for Adjust tappets");
+  await pressButton("Choose machinery");
+  await pressOption("No.2 Generator");
+  await pressButton("Save done to logbook");
+  await pressButton("Logged · 1");
+
+  await pressButton("More actions for Adjust tappets");
+  await pressButton("Show in logbook");
+
+  expect(screen.getByText("No.2 Generator · From Arrival checks")).toBeOnTheScreen();
 });
 
 it("shows a status change in the list's counts on the Work tab", async () => {

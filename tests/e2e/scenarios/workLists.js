@@ -15,11 +15,31 @@ export const SCENARIOS = [
       await pressButton(page, "Edit task");
       await captureScreen("work-list-task-edit");
       await pressButton(page, "Close");
+      await pressButton(page, "More actions for Overhaul No.1");
+      await pressButton(page, "Choose machinery");
+      await captureScreen("work-list-task-machinery");
+      await pressOption(page, "No.1 Air Compressor");
+      await pressButton(page, "List actions");
+      await captureScreen("work-list-actions");
+      await pressButton(page, "Delete list");
+      await captureScreen("work-list-delete");
+      await pressButton(page, "Cancel");
       await pressButton(page, "Save done to logbook");
       await pressButton(page, "Logged");
       await captureScreen("work-list-logged");
-      await pressButton(page, "List actions");
-      await captureScreen("work-list-actions");
+      await pressButton(page, "Test run bow thruster");
+      await captureScreen("work-list-logged-actions");
+    },
+  },
+  {
+    name: "work lists of a new vessel",
+    query: "data=empty",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Add your vessel");
+      await fillFields(page, { "Vessel name": "MV Southern Cross" });
+      await pressButton(page, "Save vessel");
+      await openTab(page, "Work");
+      await captureScreen("work-lists-empty");
     },
   },
   {

@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
@@ -11,7 +11,8 @@ export function addCalendarDays(day, dayCount) {
 
 /** Positive when `endDay` is after `startDay`. */
 export function countDaysBetween(startDay, endDay) {
-  return differenceInCalendarDays(parseISO(endDay), parseISO(startDay));
+  // Date.parse reads a day as midnight UTC, so the difference is whole days.
+  return (Date.parse(endDay) - Date.parse(startDay)) / millisecondsInDay;
 }
 
 /** `pattern` is a date-fns format string. */

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 
 import { getTool } from "@/src/calculators/tools";
 import AppText from "@/src/components/AppText";
@@ -43,18 +42,21 @@ export default function SavedCalculationList({ query, onShowCalculators }) {
   }
 
   function renderCalculation(calculation) {
-    const toolTitle = getTool(calculation.kind)?.title;
+    const { title: toolTitle, icon } = getTool(calculation.kind) ?? {};
     const timeText = calculation.recordedAt
       ? `Recorded ${formatInstant(calculation.recordedAt)}`
       : capitalizeText(formatInstant(calculation.updatedAt));
     return (
       <ListRow
+        icon={icon}
         title={calculation.title}
-        subtitle={joinDetails([toolTitle !== calculation.title && toolTitle, timeText])}
-        trailing={
-          <AppText variant="figureBold" style={styles.result}>
-            {calculation.resultText}
-          </AppText>
+        subtitle={
+          <>
+            <AppText variant="figureBold" color="accent">
+              {calculation.resultText}
+            </AppText>
+            {`\n${joinDetails([timeText, toolTitle !== calculation.title && toolTitle])}`}
+          </>
         }
         onPress={() => openCalculation(calculation)}
         onOpenActions={() => openCalculationActions(calculation)}
@@ -94,5 +96,3 @@ function describeDeletion({ title, resultText, recordedAt }) {
     message: `The transfer of ${resultText} will be undone. Both tanks' balances change, unless a tank has been sounded since.`,
   };
 }
-
-const styles = StyleSheet.create({ result: { maxWidth: "55%", textAlign: "right" } });

@@ -80,7 +80,7 @@ function useTransferConfirmation({ transfer, saving }) {
     confirmBalanceChange({
       title: "Record this transfer?",
       message:
-        "It is added to both tanks now. Do not record it if you have sounded them since pumping.",
+        "Both balances change now. Do not record it if you have already entered soundings taken after pumping.",
       confirmLabel: "Record",
       onConfirm: saving.recordTransfer,
     });

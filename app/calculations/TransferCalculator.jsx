@@ -108,6 +108,7 @@ function buildPanel(transfer) {
     label: "Receiving tank after",
     value: formatNumber(afterM3, 3),
     unit: "m³",
+    caption: transfer && afterM3 === null ? "Not sounded" : undefined,
     details: [
       { label: "Room left in it", value: formatQuantity(freeVolumeM3, "m³", 3) },
       { label: "Source tank after", value: formatQuantity(transfer?.source.afterM3, "m³", 3) },

@@ -47,7 +47,7 @@ export const CALCULATOR_CATEGORIES = [
   {
     id: "enginePerformance",
     title: "Engine performance",
-    description: "SFOC, power, feed rate",
+    description: "SFOC and power",
     icon: "pulse-outline",
     calculators: [
       sfoc,

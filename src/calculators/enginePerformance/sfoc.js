@@ -19,7 +19,7 @@ export const sfoc = defineCalculator({
       name: "densityAtMeterTPerM3",
       label: "Density at meter",
       ...DENSITY_15_RANGE,
-      hint: "Use the density at the meter's temperature, not at 15 °C.",
+      hint: "Use the density at the meter's temperature, not at 15\u00A0°C.",
     },
     {
       name: "powerUnit",

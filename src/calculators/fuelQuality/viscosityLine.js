@@ -23,7 +23,7 @@ export const VISCOSITY_LINE_FIELDS = [
     term: "t1",
     ...OIL_HEATING_RANGE,
     defaultValue: "50",
-    hint: "Residual fuel is quoted at 50 °C, distillate and lube oil at 40 °C.",
+    hint: "Residual fuel is quoted at 50\u00A0°C, distillate at 40\u00A0°C.",
   },
   {
     name: "viscosity2CSt",

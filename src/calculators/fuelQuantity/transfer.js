@@ -40,7 +40,7 @@ export function evaluateTransfer(tanks, values) {
   return { errors, transfer: { quantityM3, source, destination } };
 }
 
-/** Returns the `result` that CalculatorFrame shows and saves. */
+/** Returns the `outputs` and `resultText` to save, and the `steps` of the working. */
 export function buildTransferResult({ quantityM3, source, destination }) {
   return {
     outputs: {

@@ -31,6 +31,7 @@ export const horizontalCylinderVolume = defineCalculator({
       ],
     },
     DIAMETER_FIELD,
+    LEVEL_FIELD,
     { name: "lengthM", label: "Straight length L", term: "L", ...DIMENSION_RANGE },
     {
       name: "headDepthM",
@@ -61,7 +62,6 @@ export const horizontalCylinderVolume = defineCalculator({
       defaultValue: "0.1",
       isVisible: isTorispherical,
     },
-    LEVEL_FIELD,
   ],
   findErrors: ({ levelM, diameterM }) => findLevelError(levelM, diameterM),
   calculateOutputs(inputs) {

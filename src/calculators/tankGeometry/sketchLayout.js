@@ -4,7 +4,7 @@ import { getVisibleFields } from "../defineCalculator";
 
 // Coordinates are in the SVG view box, and a point is [x, y].
 export const SKETCH_SIZE = { width: 288, height: 160 };
-const MAX_SHAPE_SIZE = { width: 132, height: 96 };
+const MAX_SHAPE_SIZE = { width: 116, height: 96 };
 const ASPECT_RATIO_RANGE = { min: 0.5, max: 3 };
 const OBLIQUE_OFFSET = 16;
 const DIMENSION_GAP = 11;

@@ -4,44 +4,54 @@ import LevelBar from "@/src/components/LevelBar";
 import { ResultSurface } from "@/src/components/ResultPanel";
 import Stack from "@/src/components/Stack";
 import { useToday } from "@/src/hooks/useClock";
-import { countDaysBetween } from "@/src/lib/dates";
-import { NO_BREAK_SPACE } from "@/src/lib/numbers";
+import { countDaysBetween, formatDay } from "@/src/lib/dates";
 
 import CertificateChips from "./CertificateChips";
 
 export default function ValidityPanel({ certificate }) {
   const today = useToday();
-  const { issued, expires } = certificate;
-  const chips = (
-    <Inline gap="sm" wraps>
-      <CertificateChips certificate={certificate} />
-    </Inline>
-  );
-  if (!expires) return chips;
+  const { label, value, unit, remainingFraction } = describeValidity(certificate, today);
+  const hasExpiry = certificate.expires !== null;
 
-  const daysLeft = countDaysBetween(today, expires);
-  const dayCount = Math.abs(daysLeft);
-  // Both counts include the day of expiry, on which the certificate is still valid.
-  const remainingFraction = (daysLeft + 1) / (countDaysBetween(issued, expires) + 1);
   return (
     <ResultSurface>
       <Inline justify="space-between" align="flex-start" wraps>
         <Stack accessible gap="none">
           <AppText variant="caption" color="resultCaption">
-            {describeDaysLeft(daysLeft)}
+            {label}
           </AppText>
-          <AppText variant="result" color="resultText">
-            {dayCount}
-            <AppText variant="rowTitle" color="resultText">
-              {`${NO_BREAK_SPACE}${dayCount === 1 ? "day" : "days"}`}
+          <Inline align="baseline" gap="sm">
+            <AppText variant={hasExpiry ? "result" : "figureLarge"} color="resultText">
+              {value}
             </AppText>
-          </AppText>
+            {unit ? (
+              <AppText variant="rowTitle" color="resultText">
+                {unit}
+              </AppText>
+            ) : null}
+          </Inline>
         </Stack>
-        {chips}
+        <Inline gap="sm" wraps>
+          <CertificateChips certificate={certificate} />
+        </Inline>
       </Inline>
-      <LevelBar fraction={remainingFraction} color="resultAccent" trackColor="resultDivider" />
+      {hasExpiry ? (
+        <LevelBar fraction={remainingFraction} color="resultAccent" trackColor="resultDivider" />
+      ) : null}
     </ResultSurface>
   );
+}
+
+function describeValidity({ issued, expires }, today) {
+  if (!expires) return { label: "Valid from", value: formatDay(issued) };
+  const daysLeft = countDaysBetween(today, expires);
+  return {
+    label: describeDaysLeft(daysLeft),
+    value: Math.abs(daysLeft),
+    unit: Math.abs(daysLeft) === 1 ? "day" : "days",
+    // Both counts include the day of expiry, on which the certificate is still valid.
+    remainingFraction: (daysLeft + 1) / (countDaysBetween(issued, expires) + 1),
+  };
 }
 
 function describeDaysLeft(daysLeft) {

@@ -32,7 +32,6 @@ export function useCertificateActions(certificate, onDeleted) {
           noun: "certificate",
           message: buildDeletionMessage(certificate),
           vessel,
-          isPersonal: !vessel,
           onDelete: async () => {
             await deleteCertificate(certificateId);
             onDeleted?.();

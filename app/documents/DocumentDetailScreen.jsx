@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import Button from "@/src/components/Button";
-import EmptyState from "@/src/components/EmptyState";
 import QueryScreen from "@/src/components/QueryScreen";
-import ScrollBody from "@/src/components/ScrollBody";
 import StackScreen from "@/src/components/StackScreen";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
@@ -11,6 +9,7 @@ import { useDocument, useDocumentFiles } from "@/src/hooks/useDocuments";
 
 import OwnerReadOnlyBanner from "../records/OwnerReadOnlyBanner";
 import DocumentPreview from "./DocumentPreview";
+import FileNotice from "./FileNotice";
 import { useDocumentActions } from "./useDocumentActions";
 
 /** Route params: `{ documentId }`. */
@@ -58,16 +57,14 @@ function DocumentDetail({ document }) {
       {document.isAvailable ? (
         <DocumentPreview key={document.uri} document={document} />
       ) : (
-        <ScrollBody>
-          <EmptyState
-            icon="warning-outline"
-            tone="warning"
-            title="File unavailable"
-            message="The file is no longer on this phone. Attach it again, or delete the document."
-            action={reattachAction}
-            secondaryAction={deleteAction}
-          />
-        </ScrollBody>
+        <FileNotice
+          icon="warning-outline"
+          tone="warning"
+          title="File unavailable"
+          message="The file is no longer on this phone. Attach it again, or delete the document."
+          action={reattachAction}
+          secondaryAction={deleteAction}
+        />
       )}
     </StackScreen>
   );

@@ -14,10 +14,7 @@ import { SPACING } from "@/src/theme";
 
 import DocumentRow from "./DocumentRow";
 
-const FILTER_OPTIONS = [
-  { value: null, label: "All" },
-  ...DOCUMENT_CATEGORIES.map(({ value, pluralLabel }) => ({ value, label: pluralLabel })),
-];
+const FILTER_OPTIONS = [{ value: null, label: "All" }, ...DOCUMENT_CATEGORIES];
 
 /** A null `vesselId` lists the personal documents. */
 export default function DocumentList({ vesselId, emptyTitle, emptyMessage, onAdd }) {
@@ -71,12 +68,12 @@ function NoMatches({ query, category, onClear }) {
   const action = { label: "Show all documents", variant: "secondary", onPress: onClear };
   if (query.trim()) return <NoSearchResults query={query} action={action} />;
   if (!category) return null;
-  const { icon, pluralLabel } = getDocumentCategory(category);
+  const { icon, label } = getDocumentCategory(category);
   return (
     <EmptyState
       icon={icon}
       tone="neutral"
-      title={`Nothing under ${pluralLabel}`}
+      title={`Nothing under ${label}`}
       message="Choose this category when you add or rename a document."
       action={action}
     />

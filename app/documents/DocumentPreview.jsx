@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import EmptyState from "@/src/components/EmptyState";
-import ScrollBody from "@/src/components/ScrollBody";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { describeFile, isPhotoType } from "@/src/lib/documentFiles";
+
+import FileNotice from "./FileNotice";
 
 const OPEN_MESSAGE = "Tap Open to read this file in another app on this phone.";
 const SHARE_MESSAGE = "Bedplate cannot show this file. Tap Share to open it in another app.";
@@ -29,13 +29,11 @@ export default function DocumentPreview({ document }) {
     );
   }
   return (
-    <ScrollBody>
-      <EmptyState
-        icon="document-text-outline"
-        title={describeFile(document.fileUri, document.sizeBytes)}
-        message={openInOtherApp ? OPEN_MESSAGE : SHARE_MESSAGE}
-      />
-    </ScrollBody>
+    <FileNotice
+      icon="document-text-outline"
+      title={describeFile(document.fileUri, document.sizeBytes)}
+      message={openInOtherApp ? OPEN_MESSAGE : SHARE_MESSAGE}
+    />
   );
 }
 

@@ -47,7 +47,6 @@ export function useDocumentActions(document, onDeleted) {
     noun: "document",
     message: `${title} will be removed from Bedplate. This cannot be undone.`,
     vessel,
-    isPersonal: !vessel,
     onDelete: async () => {
       await deleteDocument(documentId);
       onDeleted?.();

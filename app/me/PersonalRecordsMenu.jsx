@@ -6,23 +6,25 @@ import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
 import { useCertificates } from "@/src/hooks/useCertificates";
 import { useToday } from "@/src/hooks/useClock";
-import { countByStatus } from "@/src/lib/certificateStatus";
+import { countUrgentCertificates } from "@/src/lib/certificateStatus";
+import { joinDetails } from "@/src/lib/text";
 
 export default function PersonalRecordsMenu() {
   const navigation = useNavigation();
   const today = useToday();
   const { data: certificates = [] } = useCertificates(null);
-  const statusCounts = countByStatus(certificates, today);
-  const summary = statusCounts
-    .map(({ count, label }) => `${count} ${label.toLowerCase()}`)
-    .join(", ");
+  const urgentCounts = countUrgentCertificates(certificates, today);
+  const summary = joinDetails([
+    certificates.length > 0 && `${certificates.length} saved`,
+    ...urgentCounts.map(({ count, label }) => `${count} ${label.toLowerCase()}`),
+  ]);
 
   return (
     <>
       <GroupCaption title="My records" />
       <RowGroup>
         <ListRow
-          leading={<IconTile icon="ribbon-outline" tone={statusCounts[0]?.tone} />}
+          leading={<IconTile icon="ribbon-outline" tone={urgentCounts[0]?.tone} />}
           title="Personal certificates"
           subtitle={summary || "Competency, medical and training"}
           onPress={() => navigation.navigate("PersonalCertificates")}

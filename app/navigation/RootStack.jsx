@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppStore } from "@/src/contexts/WorkspaceContext";
 
 import { useReminderSync } from "../certificates/useReminderSync";
+import { useOrphanFileCleanup } from "../documents/useOrphanFileCleanup";
 import { useEntitlementSync } from "../plans/useEntitlementSync";
 import WelcomeScreen from "../startup/WelcomeScreen";
 import MainTabs from "./MainTabs";
@@ -26,5 +27,6 @@ function Home({ navigation }) {
   const isFirstLaunch = useAppStore((state) => !state.hasSeenWelcome && !state.activeVessel);
   useEntitlementSync();
   useReminderSync();
+  useOrphanFileCleanup();
   return isFirstLaunch ? <WelcomeScreen navigation={navigation} /> : <MainTabs />;
 }

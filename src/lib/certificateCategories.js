@@ -9,8 +9,8 @@ const OTHER_CATEGORY = { value: "other", label: "Other certificate" };
 
 // prettier-ignore
 export const PERSONAL_CERTIFICATE_CATEGORIES = [
-  { value: "seniorEngineerUnlimited", label: "Chief or second engineer, 3000 kW or more", reference: "STCW III/2", validityYears: 5 },
-  { value: "seniorEngineerLimited", label: "Chief or second engineer, 750 to 3000 kW", reference: "STCW III/3", validityYears: 5 },
+  { value: "seniorEngineerUnlimited", label: "Chief or second engineer, 3000\u00A0kW or more", reference: "STCW III/2", validityYears: 5 },
+  { value: "seniorEngineerLimited", label: "Chief or second engineer, 750 to 3000\u00A0kW", reference: "STCW III/3", validityYears: 5 },
   { value: "engineeringWatchOfficer", label: "Engine-room watchkeeping, officer", reference: "STCW III/1", validityYears: 5 },
   { value: "engineeringWatchRating", label: "Engine-room watchkeeping, rating", reference: "STCW III/4" },
   { value: "ableSeafarerEngine", label: "Able seafarer, engine" },

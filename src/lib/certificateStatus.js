@@ -33,13 +33,13 @@ export function isSurveyOverdue({ nextSurveyDue }, today) {
   return Boolean(nextSurveyDue) && nextSurveyDue < today;
 }
 
-/** Returns `{ label, tone, count }` for each status that occurs, most urgent first. */
-export function countByStatus(certificates, today) {
+/** Returns `{ label, tone, count }` for the expired and then the due certificates, where any exist. */
+export function countUrgentCertificates(certificates, today) {
   const statuses = certificates.map((certificate) => getCertificateStatus(certificate, today));
-  return Object.entries(CERTIFICATE_STATUSES)
-    .map(([key, status]) => ({
-      ...status,
-      count: statuses.filter((value) => value === key).length,
+  return ["expired", "due"]
+    .map((urgentStatus) => ({
+      ...CERTIFICATE_STATUSES[urgentStatus],
+      count: statuses.filter((status) => status === urgentStatus).length,
     }))
     .filter(({ count }) => count > 0);
 }

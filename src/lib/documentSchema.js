@@ -3,16 +3,11 @@ import { z } from "zod";
 import { createTextSchema } from "./schemas";
 
 export const DOCUMENT_CATEGORIES = [
-  { value: "manual", label: "Manual", pluralLabel: "Manuals", icon: "book-outline" },
-  {
-    value: "certificate",
-    label: "Certificate",
-    pluralLabel: "Certificates",
-    icon: "ribbon-outline",
-  },
-  { value: "photo", label: "Photo", pluralLabel: "Photos", icon: "image-outline" },
-  { value: "personnel", label: "Personnel", pluralLabel: "Personnel", icon: "people-outline" },
-  { value: "other", label: "Other", pluralLabel: "Other", icon: "document-outline" },
+  { value: "manual", label: "Manual", icon: "book-outline" },
+  { value: "certificate", label: "Certificate", icon: "ribbon-outline" },
+  { value: "photo", label: "Photo", icon: "image-outline" },
+  { value: "personnel", label: "Personnel", icon: "people-outline" },
+  { value: "other", label: "Other", icon: "document-outline" },
 ];
 
 export function getDocumentCategory(value) {

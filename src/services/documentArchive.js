@@ -91,7 +91,7 @@ export function createDocumentArchive({ database, files, createId }) {
     });
   }
 
-  /** Returns the URI of a cache copy named after `title`, which is the name that other apps show. */
+  /** Returns the URI of a cache copy named after `title`, which is the name that a recipient sees. */
   async function createNamedCopy({ title, fileUri }) {
     const fileName = buildFileName(title, getFileExtension(fileUri));
     const copyUri = files.getCacheUri(NAMED_COPY_DIRECTORY, fileUri, fileName);

@@ -7,8 +7,9 @@ import {
   renderApp,
   selectOption,
 } from "../support/screenActions";
+import { writeTestFile } from "../support/testFiles";
 import { createTestFileViewer } from "../support/testFileViewer";
-import { createTestDocument } from "../support/testRecords";
+import { createTestDocument, listArchivedFiles } from "../support/testRecords";
 import { createTestVessel } from "../support/testWorkspace";
 
 async function openDocuments(workspace) {
@@ -78,4 +79,13 @@ it("opens a PDF in another app when the viewer cannot show it", async () => {
   await pressButton("Open");
 
   expect(fileViewer.openedFiles).toMatchObject([{ mime: "application/pdf" }]);
+});
+
+it("deletes an orphan file at launch", async () => {
+  const workspace = await createTestVessel();
+  writeTestFile(workspace.adapters.files.getDocumentUri("archive/interrupted.pdf"), "%PDF");
+
+  await renderApp(workspace);
+
+  expect(await listArchivedFiles(workspace)).toEqual([]);
 });

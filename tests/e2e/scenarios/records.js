@@ -1,6 +1,7 @@
 import { buildGaugeImage } from "../../../dev/sample/sampleFiles";
 import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
 
+const LONG_PRESS_MS = 1500;
 const LONG_TITLE = "Auxiliary boiler safety valve setting and accumulation test 2";
 
 async function selectDay(page, fieldLabel, day) {
@@ -29,6 +30,10 @@ export const SCENARIOS = [
       await captureScreen("document-actions");
       await pressButton(page, "Close");
       await pressButton(page, "Back");
+      await pressButton(page, "Bunker delivery note");
+      await page.getByTitle("Bunker delivery note").waitFor();
+      await captureScreen("document-pdf");
+      await pressButton(page, "Back");
       await pressButton(page, "Add document");
       await captureScreen("document-sources");
       await choosePhoto(page);
@@ -54,7 +59,13 @@ export const SCENARIOS = [
       await pressOption(page, "Certificates");
       await captureScreen("certificate-list");
       await pressButton(page, /Open settings/);
+      await page.getByText("Notifications are off").waitFor({ state: "hidden" });
+      await page.getByRole("button", { name: "IOPP certificate" }).click({ delay: LONG_PRESS_MS });
+      await pressButton(page, "Delete certificate");
+      await captureScreen("certificate-delete");
+      await pressButton(page, "Cancel");
       await pressButton(page, "15 ppm alarm calibration");
+      await page.getByText("Certificate · PDF").waitFor();
       await captureScreen("certificate-detail");
       await pressButton(page, "Edit certificate");
       await captureScreen("certificate-form");
@@ -68,6 +79,9 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await openTab(page, "Me");
       await captureScreen("me");
+      await pressButton(page, "Personal documents");
+      await captureScreen("me-documents");
+      await pressButton(page, "Back");
       await pressButton(page, "Reminders");
       await captureScreen("me-reminders");
     },

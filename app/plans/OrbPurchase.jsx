@@ -30,7 +30,7 @@ export default function OrbPurchase({ isSecondary }) {
       <StoreErrorBanner error={error} />
       {product?.isPending ? <PendingPaymentBanner productName="the ORB module" /> : null}
       <Button
-        label="Unlock ORB module"
+        label={product?.isPending ? "Check ORB payment" : "Unlock ORB module"}
         icon="lock-open-outline"
         variant={isSecondary ? "secondary" : "primary"}
         isDisabled={!product}
@@ -45,7 +45,7 @@ function OrbCard({ trailing }) {
     <Card hasPadding={false}>
       <ListRow
         title="ORB Part I module"
-        subtitle="Yours for life. Not part of any subscription."
+        subtitle="Oil Record Book drafts, for life. Not part of any subscription."
         trailing={trailing}
       />
     </Card>

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import GroupCaption from "@/src/components/GroupCaption";
 import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
+import StatusChip from "@/src/components/StatusChip";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
 import { joinDetails } from "@/src/lib/text";
 import { formatPlanName } from "@/src/lib/vesselLimit";
@@ -13,7 +14,7 @@ import { useStoreActions } from "./useStoreActions";
 
 export default function PlanMenu() {
   const navigation = useNavigation();
-  const { vesselLimit, orbUnlocked } = useEntitlement();
+  const { vesselLimit, orbUnlocked, missingSince } = useEntitlement();
   const { startRestore, error } = useStoreActions();
   return (
     <>
@@ -24,6 +25,7 @@ export default function PlanMenu() {
           icon="layers-outline"
           title="Plans"
           subtitle={joinDetails([formatPlanName(vesselLimit), orbUnlocked && "ORB module"])}
+          trailing={missingSince ? <StatusChip label="Ending" tone="warning" /> : undefined}
           onPress={() => navigation.navigate("Plans")}
         />
         <StoreActionRow icon="refresh-outline" title="Restore purchases" onPress={startRestore} />

@@ -4,7 +4,7 @@ import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Stack from "@/src/components/Stack";
 import { formatBillingPeriod, isDowngrade, TIERS } from "@/src/lib/storeProducts";
-import { formatPlanName } from "@/src/lib/vesselLimit";
+import { formatVesselLimit } from "@/src/lib/vesselLimit";
 
 import { PendingPaymentBanner, StoreErrorBanner } from "./StoreBanners";
 import { isCurrentTier, isSubscribed } from "./tierSelection";
@@ -21,9 +21,11 @@ export default function SubscribeFooter({ tier, usage, catalog }) {
   return (
     <Stack gap="sm" isFlexible>
       <StoreErrorBanner error={error} />
-      {pendingTier ? <PendingPaymentBanner productName={formatTierName(pendingTier)} /> : null}
+      {pendingTier ? (
+        <PendingPaymentBanner productName={formatVesselLimit(pendingTier.vesselLimit)} />
+      ) : null}
       <Button
-        label={getButtonLabel(tier, usage)}
+        label={product?.isPending ? "Check payment" : getButtonLabel(tier, usage)}
         isDisabled={!canBuy}
         onPress={() => startPurchase(tier.productId)}
       />
@@ -34,13 +36,9 @@ export default function SubscribeFooter({ tier, usage, catalog }) {
   );
 }
 
-function formatTierName(tier) {
-  return formatPlanName(tier.vesselLimit).toLowerCase();
-}
-
 function getButtonLabel(tier, usage) {
   if (isCurrentTier(tier, usage)) return "This is your plan";
-  return `${isSubscribed(usage) ? "Change to" : "Subscribe for"} ${formatTierName(tier)}`;
+  return `${isSubscribed(usage) ? "Change to" : "Subscribe for"} ${formatVesselLimit(tier.vesselLimit)}`;
 }
 
 function describeBilling({ id, displayPrice, period }, usage) {

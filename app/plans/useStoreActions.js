@@ -4,7 +4,7 @@ import { showToast } from "@/src/components/toast";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useEntitlementMutations } from "@/src/hooks/useEntitlement";
 import { findTier } from "@/src/lib/storeProducts";
-import { formatPlanName, FREE_VESSEL_LIMIT } from "@/src/lib/vesselLimit";
+import { formatVesselLimit, FREE_VESSEL_LIMIT } from "@/src/lib/vesselLimit";
 
 /**
  * Returns the press handlers that call the store. A success is confirmed with a toast. A failure
@@ -34,24 +34,25 @@ export function useStoreActions() {
   };
 }
 
-/** A cancellation is silent. */
+/** A cancellation is silent, and a pending payment has its own banner. */
 function confirmPurchase(productId, outcome) {
   const tier = findTier(productId);
-  const planName = tier && formatPlanName(tier.vesselLimit).toLowerCase();
-  if (outcome === "scheduled") showToast(`Your plan changes to ${planName} at the next renewal.`);
-  if (outcome === "pending") showToast("Your order is with the store.");
+  const limitText = tier && formatVesselLimit(tier.vesselLimit);
+  if (outcome === "scheduled") showToast(`Your plan changes to ${limitText} at the next renewal.`);
   if (outcome === "purchased") {
-    showToast(tier ? `Your plan now covers ${planName}.` : "ORB module unlocked.");
+    showToast(tier ? `Your plan now covers ${limitText}.` : "ORB module unlocked.");
   }
 }
 
 function confirmRestore({ outcome, entitlement: { vesselLimit, orbUnlocked } }) {
   if (outcome === "cancelled") return;
-  const names = [
-    vesselLimit !== FREE_VESSEL_LIMIT &&
-      `your plan for ${formatPlanName(vesselLimit).toLowerCase()}`,
-    orbUnlocked && "the ORB module",
-  ].filter(Boolean);
-  if (names.length > 0) showToast(`Restored ${names.join(" and ")}.`);
-  else showToast("This store account has no active purchases.", { tone: "accent" });
+  if (vesselLimit !== FREE_VESSEL_LIMIT) {
+    const orbText = orbUnlocked ? " and the ORB module" : "";
+    showToast(`Restored your plan for ${formatVesselLimit(vesselLimit)}${orbText}.`);
+    return;
+  }
+  const message = orbUnlocked
+    ? "Restored the ORB module. This store account has no active subscription."
+    : "This store account has no active purchases.";
+  showToast(message, { tone: "accent" });
 }

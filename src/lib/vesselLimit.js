@@ -1,4 +1,4 @@
-import { formatCount } from "./text";
+import { capitalizeText, formatCount } from "./text";
 
 export const FREE_VESSEL_LIMIT = 1;
 export const UNLIMITED_VESSELS = -1;
@@ -15,10 +15,16 @@ export function isLimitBelow(vesselLimit, otherLimit) {
   return getMaxVesselCount(vesselLimit) < getMaxVesselCount(otherLimit);
 }
 
+export function formatVesselLimit(vesselLimit) {
+  return vesselLimit === UNLIMITED_VESSELS
+    ? "unlimited vessels"
+    : formatCount(vesselLimit, "vessel");
+}
+
 export function formatPlanName(vesselLimit) {
-  if (vesselLimit === FREE_VESSEL_LIMIT) return "Free";
-  if (vesselLimit === UNLIMITED_VESSELS) return "Unlimited vessels";
-  return formatCount(vesselLimit, "vessel");
+  return vesselLimit === FREE_VESSEL_LIMIT
+    ? "Free"
+    : capitalizeText(formatVesselLimit(vesselLimit));
 }
 
 function getMaxVesselCount(vesselLimit) {

@@ -35,7 +35,7 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await captureScreen("plans-orb");
       await pressButton(page, "Subscribe for 3 vessels");
-      await page.getByText("Your plan now has room").waitFor();
+      await page.getByText("Your plan now has room").scrollIntoViewIfNeeded();
       await captureScreen("plans-success");
     },
   },
@@ -70,6 +70,8 @@ export const SCENARIOS = [
       await pressAddVessel(page);
       await saveVessel(page, "MV Southern Endeavour of the Greater Western Approaches No.12");
       await openTab(page, "Me");
+      await page.getByText("Restore purchases").scrollIntoViewIfNeeded();
+      await captureScreen("plans-menu");
       await pressButton(page, "Plans");
       await captureScreen("plans-grace-period");
       await pressButton(page, "Restore purchases");

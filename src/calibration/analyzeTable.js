@@ -1,4 +1,4 @@
-import { resolveGroupSeparator } from "./parsing/cellNumbers";
+import { resolveGroupSeparators } from "./parsing/cellNumbers";
 import { findLevelColumn, findRoleErrors, splitBlocks } from "./parsing/columnBlocks";
 import { assignUnits } from "./parsing/columnUnits";
 import { normalizeHeading } from "./parsing/headingWords";
@@ -33,12 +33,16 @@ export function analyzeTable(text, choices = {}) {
   if (roleErrors.length > 0) return { ...layout, errors: roleErrors };
 
   const { hasThousands } = choices;
-  const { groupSeparator, ambiguousCell } = resolveGroupSeparator(grid, usedColumns, hasThousands);
+  const { groupSeparators, ambiguousCell } = resolveGroupSeparators(
+    grid,
+    usedColumns,
+    hasThousands,
+  );
   if (ambiguousCell && hasThousands === undefined) {
     const message = `${ambiguousCell.text} on line ${ambiguousCell.lineNumber} could have decimals or a thousands separator. Choose what it means.`;
     return { ...layout, ambiguousCell, errors: [{ message }] };
   }
-  return { ...layout, ambiguousCell, ...readSortedRows(grid, usedColumns, groupSeparator) };
+  return { ...layout, ambiguousCell, ...readSortedRows(grid, usedColumns, groupSeparators) };
 }
 
 function mapColumns(grid, choices) {
@@ -52,11 +56,11 @@ function mapColumns(grid, choices) {
   return assignUnits(grid, columns, { notes, choices });
 }
 
-function readSortedRows(grid, usedColumns, groupSeparator) {
+function readSortedRows(grid, usedColumns, groupSeparators) {
   const blocks = splitBlocks(usedColumns);
   const [block] = blocks;
   const isByUllage = findLevelColumn(block).role === "ullage";
-  const { rows: sourceRows, errors: cellErrors } = readRows(grid, blocks, groupSeparator);
+  const { rows: sourceRows, errors: cellErrors } = readRows(grid, blocks, groupSeparators);
   const direction = isByUllage ? -1 : 1;
   const rows = [...sourceRows].sort(
     (first, second) => direction * (first.readingCm - second.readingCm),

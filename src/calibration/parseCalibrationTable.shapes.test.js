@@ -19,6 +19,7 @@ it.each([
   ["a remark on one row", "0,0,empty\n100,20\n200,40", 200, 40],
   ["particulars above the heading", "Height,320\nSounding,Volume\n0,0\n200,40", 200, 40],
   ["a title that starts with a number", "2 FO Tank\n0 0\n200 40", 200, 40],
+  ["a title that ends with a number", "Tank 2\n0 0\n200 40", 200, 40],
   ["a weight column", "Sounding,Weight (t),Volume\n0,0,0\n200,38,40", 200, 40],
   ["the trim's unit in the corner", "Sounding / Trim (m),-1,0\n0,1,0\n200,41,40", 200, 40],
 ])("reads %s", (_shape, text, levelCm, volumeM3) => {
@@ -34,6 +35,9 @@ it.each([
   ["a mistyped level", "0,0\n1O0,20\n200,40", /Line 2: "1O0" in column 1 is not a number/],
   ["a mistyped first level", "O 0\n100 20\n200 40", /Line 1: "O" in column 1 is not a number/],
   ["a mistyped first volume", "0,O\n100,20\n200,40", /Line 1: "O" in column 2/],
+  ["a spreadsheet error as a level", "0,0\n#REF!,20\n200,40", /Line 2: "#REF!" in column 1/],
+  ["a missing first level", "cm,m3\n,0\n100,20\n200,40", /Line 2: Column 1 is empty/],
+  ["a comma with two meanings", "m;litres\n0,00;2,400\n0,90;5,540", /2,400 on line 2 could/],
   ["a missing volume", "0,0\n100,\n200,40", /Line 2: Column 2 is empty/],
   ["a negative volume", "0,-1\n100,20\n200,40", /Line 1: "-1" in column 2 is below 0/],
   ["a decimal comma between commas", "0,0\n100,20\n200,40,5", /Line 3: .* 3 values instead of 2/],

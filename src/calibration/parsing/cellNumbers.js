@@ -17,48 +17,51 @@ export function parseCell(cell, groupSeparator) {
 }
 
 /**
- * Decides what a separator before exactly three digits means in `columns`. Returns
- * `{ groupSeparator }`, null for a decimal separator. When the table does not settle it, the result
- * follows the user's `hasThousands` and includes the `ambiguousCell`.
+ * Decides, for each unit among `columns`, what a separator before exactly three digits means.
+ * Returns `groupSeparators` by unit, where null stands for a decimal separator. When the table does
+ * not settle it, the result follows the user's `hasThousands` and includes the `ambiguousCell`.
  */
-export function resolveGroupSeparator({ rows, delimiter }, columns, hasThousands) {
-  for (const [separator, otherSeparator] of [",.", ".,"]) {
-    if (hasDecimalSeparator(rows, separator)) continue;
-    const ambiguousCell = findAmbiguousCell(rows, columns, separator);
-    if (!ambiguousCell) continue;
-
-    const isFractional = FRACTIONAL_UNITS.includes(ambiguousCell.unit);
-    const hasOtherDecimals = hasDecimalSeparator(rows, otherSeparator);
-    const usualDecimalSeparator = delimiter === ";" ? "," : ".";
-    if (!isFractional && hasOtherDecimals) return { groupSeparator: separator };
-    if (isFractional && !hasOtherDecimals && separator === usualDecimalSeparator) continue;
-    return { groupSeparator: hasThousands ? separator : null, ambiguousCell };
+export function resolveGroupSeparators(grid, columns, hasThousands) {
+  const groupSeparators = {};
+  let ambiguousCell;
+  for (const unit of new Set(columns.map((column) => column.unit))) {
+    const unitColumns = columns.filter((column) => column.unit === unit);
+    groupSeparators[unit] = null;
+    for (const separator of [",", "."]) {
+      if (findCell(grid, unitColumns, separator, isDecimalCell)) continue;
+      const cell = findCell(grid, unitColumns, separator, (text) => AMBIGUOUS_PATTERN.test(text));
+      if (!cell) continue;
+      const isGrouped = inferGrouping(grid, columns, { unit, separator });
+      if (isGrouped === undefined) ambiguousCell ??= cell;
+      if (isGrouped ?? hasThousands) groupSeparators[unit] = separator;
+    }
   }
-  return { groupSeparator: null };
+  return { groupSeparators, ambiguousCell };
 }
 
-function hasDecimalSeparator(rows, separator) {
-  const pattern = new RegExp(`^[^${separator}]*[${separator}]\\d+$`);
-  return rows.some(
-    ({ cells, text }) =>
-      text.includes(separator) &&
-      cells.some(
-        (cell) =>
-          cell.includes(separator) &&
-          !AMBIGUOUS_PATTERN.test(cell) &&
-          pattern.test(cell) &&
-          isNumericCell(cell),
-      ),
-  );
+/** Returns undefined unless the unit and the table's other figures agree. */
+function inferGrouping(grid, columns, { unit, separator }) {
+  const hasSameDecimals = findCell(grid, columns, separator, isDecimalCell);
+  const hasOtherDecimals = findCell(grid, columns, separator === "," ? "." : ",", isDecimalCell);
+  if (!FRACTIONAL_UNITS.includes(unit))
+    return hasOtherDecimals && !hasSameDecimals ? true : undefined;
+  const isUsualSeparator = separator === (grid.delimiter === ";" ? "," : ".");
+  return hasSameDecimals || (isUsualSeparator && !hasOtherDecimals) ? false : undefined;
 }
 
-function findAmbiguousCell(rows, columns, separator) {
+function isDecimalCell(cell, separator) {
+  const fractionText = cell.slice(cell.indexOf(separator) + 1);
+  return !AMBIGUOUS_PATTERN.test(cell) && !/[.,]/.test(fractionText) && isNumericCell(cell);
+}
+
+/** Returns the first cell of `columns` that contains `separator` and passes `isMatch`. */
+function findCell({ rows }, columns, separator, isMatch) {
   for (const { cells, lineNumber, text } of rows) {
     if (!text.includes(separator)) continue;
     const column = columns.find(
-      ({ index }) => cells[index]?.includes(separator) && AMBIGUOUS_PATTERN.test(cells[index]),
+      ({ index }) => cells[index]?.includes(separator) && isMatch(cells[index], separator),
     );
-    if (column) return { text: cells[column.index], unit: column.unit, lineNumber };
+    if (column) return { text: cells[column.index], lineNumber };
   }
   return null;
 }

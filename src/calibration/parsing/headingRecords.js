@@ -1,3 +1,4 @@
+import { isNumericCell } from "./cellNumbers";
 import { HEADING_PATTERNS, normalizeHeading } from "./headingWords";
 import { WHITESPACE } from "./splitRecords";
 
@@ -40,6 +41,8 @@ export function getHeadingCells(headingRecords, columnIndex) {
 /** Returns null for a title, which does not line up with the columns. */
 function alignCells({ cells, text }, { delimiter, columnCount, firstColumnIndex }) {
   if (text.length > MAX_HEADING_LINE_LENGTH) return null;
+  // Two columns have no trims, so a number makes this a title such as "Tank 2".
+  if (columnCount - firstColumnIndex === 2 && cells.some(isNumericCell)) return null;
   if (delimiter !== WHITESPACE) return cells.length > firstColumnIndex + 1 ? cells : null;
   const alignments = [
     cells.join(" ").split(HEADING_BOUNDARY_PATTERN),

@@ -33,7 +33,8 @@ const VOLUME_UNIT_PATTERNS = {
 const LEVEL_UNIT_PATTERNS = {
   mm: /(\b|\d)mm\b|millimet/,
   cm: /(\b|\d)cms?\b|centimet/,
-  m: /\b(m|mtrs?|meters?|metres?)\b/,
+  // "M/V" and "M.E." are not units.
+  m: /\b(m(?![./][a-z]\b)|mtrs?|meters?|metres?)\b/,
 };
 
 /** Lowercases, separates "volume_m3" and "levelCm" into words, and spells cubic metres "m3". */

@@ -13,6 +13,8 @@ import { splitLines } from "./textLines";
 /** Leaves room for page headers and empty lines around the largest table. */
 const MAX_LINE_COUNT = 5 * MAX_ROW_COUNT;
 const WORD_PATTERN = /[^\d\s.,]{2}/;
+/** What a spreadsheet or a script writes in place of a number. */
+const ERROR_VALUE_PATTERN = /^(#[a-z].*|nan|inf|n\/a)$/i;
 const NO_ROWS_MESSAGE =
   "No table rows were found. Each line needs a level and a volume, as numbers without units.";
 const ENCODING_MESSAGE = "This is not UTF-8 text. Save the table as CSV or xlsx and try again.";
@@ -76,8 +78,11 @@ function findFirstRowIndex(records, shape) {
   return index;
 }
 
-function isMistypedRow(cells, { firstColumnIndex }) {
-  const startsLikeNumber = /^[\dOoIl]/.test(cells[firstColumnIndex] ?? "");
+function isMistypedRow(cells, { columnCount, firstColumnIndex }) {
+  const firstCell = cells[firstColumnIndex] ?? "";
+  const isLevelMissing = firstCell === "" && columnCount - firstColumnIndex === 2;
+  if (isLevelMissing || ERROR_VALUE_PATTERN.test(firstCell)) return cells.some(isNumericCell);
+  const startsLikeNumber = /^[\dOoIl]/.test(firstCell);
   return startsLikeNumber && !cells.some((cell) => WORD_PATTERN.test(cell));
 }
 
@@ -98,7 +103,8 @@ function hasContent(cell) {
 function resemblesRow(cells, { firstColumnIndex }) {
   const firstCell = cells[firstColumnIndex] ?? "";
   if (/^[-+.,]?\d/.test(firstCell)) return true;
-  return !WORD_PATTERN.test(firstCell) && cells.some(isNumericCell);
+  const isText = WORD_PATTERN.test(firstCell) && !ERROR_VALUE_PATTERN.test(firstCell);
+  return !isText && cells.some(isNumericCell);
 }
 
 /** Returns the most frequent of `values`, the smallest on a tie, and 0 when there are none. */

@@ -15,7 +15,7 @@ const MAX_QUOTED_LENGTH = 24;
  * cannot be read, and `rows` of `{ record, readingText, readingCm, volumeM3, values }`, where
  * `values` has one number per column of a block.
  */
-export function readRows(grid, blocks, groupSeparator) {
+export function readRows(grid, blocks, groupSeparators) {
   const rows = [];
   const reasonsByRecord = new Map();
   for (const block of blocks) {
@@ -25,7 +25,7 @@ export function readRows(grid, blocks, groupSeparator) {
       const { cells } = record;
       // The last block on a page can be shorter than the first.
       if (block !== blocks[0] && block.every(({ index }) => !cells[index])) continue;
-      const values = block.map((column) => readValue(cells, column, groupSeparator));
+      const values = block.map((column) => readValue(cells, column, groupSeparators));
       const reason =
         describeCellCountError(cells, grid, blocks) ??
         describeValueError(cells, values, { block, levelColumn });
@@ -46,8 +46,8 @@ export function readRows(grid, blocks, groupSeparator) {
   return { rows, errors: buildErrors(reasonsByRecord, rows, { grid, columns: blocks.flat() }) };
 }
 
-function readValue(cells, { index, unit }, groupSeparator) {
-  const value = parseCell(cells[index] ?? "", groupSeparator);
+function readValue(cells, { index, unit }, groupSeparators) {
+  const value = parseCell(cells[index] ?? "", groupSeparators[unit]);
   const factor = UNIT_FACTORS[unit];
   return factor === 1 ? value : roundToDecimals(value * factor, 6);
 }

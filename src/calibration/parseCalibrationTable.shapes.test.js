@@ -38,6 +38,9 @@ it.each([
   ["a spreadsheet error as a level", "0,0\n#REF!,20\n200,40", /Line 2: "#REF!" in column 1/],
   ["a missing first level", "cm,m3\n,0\n100,20\n200,40", /Line 2: Column 1 is empty/],
   ["a comma with two meanings", "m;litres\n0,00;2,400\n0,90;5,540", /2,400 on line 2 could/],
+  ["a point that can group digits", "0\t0\n50\t950\n90\t1.050", /1.050 on line 3 could/],
+  ["headings that change", "cm,m3\n0,0\n50,5\nmm,m3\n600,6", /Line 4: The column headings change/],
+  ["one trim sign on both sides", "cm,1,0,2\n0,3,2,1\n50,8,7,6", /Columns 2, 4: both sides/],
   ["a missing volume", "0,0\n100,\n200,40", /Line 2: Column 2 is empty/],
   ["a negative volume", "0,-1\n100,20\n200,40", /Line 1: "-1" in column 2 is below 0/],
   ["a decimal comma between commas", "0,0\n100,20\n200,40,5", /Line 3: .* 3 values instead of 2/],
@@ -83,6 +86,8 @@ it.each([
   ["levels that suggest metres", "0 0\n2.9 40", ["levelUnit"]],
   ["volumes that suggest litres", "0 0\n200 40000", ["volumeUnit"]],
   ["units named only in a title", "All levels are in mm\n0,0\n900,40", ["levelUnit"]],
+  ["an unknown unit", "Sounding,Volume (hl)\n0,0\n90,900", ["volumeUnit"]],
+  ["a heading in another language", "Уровень (мм);m3\n0;0\n900;9", ["levelUnit"]],
   ["signed heel columns", "cm,m3,Heel -1,Heel 1\n0,1,-1,1\n90,9,-1,1", ["starboardSign"]],
 ])("asks about %s", (_shape, text, expectedQuestions) => {
   expect(parseCalibrationTable(text).questions).toEqual(expectedQuestions);

@@ -1,4 +1,4 @@
-import { formatFieldText, formatQuantity } from "@/src/lib/numbers";
+import { formatFieldText, formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { formatCount, joinDetails } from "@/src/lib/text";
 
 import { describeHeel, describeReadingRange, describeTrim } from "./tankReading";
@@ -25,11 +25,12 @@ export function formatTableText({ calibration, trimTable, heelTable }) {
 
 /** Returns a summary such as "30 rows · 0 to 290 cm · up to 125.94 m³ · 6 trims". */
 export function describeTable({ calibration, trimTable, heelTable }) {
-  return joinDetails([
+  const parts = [
     formatCount(calibration.length, "row"),
     describeReadingRange({ calibration }, "sounding"),
     `up to ${formatQuantity(calibration.at(-1).volumeM3, "m³")}`,
     trimTable && formatCount(trimTable.trimsM.length, "trim"),
     heelTable && formatCount(heelTable.heelsDeg.length - 1, "heel"),
-  ]);
+  ];
+  return joinDetails(parts.map((part) => part?.replaceAll(" ", NO_BREAK_SPACE)));
 }

@@ -46,6 +46,12 @@ function inferGrouping(grid, columns, { unit, separator }) {
   if (!FRACTIONAL_UNITS.includes(unit))
     return hasOtherDecimals && !hasSameDecimals ? true : undefined;
   const isUsualSeparator = separator === (grid.delimiter === ";" ? "," : ".");
+  // A column printed to three decimals has no 950 before its 1.050.
+  const hasIntegers = columns.some(
+    (column) =>
+      column.unit === unit && grid.rows.some(({ cells }) => /^[1-9]\d+$/.test(cells[column.index])),
+  );
+  if (hasIntegers) return undefined;
   return hasSameDecimals || (isUsualSeparator && !hasOtherDecimals) ? false : undefined;
 }
 

@@ -54,7 +54,16 @@ export function findRoleErrors(columns) {
     return [{ message: "Choose the column with the sounding or ullage." }];
   if (!findColumn(block, "volume"))
     return [{ message: "Choose the column with the even-keel volume." }];
-  return [];
+  return findTrimSignErrors(block);
+}
+
+function findTrimSignErrors(block) {
+  const evenKeelPosition = block.indexOf(findColumn(block, "volume"));
+  const neighbours = [block[evenKeelPosition - 1], block[evenKeelPosition + 1]];
+  if (!neighbours.every((column) => column?.role === "trim")) return [];
+  if (Math.sign(neighbours[0].value) !== Math.sign(neighbours[1].value)) return [];
+  const reason = "both sides of even keel have the same sign. Check for a lost minus sign.";
+  return [buildColumnError(neighbours, reason)];
 }
 
 /** Returns an error that the user can fix by leaving all of `columns` out. */

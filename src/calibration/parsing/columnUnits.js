@@ -1,6 +1,12 @@
 import { parseCell } from "./cellNumbers";
 import { findColumn, findLevelColumn, isLevelColumn } from "./columnBlocks";
-import { findLevelUnit, findVolumeUnit, HEADING_PATTERNS, normalizeHeading } from "./headingWords";
+import {
+  findLevelUnit,
+  findVolumeUnit,
+  hasUnknownWord,
+  HEADING_PATTERNS,
+  normalizeHeading,
+} from "./headingWords";
 
 /** The factor from each unit to cm or m³. */
 export const UNIT_FACTORS = { mm: 0.1, cm: 1, m: 100, L: 0.001, "m³": 1 };
@@ -25,19 +31,12 @@ export function assignUnits({ rows }, columns, { notes, choices }) {
   const volumeUnit = choices.volumeUnit ?? statedVolumeUnit ?? "m³";
 
   const maxLevelCm = findEndValue(rows, levelColumn) * UNIT_FACTORS[levelUnit];
-  const hasOtherUnits = HEADING_PATTERNS.unsupportedUnit.test(notes);
-  const isLevelUnusual = maxLevelCm > MAX_USUAL_LEVEL_CM || maxLevelCm < MIN_USUAL_LEVEL_CM;
-  const isVolumeUnusual = findEndValue(rows, findColumn(columns, "volume")) > MAX_USUAL_VOLUME_M3;
   const doubts = {
     levelUnit: statedLevelUnit
       ? maxLevelCm > MAX_POSSIBLE_LEVEL_CM
-      : isLevelUnusual || hasOtherUnits || (findLevelUnit(notes) ?? "cm") !== "cm",
+      : isCentimetreDoubtful(levelColumn, maxLevelCm, notes),
     volumeUnit:
-      !statedVolumeUnit &&
-      (isVolumeUnusual ||
-        hasOtherUnits ||
-        findVolumeUnit(notes) === "L" ||
-        /weight|\bton/.test(notes)),
+      !statedVolumeUnit && isCubicMetreDoubtful(findColumn(columns, "volume"), rows, notes),
   };
 
   function getUnit(column) {
@@ -54,6 +53,25 @@ export function assignUnits({ rows }, columns, { notes, choices }) {
     volumeUnit,
     unitQuestions: Object.keys(doubts).filter((name) => doubts[name] && !choices[name]),
   };
+}
+
+function isCentimetreDoubtful(column, maxLevelCm, notes) {
+  if (maxLevelCm > MAX_USUAL_LEVEL_CM || maxLevelCm < MIN_USUAL_LEVEL_CM) return true;
+  return (findLevelUnit(notes) ?? "cm") !== "cm" || hasUnknownUnit(column, notes);
+}
+
+function isCubicMetreDoubtful(column, rows, notes) {
+  if (findEndValue(rows, column) > MAX_USUAL_VOLUME_M3) return true;
+  return (
+    findVolumeUnit(notes) === "L" || /weight|\bton/.test(notes) || hasUnknownUnit(column, notes)
+  );
+}
+
+function hasUnknownUnit(column, notes) {
+  return (
+    HEADING_PATTERNS.unsupportedUnit.test(notes) ||
+    hasUnknownWord(normalizeHeading(column?.heading ?? ""))
+  );
 }
 
 function findStatedUnit(column) {

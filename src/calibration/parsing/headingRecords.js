@@ -1,9 +1,9 @@
 import { isNumericCell } from "./cellNumbers";
-import { HEADING_PATTERNS, normalizeHeading } from "./headingWords";
+import { findLevelUnit, HEADING_PATTERNS, normalizeHeading } from "./headingWords";
 import { WHITESPACE } from "./splitRecords";
 
 const MAX_HEADING_LINE_COUNT = 3;
-const MAX_HEADING_LINE_LENGTH = 5000;
+const RULE_LINE_PATTERN = /^[-=_:]*$/;
 /** A space before a word starts the next heading, unless the word is a unit or a direction. */
 const HEADING_BOUNDARY_PATTERN =
   /\s+(?=[a-z]{3})(?!lit|ltr|met|cbm|ton|gal|bbl|feet|inch|keel|stern|head|aft|fwd|port|stbd|starboard|deg)/i;
@@ -11,7 +11,7 @@ const HEADING_BOUNDARY_PATTERN =
 /** Returns the last records of `preamble` that label the columns, with one cell per column. */
 export function findHeadingRecords(preamble, shape) {
   const candidates = preamble
-    .filter(({ cells }) => cells.length > 0)
+    .filter(({ cells }) => !RULE_LINE_PATTERN.test(cells.join("")))
     .slice(-MAX_HEADING_LINE_COUNT);
   const headingRecords = [];
   let hasLevelName = false;
@@ -24,6 +24,28 @@ export function findHeadingRecords(preamble, shape) {
     hasLevelName ||= cells.some(isLevelHeading);
   }
   return headingRecords;
+}
+
+/** Returns a heading between the rows of `grid` that differs from the headings above them. */
+export function findChangedHeading(grid) {
+  const { rows, headingRecords, skippedLines, firstColumnIndex } = grid;
+  const headingKeys = headingRecords.map(({ cells }) => getHeadingKey(cells));
+  return skippedLines.find((record) => {
+    if (record.lineNumber < rows[0].lineNumber || record.lineNumber > rows.at(-1).lineNumber)
+      return false;
+    const cells = record.cells.length > 0 && alignCells(record, grid);
+    if (!cells || cells.length < grid.columnCount || /table|page/i.test(record.text)) return false;
+    const firstCell = cells[firstColumnIndex];
+    const isHeading =
+      isLevelHeading(firstCell) ||
+      isGroupHeading(firstCell) ||
+      findLevelUnit(normalizeHeading(firstCell));
+    return isHeading && !headingKeys.includes(getHeadingKey(cells));
+  });
+}
+
+function getHeadingKey(cells) {
+  return normalizeHeading(cells.join("")).replace(/\s/g, "");
 }
 
 /** Returns the heading cells above one column. A merged "Trim" or "Heel" cell spans to its right. */
@@ -40,7 +62,6 @@ export function getHeadingCells(headingRecords, columnIndex) {
 
 /** Returns null for a title, which does not line up with the columns. */
 function alignCells({ cells, text }, { delimiter, columnCount, firstColumnIndex }) {
-  if (text.length > MAX_HEADING_LINE_LENGTH) return null;
   // Two columns have no trims, so a number makes this a title such as "Tank 2".
   if (columnCount - firstColumnIndex === 2 && cells.some(isNumericCell)) return null;
   if (delimiter !== WHITESPACE) return cells.length > firstColumnIndex + 1 ? cells : null;

@@ -14,7 +14,7 @@ export const HEADING_PATTERNS = {
   weight: /weight|mass|\bton|\b(kg|mt|t)\b/,
   unused:
     /%|percent|^(fill|no\.?|#|row)$|\b[lvt]\.?c\.?g|\bcg[xyz]\b|inertia|moment|\b(fsm|imom|m4)\b|remark/,
-  unsupportedUnit: /\b(ft3?|feet|inch|inches|gal|gallons?|bbls?|barrels?)\b|\(in\)|\bin$/,
+  unsupportedUnit: /\b(ft3?|feet|inch|inches|usg|gal|gallons?|bbls?|barrels?)\b|\(in\)|\bin$/,
 };
 
 /** Positive is by the stern and to starboard, as stored. */
@@ -27,8 +27,8 @@ export const DIRECTION_PATTERNS = {
 };
 
 const VOLUME_UNIT_PATTERNS = {
-  L: /\b(l|ltrs?|lit|liters?|litres?|dm3)\b/,
-  "m³": /\bm3\b|\bcbm\b|\bcu\.? ?m|cubic/,
+  L: /\b(l|ltr?s?|lit|liters?|litr[eo]s?|dm3)\b/,
+  "m³": /\b(m3|cbm|kl)\b|\bcu\.? ?m|cubic/,
 };
 const LEVEL_UNIT_PATTERNS = {
   mm: /(\b|\d)mm\b|millimet/,
@@ -36,6 +36,9 @@ const LEVEL_UNIT_PATTERNS = {
   // "M/V" and "M.E." are not units.
   m: /\b(m(?![./][a-z]\b)|mtrs?|meters?|metres?)\b/,
 };
+
+const ROLE_PATTERN_NAMES = ["sounding", "ullage", "volume", "trim"];
+const FILLER_WORD_PATTERN = /^(at|by|in|of|m|even|keel|tank|net|gross|total|reading)$/;
 
 /** Lowercases, separates "volume_m3" and "levelCm" into words, and spells cubic metres "m3". */
 export function normalizeHeading(text) {
@@ -52,6 +55,16 @@ export function findLevelUnit(heading) {
   // In "Sounding / trim (m)" and "cubic metres", the metres are not the level's.
   const levelHeading = heading.replace(/(trim|cubic|\bcu)\W*(in )?m[a-z]*/g, "");
   return findMatchingKey(LEVEL_UNIT_PATTERNS, levelHeading);
+}
+
+/** An unknown word can be a unit, as in "volume (hl)" or a heading in another language. */
+export function hasUnknownWord(heading) {
+  const words = heading.match(/[a-z\u00C0-\uFFFC]+/g) ?? [];
+  return words.some(
+    (word) =>
+      !FILLER_WORD_PATTERN.test(word) &&
+      !ROLE_PATTERN_NAMES.some((name) => HEADING_PATTERNS[name].test(word)),
+  );
 }
 
 /** Returns the number in a cell such as "trim -0.5 m", null without one, and NaN for "?0.5". */

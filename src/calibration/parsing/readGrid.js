@@ -6,17 +6,21 @@ import {
   SOURCE_SIZE_MESSAGE,
 } from "../tableRules";
 import { isNumericCell } from "./cellNumbers";
-import { findHeadingRecords } from "./headingRecords";
+import { findChangedHeading, findHeadingRecords } from "./headingRecords";
 import { splitRecords, WHITESPACE } from "./splitRecords";
 import { splitLines } from "./textLines";
 
 /** Leaves room for page headers and empty lines around the largest table. */
 const MAX_LINE_COUNT = 5 * MAX_ROW_COUNT;
+const MAX_LINE_LENGTH = 5000;
 const WORD_PATTERN = /[^\d\s.,]{2}/;
 /** What a spreadsheet or a script writes in place of a number. */
 const ERROR_VALUE_PATTERN = /^(#[a-z].*|nan|inf|n\/a)$/i;
 const NO_ROWS_MESSAGE =
   "No table rows were found. Each line needs a level and a volume, as numbers without units.";
+const COLUMN_COUNT_MESSAGE = `A sounding table can have at most ${MAX_COLUMN_COUNT} columns, with each row on its own line.`;
+const CHANGED_HEADING_REASON =
+  "The column headings change here, so this text may hold several tanks or tables.";
 const ENCODING_MESSAGE = "This is not UTF-8 text. Save the table as CSV or xlsx and try again.";
 
 /**
@@ -26,8 +30,9 @@ const ENCODING_MESSAGE = "This is not UTF-8 text. Save the table as CSV or xlsx 
 export function readGrid(text) {
   if (text.length > MAX_SOURCE_BYTES) return { error: { message: SOURCE_SIZE_MESSAGE } };
   if (text.includes("\0")) return { error: { message: ENCODING_MESSAGE } };
-  const lines = splitLines(text);
-  if (lines.length > MAX_LINE_COUNT) return { error: { message: describeRowCountError(Infinity) } };
+  const lines = splitLines(text, MAX_LINE_COUNT + 1);
+  const limitMessage = describeLimitError(lines);
+  if (limitMessage) return { error: { message: limitMessage } };
 
   const { delimiter, records, unclosedQuoteRecord } = splitRecords(lines);
   if (unclosedQuoteRecord) {
@@ -38,18 +43,27 @@ export function readGrid(text) {
   const firstColumnIndex = findMode(numericRecords.map(({ cells }) => cells.findIndex(Boolean)));
   const shape = { delimiter, columnCount, firstColumnIndex };
   if (columnCount - firstColumnIndex > MAX_COLUMN_COUNT) {
-    return { error: { message: `A sounding table can have at most ${MAX_COLUMN_COUNT} columns.` } };
+    return { error: { message: COLUMN_COUNT_MESSAGE } };
   }
   const firstRowIndex = findFirstRowIndex(records, shape);
   if (firstRowIndex === -1) return { error: { message: NO_ROWS_MESSAGE } };
 
   const grid = { ...shape, ...classifyRecords(records, firstRowIndex, shape) };
-  if (grid.rows.length <= MAX_ROW_COUNT) return grid;
-  return { error: { message: describeRowCountError(grid.rows.length) } };
+  const changedHeading = findChangedHeading(grid);
+  return changedHeading ? { error: buildLineError(changedHeading, CHANGED_HEADING_REASON) } : grid;
 }
 
 export function buildLineError({ lineNumber, text }, reason) {
   return { lineNumber, text, message: `Line ${lineNumber}: ${reason}` };
+}
+
+/** Runs before the lines are split into cells, so that an oversized text is refused quickly. */
+function describeLimitError(lines) {
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH)) return COLUMN_COUNT_MESSAGE;
+  const hasTooManyRows =
+    lines.length > MAX_LINE_COUNT ||
+    lines.filter((line) => /^\W*\d/.test(line)).length > MAX_ROW_COUNT + 1;
+  return hasTooManyRows ? describeRowCountError(Infinity) : null;
 }
 
 function classifyRecords(records, firstRowIndex, shape) {

@@ -12,6 +12,8 @@ import {
 
 const SAMPLE_CELL_COUNT = 3;
 const MAX_MAGNITUDES = { trim: TRIM_RANGE.max, heel: HEEL_RANGE.max };
+/** Metres in a trim heading belong to the trim itself. */
+const CORRECTION_UNITS = { trim: ["mm", "cm"], heel: ["mm", "cm", "m"] };
 const UNKNOWN = { role: null };
 
 /**
@@ -68,7 +70,7 @@ function suggestRole(cells, { notes, hasLevelHeading, isFirst, isPair }) {
 function suggestInclination(role, cells, notes) {
   const heading = cells.join(" ");
   const hasLengthCorrections =
-    ["cm", "mm"].includes(findLevelUnit(heading.replace("trim", ""))) ||
+    CORRECTION_UNITS[role].includes(findLevelUnit(heading.replace("trim", ""))) ||
     /\bcorr.{0,60}\b[cm]m\b/.test(notes);
   const isTrimCorrection = role === "trim" && HEADING_PATTERNS.correction.test(heading);
   if (isTrimCorrection || (hasLengthCorrections && !findVolumeUnit(heading))) {

@@ -1,8 +1,14 @@
 /** A dropped line stays in the text, so line numbers hold and the user can restore it. */
 const DROPPED_PREFIX = "(dropped) ";
+const MAX_DISPLAY_LENGTH = 200;
 
-export function splitLines(text) {
-  return text.split(/\r\n|[\r\n\u2028]/);
+/** For display: a native text view measures all of its text, even when it shows two lines. */
+export function shortenLine(lineText) {
+  return lineText.trim().slice(0, MAX_DISPLAY_LENGTH);
+}
+
+export function splitLines(text, maxCount) {
+  return text.split(/\r\n|[\r\n\u2028]/, maxCount);
 }
 
 export function isDroppedLine(lineText) {

@@ -8,7 +8,7 @@ import StatusChip from "@/src/components/StatusChip";
 import Touchable from "@/src/components/Touchable";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { formatNumber } from "@/src/lib/numbers";
-import { formatCount, joinDetails } from "@/src/lib/text";
+import { formatCount } from "@/src/lib/text";
 import { SPACING } from "@/src/theme";
 
 import { ROLE_OPTIONS } from "./useTableEditing";
@@ -16,6 +16,7 @@ import { ROLE_OPTIONS } from "./useTableEditing";
 /** The first rows of a table under each column's role. Pressing a column changes its role. */
 export default function ColumnRoles({ columns, onPressColumn }) {
   const styles = useStyles();
+  const hasHeadings = columns.some(({ heading }) => heading);
   return (
     <FieldFrame
       label={formatCount(columns.length, "column")}
@@ -36,10 +37,13 @@ export default function ColumnRoles({ columns, onPressColumn }) {
                 onPress={() => onPressColumn(column.index)}
                 style={[styles.column, position > 0 && styles.laterColumn]}
               >
+                <AppText variant="caption">Column {column.index + 1}</AppText>
                 <StatusChip {...chip} />
-                <AppText variant="secondary" numberOfLines={1} style={styles.text}>
-                  {joinDetails([column.index + 1, column.heading])}
-                </AppText>
+                {hasHeadings ? (
+                  <AppText variant="secondary" numberOfLines={1} style={styles.text}>
+                    {column.heading || "No heading"}
+                  </AppText>
+                ) : null}
                 <AppText variant="figureSmall" numberOfLines={3} style={styles.text}>
                   {column.sampleCells.join("\n")}
                 </AppText>

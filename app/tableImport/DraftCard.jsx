@@ -101,6 +101,7 @@ function describeStatus({ table, fieldErrors, warnings }) {
 
 const useStyles = createStyleHook((colors) => ({
   status: {
+    alignContent: "center",
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 14,
     borderTopWidth: 1,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { shortenLine } from "@/src/calibration/parsing/textLines";
 import FieldFrame from "@/src/components/fields/FieldFrame";
 import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
@@ -20,7 +21,7 @@ export default function SkippedLines({ lines, onPressLine }) {
         {lines.slice(0, visibleCount).map((line) => (
           <ListRow
             key={line.lineNumber}
-            title={line.text.trim()}
+            title={shortenLine(line.text)}
             titleVariant="figureSmall"
             titleLineCount={2}
             subtitle={`Line ${line.lineNumber}`}

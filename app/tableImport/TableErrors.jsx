@@ -1,3 +1,4 @@
+import { shortenLine } from "@/src/calibration/parsing/textLines";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
@@ -48,7 +49,7 @@ function ErrorCard({ error, actions }) {
       <FieldMessage errorMessage={error.message} />
       {error.lineNumber ? (
         <AppText variant="figureSmall" numberOfLines={2}>
-          {error.text}
+          {shortenLine(error.text)}
         </AppText>
       ) : null}
       {actions.length > 0 ? (

@@ -11,7 +11,7 @@ import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import RowGroup from "@/src/components/RowGroup";
 import { useTanks } from "@/src/hooks/useTanks";
 import { useActiveVessel } from "@/src/hooks/useVessels";
-import { formatCount } from "@/src/lib/text";
+import { formatCount, joinDetails } from "@/src/lib/text";
 
 import DraftCard from "./DraftCard";
 import SignQuestions from "./SignQuestions";
@@ -36,6 +36,10 @@ function TableImport({ vessel, tanks }) {
   // Until the user expands or collapses a table, a single one is expanded.
   const [expandedId = drafts.length === 1 ? drafts[0].id : null, setExpandedId] = useState();
   const readyCount = drafts.filter(({ evaluation }) => evaluation.entry).length;
+  const summary = joinDetails([
+    `${readyCount} of ${drafts.length} ready`,
+    skippedSources.length > 0 && `${skippedSources.length} unread`,
+  ]);
   const footer = drafts.length > 0 && (
     <Button label={`Import ${formatCount(drafts.length, "table")}`} onPress={importDrafts} />
   );
@@ -61,7 +65,7 @@ function TableImport({ vessel, tanks }) {
             signs={signs}
             onChange={actions.changeSigns}
           />
-          <GroupCaption title="Tables" summary={`${readyCount} of ${drafts.length} ready`} />
+          <GroupCaption title="Tables" summary={summary} />
           {drafts.map((draft) => (
             <DraftCard
               key={draft.id}
@@ -88,7 +92,7 @@ function SkippedSources({ sources }) {
   if (sources.length === 0) return null;
   return (
     <>
-      <GroupCaption title="Not imported" />
+      <GroupCaption title="Unread files and sheets" />
       <RowGroup>
         {sources.map(({ id, name, message }) => (
           <ListRow

@@ -62,7 +62,7 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
       {source.text.length <= MAX_EDITABLE_LENGTH ? (
         <FieldFrame
           label="Rows"
-          hint="One row per line: the level in cm, a space, then the volume in m³."
+          hint="Type one row per line: level in cm, space, volume in m³."
           errorMessage={isSubmitted && !hasText ? missingMessage : undefined}
         >
           <InputBox

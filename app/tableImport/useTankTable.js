@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import {
@@ -20,6 +20,7 @@ export function useTankTable({ control, setValue }, tank) {
     tank?.calibrationRowCount ? null : createTableSource(""),
   );
   const [signs, setSigns] = useState({});
+  const suggestedHeightRef = useRef("");
   const [hasNoTable, capacityM3, referenceHeightCm] = useWatch({
     control,
     name: ["hasNoTable", "capacityM3", "referenceHeightCm"],
@@ -33,10 +34,16 @@ export function useTankTable({ control, setValue }, tank) {
   function changeSource(nextSource) {
     setSource(nextSource);
     setValue("hasNewRows", Boolean(nextSource?.text), { shouldDirty: true });
-    const tableHeightCm = nextSource && findReferenceHeightCm(nextSource.analysis);
-    if (tableHeightCm && referenceHeightCm === "") {
-      setValue("referenceHeightCm", formatFieldText(tableHeightCm), { shouldValidate: true });
-    }
+    suggestReferenceHeight(nextSource && findReferenceHeightCm(nextSource.analysis));
+  }
+
+  /** A suggested height follows its table. One that the user entered stays. */
+  function suggestReferenceHeight(tableHeightCm) {
+    if (referenceHeightCm !== "" && referenceHeightCm !== suggestedHeightRef.current) return;
+    suggestedHeightRef.current = formatFieldText(tableHeightCm);
+    setValue("referenceHeightCm", suggestedHeightRef.current, {
+      shouldValidate: Boolean(tableHeightCm),
+    });
   }
 
   /** Another table can follow other conventions, so no choice carries over. */

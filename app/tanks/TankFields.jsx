@@ -61,7 +61,7 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
           name="referenceHeightCm"
           label="Reference height"
           unit="cm"
-          hint="Only ullages need the height, from striking plate to pipe top."
+          hint="The height from striking plate to pipe top is needed for ullages."
         />
       </FieldRow>
       <SegmentedField

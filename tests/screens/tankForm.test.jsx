@@ -104,6 +104,15 @@ it("saves trim columns only after their sign is chosen", async () => {
   ]);
 });
 
+it("removes a suggested reference height with its table", async () => {
+  const workspace = await openNewTank();
+  await pasteTable(workspace, readTableText("trim_and_heel.csv"));
+
+  await pasteTable(workspace, "0 0\n200 40");
+
+  expect(screen.getByLabelText("Reference height")).toHaveDisplayValue("");
+});
+
 it("questions a last volume far from the capacity", async () => {
   const workspace = await openNewTank({ Rows: "0 0\n200 400" });
 

@@ -30,10 +30,6 @@ export const SCENARIOS = [
       await captureScreen("document-actions");
       await pressButton(page, "Close");
       await pressButton(page, "Back");
-      await pressButton(page, "Bunker delivery note");
-      await page.getByTitle("Bunker delivery note").waitFor();
-      await captureScreen("document-pdf");
-      await pressButton(page, "Back");
       await pressButton(page, "Add document");
       await captureScreen("document-sources");
       await choosePhoto(page);

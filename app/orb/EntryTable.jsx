@@ -38,7 +38,8 @@ function TableRow({ isHeader, dateText, code, itemNumber, lines }) {
       : [dateText, { width: COLUMN_WIDTHS.date * fontScale }],
     [code, { width: COLUMN_WIDTHS.code * fontScale }],
     [itemNumber, { width: COLUMN_WIDTHS.item * fontScale }],
-    [lines.join("\n"), styles.recordCell],
+    // The column is narrow, so a line that ends in a comma runs on into the next.
+    [lines.join("\n").replaceAll(",\n", ", "), styles.recordCell],
   ];
   return (
     <View accessible style={[styles.row, isHeader ? styles.header : styles.ruled]}>

@@ -64,14 +64,14 @@ export const SLOP_TANK = defineText("slopTankName", "Slop tank", {
 
 export const OFFICER_FIELDS = [
   defineText("officerName", "Officer in charge", { autoCapitalize: "words" }),
-  defineText("officerRank", "Rank", { autoCapitalize: "words" }),
+  defineText("officerRank", "Rank", { autoCapitalize: "words", isLast: true }),
 ];
 
 export const MISSED_ENTRY_FIELDS = [
   defineText("missedReason", "Why it was missed"),
   defineTime("recordedAt", "Recording"),
   defineText("recorderName", "Officer recording it", { autoCapitalize: "words" }),
-  defineText("recorderRank", "Recording officer's rank", { autoCapitalize: "words" }),
+  defineText("recorderRank", "Recording officer's rank", { autoCapitalize: "words", isLast: true }),
 ].map((field) => ({ ...field, isVisible: (values) => Boolean(values.isMissed) }));
 
 export function listAllFields(operation) {

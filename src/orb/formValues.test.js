@@ -42,6 +42,22 @@ it.each([
   expect(entrySchema.parse(buildFormValues(input, context))).toEqual(entry.input);
 });
 
+it("turns a partial bunkering input into form text and leaves the rest blank", () => {
+  const input = {
+    operation: "fuelBunkering",
+    timeBasis: "LT",
+    timeZone: "Asia/Singapore",
+    stoppedAt: "2027-03-07T18:05:42.120Z",
+    tanks: [{ tankId: "tank-1", quantityT: 300.12349, totalT: 362.5 }],
+  };
+
+  expect(buildFormValues(input, { tanks: [], now: parseMarchTime("11 10:00") })).toMatchObject({
+    location: "",
+    stoppedAt: { day: "2027-03-08", time: "02:05" },
+    tanks: [{ tankId: "tank-1", quantityT: "300.123", totalT: "362.50", gauging: null }],
+  });
+});
+
 it("lists every operation in exactly one group", () => {
   const listedIds = searchOperationGroups("").flatMap((group) =>
     group.operations.map(({ id }) => id),

@@ -3,7 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { openOrb, saveOrbDraft, startOrbEntry } from "../support/orbActions";
 import { buildEvaporation, createOrbVessel, saveEntry } from "../support/orbWorkspace";
 import { pressButton, pressOption, selectDay } from "../support/screenActions";
-import { createTestVessel, makeVesselReadOnly, setEntitlement } from "../support/testWorkspace";
+import {
+  createTestVessel,
+  createTestWorkspace,
+  makeVesselReadOnly,
+  setEntitlement,
+} from "../support/testWorkspace";
 
 /** An evaporation of 2 m³ from 5 m³ on 3 March, then an incineration of 1 m³ on 4 March. */
 async function createDrafts() {
@@ -17,6 +22,16 @@ async function createDrafts() {
   });
   return { ...workspace, firstEntryId: firstEntry.id };
 }
+
+it("asks for a vessel when there is none", async () => {
+  const workspace = await createTestWorkspace();
+  await setEntitlement(workspace, { orbUnlocked: true });
+  await workspace.services.settings.setSetting("hasSeenWelcome", true);
+
+  await openOrb(workspace);
+
+  expect(screen.getByText("Add a vessel to draft its Oil Record Book entries.")).toBeOnTheScreen();
+});
 
 it("guides a vessel that has no IOPP tanks", async () => {
   const workspace = await createTestVessel();

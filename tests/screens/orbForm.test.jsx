@@ -93,6 +93,18 @@ it("fills the weekly inventory with that day's soundings only, in one tap", asyn
   expect(screen.getByLabelText("Waste Oil Tank 22S")).toHaveDisplayValue("");
 });
 
+it("gives an inventory the time of its soundings when they cover every tank", async () => {
+  const workspace = await createOrbVessel();
+  await recordVolume(workspace, workspace.tanks.sludge, 4.6, parseMarchTime("11 08:05"));
+  await recordVolume(workspace, workspace.tanks.wasteOil, 0.4, parseMarchTime("11 08:00"));
+  await openOrb(workspace);
+  await pressButton("Weekly inventory");
+
+  await pressButton("Use the soundings of 11 Mar");
+
+  expect(screen.getByLabelText("Inventory time")).toHaveDisplayValue("08:05");
+});
+
 it("sets a bunker tank's balance to the volume that was sounded for its total", async () => {
   const workspace = await createOrbVessel();
   await saveEntry(workspace, buildBunkering(workspace.tanks));

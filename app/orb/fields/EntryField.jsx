@@ -29,7 +29,10 @@ export default function EntryField(props) {
   return <Component {...props} />;
 }
 
-function PlainTextField({ form, field: { name, label, hint, isMultiline, autoCapitalize } }) {
+function PlainTextField({
+  form,
+  field: { name, label, hint, isMultiline, autoCapitalize, isLast },
+}) {
   return (
     <TextField
       control={form.control}
@@ -39,6 +42,7 @@ function PlainTextField({ form, field: { name, label, hint, isMultiline, autoCap
       multiline={isMultiline}
       autoCapitalize={autoCapitalize}
       autoCorrect={Boolean(isMultiline)}
+      isLast={isLast}
     />
   );
 }

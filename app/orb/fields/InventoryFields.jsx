@@ -9,7 +9,7 @@ import { formatVolume } from "@/src/orb/wording";
 import SoundableField, { setQuantity } from "./SoundableField";
 
 /** The measured content of each tank. The soundings of the inventory's day fill them on request. */
-export default function InventoryFields({ form, field, tanks, occurredAt }) {
+export default function InventoryFields({ form, field, operation, tanks, occurredAt }) {
   const timeZone = useAppStore((state) => state.timeZone);
   const inventoryDay = occurredAt && getWallTime(occurredAt, timeZone).day;
   const rows = form.getValues(field.name).map(({ tankId }, index) => {
@@ -22,6 +22,14 @@ export default function InventoryFields({ form, field, tanks, occurredAt }) {
 
   function copySoundings() {
     for (const { name, tank } of soundedRows) setQuantity(form, name, tank.balanceM3);
+    if (soundedRows.length === rows.length) {
+      // At the time of its soundings, the inventory cannot override an operation that followed them.
+      const lastSoundedAt = rows
+        .map(({ tank }) => tank.soundedAt)
+        .sort()
+        .at(-1);
+      form.setValue(operation.timeName, getWallTime(lastSoundedAt, form.getValues("timeZone")));
+    }
     showToast(`Filled in ${soundedRows.length} of ${formatCount(rows.length, "tank")}.`);
   }
 

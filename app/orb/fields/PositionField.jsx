@@ -37,8 +37,20 @@ function CoordinateField({ control, name, label, hemispheres }) {
   return (
     <FieldFrame label={label} errorMessage={error?.message}>
       <Inline gap="sm">
-        <AngleInput {...degrees} label={`${label} degrees`} symbol="°" inputMode="numeric" />
-        <AngleInput {...minutes} label={`${label} minutes`} symbol="′" inputMode="decimal" />
+        <AngleInput
+          {...degrees}
+          label={`${label} degrees`}
+          symbol="°"
+          placeholder="deg"
+          inputMode="numeric"
+        />
+        <AngleInput
+          {...minutes}
+          label={`${label} minutes`}
+          symbol="′"
+          placeholder="min"
+          inputMode="decimal"
+        />
         <Stack style={styles.hemisphere}>
           <SegmentedControl
             label={`${label} hemisphere`}
@@ -57,6 +69,7 @@ function AngleInput({
   fieldState,
   label,
   symbol,
+  placeholder,
   inputMode,
 }) {
   return (
@@ -66,6 +79,7 @@ function AngleInput({
         label={label}
         variant="figureInput"
         inputMode={inputMode}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

@@ -1,7 +1,7 @@
-import { formatQuantity, roundToDecimals } from "@/src/lib/numbers";
+import { NO_BREAK_SPACE, roundToDecimals } from "@/src/lib/numbers";
 
 import { OPERATIONS } from "../operations";
-import { formatDuration, formatTime, formatVolume, roundQuantity } from "../wording";
+import { formatDuration, formatFigure, formatTime, formatVolume, roundQuantity } from "../wording";
 
 const MIN_TOLERANCE_M3 = 0.05;
 const TOLERANCE_FRACTION = 0.01;
@@ -9,7 +9,6 @@ const BURNER_RATING = {
   checkId: "incineratorRateExceeded",
   unit: "L/h",
   unitsPerM3: 1000,
-  decimalCount: 1,
 };
 const RATINGS = {
   separator: {
@@ -17,7 +16,6 @@ const RATINGS = {
     settingName: "separatorRateM3PerH",
     unit: "m³/h",
     unitsPerM3: 1,
-    decimalCount: 3,
   },
   incinerator: { ...BURNER_RATING, settingName: "incineratorRateLPerH" },
   boiler: { ...BURNER_RATING, settingName: "boilerRateLPerH" },
@@ -40,7 +38,7 @@ export function checkRange({ tankId, name, capacityM3, afterM3 }) {
 export function checkRate({ operation, input, startedAt, stoppedAt }, settings) {
   const { equipment } = OPERATIONS[operation];
   if (!equipment || !input.quantityM3) return null;
-  const { checkId, settingName, unit, unitsPerM3, decimalCount } = RATINGS[equipment];
+  const { checkId, settingName, unit, unitsPerM3 } = RATINGS[equipment];
   const ratedRate = settings[settingName];
   if (ratedRate === null) {
     return {
@@ -54,11 +52,13 @@ export function checkRate({ operation, input, startedAt, stoppedAt }, settings) 
   const durationMinutes = (Date.parse(stoppedAt) - Date.parse(startedAt)) / 60_000;
   const rate = roundToDecimals((input.quantityM3 * unitsPerM3 * 60) / durationMinutes, 6);
   if (rate <= ratedRate) return null;
-  const rateText = formatQuantity(roundToDecimals(rate, decimalCount), unit);
+  const [rateText, ratingText] = [roundQuantity(rate), ratedRate].map(
+    (value) => `${formatFigure(value)}${NO_BREAK_SPACE}${unit}`,
+  );
   return {
     checkId,
     title: `Faster than the ${equipment}'s rating.`,
-    message: `${formatVolume(input.quantityM3)} in ${formatDuration(durationMinutes)} is ${rateText}; it is rated ${formatQuantity(ratedRate, unit)}.`,
+    message: `${formatVolume(input.quantityM3)} in ${formatDuration(durationMinutes)} is ${rateText}; it is rated ${ratingText}.`,
   };
 }
 

@@ -72,13 +72,13 @@ export function createFakeBilling({ mode: initialMode = "grants", ownedProductId
     return { products, ...buildResponse() };
   }
 
-  async function purchase(productId) {
+  async function purchaseProduct(productId) {
     await simulateConnection();
     const outcome = simulatePayment(productId);
     return { outcome, ...buildResponse() };
   }
 
-  async function restore() {
+  async function restoreAccount() {
     await simulateConnection();
     if (mode === "refuses") throw createRefusalError("billingUnavailable");
     return { outcome: "restored", ...buildResponse() };
@@ -101,8 +101,8 @@ export function createFakeBilling({ mode: initialMode = "grants", ownedProductId
   setMode(initialMode);
   return {
     getProducts,
-    purchase,
-    restore,
+    purchase: purchaseProduct,
+    restore: restoreAccount,
     getEntitlement: async () => buildResponse(),
     finishPurchases: async () => {},
     subscribeToPurchases,

@@ -15,7 +15,7 @@ export function useStoreActions() {
   const { purchaseProduct, restorePurchases } = useEntitlementMutations();
   const [error, setError] = useState(null);
 
-  function captureError(promise) {
+  function trackFailure(promise) {
     setError(null);
     return promise.catch(setError);
   }
@@ -27,10 +27,10 @@ export function useStoreActions() {
 
   return {
     error,
-    startPurchase: (productId) => captureError(runPurchase(productId)),
-    startRestore: () => captureError(restorePurchases().then(confirmRestore)),
+    startPurchase: (productId) => trackFailure(runPurchase(productId)),
+    startRestore: () => trackFailure(restorePurchases().then(confirmRestore)),
     openSubscriptionSettings: (productId) =>
-      captureError(billing.openSubscriptionSettings(productId)),
+      trackFailure(billing.openSubscriptionSettings(productId)),
   };
 }
 

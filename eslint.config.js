@@ -8,6 +8,7 @@ const PURE_MODULES = [
   "./src/calibration",
   "./src/orb",
   "./src/reports",
+  "./src/surveys",
 ];
 const UI_MODULES = ["./app", "./src/components", "./src/hooks", "./src/contexts", "./src/query"];
 const IO_MODULES = ["./src/services", "./src/database", "./src/adapters"];

@@ -64,7 +64,7 @@ function CountTile({ label, icon, count, notes, onPress }) {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Inline justify="space-between" gap="none">
-        <AppText variant="caption" style={styles.shrinkable}>
+        <AppText variant="caption" style={styles.label}>
           {label}
         </AppText>
         <Icon name={icon} size={16} color="captionText" />
@@ -94,5 +94,5 @@ function buildTankNotes(tanks) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: "40%", gap: SPACING.xs, padding: SPACING.md },
-  shrinkable: { flexShrink: 1 },
+  label: { flexShrink: 1, letterSpacing: 0.6 },
 });

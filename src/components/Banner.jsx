@@ -38,7 +38,7 @@ export default function Banner({
 
   if (!action) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={action.onPress} style={style}>
+    <Touchable onPress={action.onPress} style={[style, styles.control]}>
       {content}
     </Touchable>
   );
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  // One line of text then fills a whole touch target.
+  control: { paddingVertical: 14 },
   text: { flex: 1 },
 });

@@ -12,6 +12,10 @@ export function showToast(message, { tone = "success" } = {}) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(error) {
   showToast(getUserMessage(error), { tone: "danger" });
 }

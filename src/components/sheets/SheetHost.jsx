@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { SheetContext } from "@/src/contexts/SheetContext";
 
+import { hideToast } from "../toast";
 import Sheet from "./Sheet";
 
 /**
@@ -18,6 +19,7 @@ export default function SheetHost({ children }) {
   // The title identifies a sheet, so a double tap opens it once.
   const openSheet = useCallback((sheet) => {
     Keyboard.dismiss();
+    hideToast();
     setSheets((openSheets) => [...openSheets.filter(({ title }) => title !== sheet.title), sheet]);
   }, []);
 

@@ -47,6 +47,8 @@ CREATE TABLE tankEvents (
 CREATE INDEX tankEventsInOrder ON tankEvents (tankId, sortMinute, batchIndex, eventIndex);
 CREATE INDEX orbTankEventsInOrder ON tankEvents (tankId, sortMinute, batchIndex, eventIndex)
   WHERE orbEntryId IS NOT NULL;
+CREATE INDEX roundTankEventsInOrder ON tankEvents (tankId, sortMinute, batchIndex, eventIndex)
+  WHERE soundingRoundId IS NOT NULL;
 CREATE INDEX tankEventsByBatch ON tankEvents (batchIndex);
 CREATE INDEX tankEventsByCalculation ON tankEvents (calculationId) WHERE calculationId IS NOT NULL;
 CREATE INDEX tankEventsByOrbEntry ON tankEvents (orbEntryId) WHERE orbEntryId IS NOT NULL;

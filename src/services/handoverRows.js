@@ -45,7 +45,8 @@ const SECTION_QUERIES = {
   recommendations: buildEntryQuery("kind = 'recommendation'"),
   calculations: {
     select: `
-      SELECT updatedAt >= startInstant AND updatedAt < endInstant AS isListed, title, resultText, updatedAt
+      SELECT updatedAt >= startInstant AND updatedAt < endInstant AS isListed,
+        kind, title, resultText, updatedAt
       FROM scope JOIN calculations USING (vesselId)`,
     orderBy: "updatedAt",
   },

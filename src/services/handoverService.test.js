@@ -72,6 +72,20 @@ it("totals the sounded tanks and says how many it omits", async () => {
   );
 });
 
+it("names the calculator of a renamed calculation", async () => {
+  const workspace = await createTestVessel();
+  const calculation = { kind: "shaftPower", title: "Sea trial", resultText: "8200 kW" };
+  await workspace.services.calculations.createCalculation(workspace.vesselId, {
+    ...calculation,
+    inputs: {},
+    outputs: {},
+  });
+
+  expect(await buildHandoverText(workspace)).toContain(
+    "11 Mar 2027 Sea trial Power from torque 8200 kW",
+  );
+});
+
 it("lists no personal certificate", async () => {
   const workspace = await createTestVessel();
   await insertCertificateRow(workspace, { vesselId: null, title: "Medical" });

@@ -1,3 +1,4 @@
+import { getTool } from "@/src/calculators/tools";
 import { formatDay } from "@/src/lib/dates";
 import { MACHINERY_CATEGORIES } from "@/src/lib/machineryCategories";
 import { formatNumber } from "@/src/lib/numbers";
@@ -60,9 +61,9 @@ export function renderCalculations(calculations, { timeZone }) {
       { heading: "Calculation" },
       { heading: "Result", widthPercent: 30, isFigure: true },
     ],
-    rows: calculations.map(({ title, resultText, updatedAt }) => [
+    rows: calculations.map(({ kind, title, resultText, updatedAt }) => [
       formatDay(getWallTime(updatedAt, timeZone).day),
-      title,
+      renderText(title, getTool(kind)?.title !== title && getTool(kind)?.title),
       resultText,
     ]),
     emptyText: "No calculations were saved in this period.",

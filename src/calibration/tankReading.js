@@ -74,6 +74,10 @@ export function getDefaultReadingMode(tank) {
   return tank.calibrationRowCount > 0 ? tank.mode : "volume";
 }
 
+export function getReadingModeLabel(mode) {
+  return READING_MODES.find(({ value }) => value === mode).label;
+}
+
 /** Returns the readings that the table covers, such as "0 to 1180 cm". */
 export function describeReadingRange({ calibration, referenceHeightCm }, mode) {
   const { min, max } = getLevelRange(calibration);
@@ -84,7 +88,7 @@ export function describeReadingRange({ calibration, referenceHeightCm }, mode) {
 
 export function describeReading({ mode, readingCm }) {
   if (mode === "volume") return "Gauge volume";
-  return `${mode === "ullage" ? "Ullage" : "Sounding"} ${formatQuantity(readingCm, "cm")}`;
+  return `${getReadingModeLabel(mode)} ${formatQuantity(readingCm, "cm")}`;
 }
 
 export function describeTrim(trimM) {

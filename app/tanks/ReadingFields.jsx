@@ -13,19 +13,24 @@ export const BLANK_READING = { readingCm: "", trimM: "", heelDeg: "0", observedV
 /**
  * The inputs of evaluateTankReading that the form's `mode` and the table of `tank` need. `form`
  * comes from useCalculatorForm, and `volumeM3` is the current result, when there is one.
+ * `sharesTrimAndHeel` omits those two fields, and `children` is a field beside the reading.
  */
-export default function ReadingFields({ form, tank, errors, volumeM3, isLast }) {
+export default function ReadingFields({ volumeM3, ...fieldProps }) {
+  const { form, tank, errors, isLast, children } = fieldProps;
   return (
     <>
       {form.values.mode === "volume" ? (
-        <NumberField
-          {...form.getFieldProps("observedVolumeM3", errors)}
-          label="Observed volume"
-          unit="m³"
-          isLast={isLast}
-        />
+        <FieldRow>
+          <NumberField
+            {...form.getFieldProps("observedVolumeM3", errors)}
+            label="Observed volume"
+            unit="m³"
+            isLast={isLast}
+          />
+          {children}
+        </FieldRow>
       ) : (
-        <LevelFields form={form} tank={tank} errors={errors} isLast={isLast} />
+        <LevelFields {...fieldProps} />
       )}
       {tank && volumeM3 > tank.capacityM3 ? (
         <Banner
@@ -37,7 +42,7 @@ export default function ReadingFields({ form, tank, errors, volumeM3, isLast }) 
   );
 }
 
-function LevelFields({ form, tank, errors, isLast }) {
+function LevelFields({ form, tank, errors, isLast, sharesTrimAndHeel, children }) {
   const {
     values: { mode },
     getFieldProps,
@@ -45,8 +50,8 @@ function LevelFields({ form, tank, errors, isLast }) {
   const setupMessage = tank && describeMissingSetup(tank, mode);
   if (setupMessage) return <Banner tone="warning" message={setupMessage} />;
 
-  const hasTrim = Boolean(tank?.trimTable);
-  const hasHeel = Boolean(tank?.heelTable);
+  const hasTrim = !sharesTrimAndHeel && Boolean(tank?.trimTable);
+  const hasHeel = !sharesTrimAndHeel && Boolean(tank?.heelTable);
   return (
     <>
       <FieldRow>
@@ -65,6 +70,7 @@ function LevelFields({ form, tank, errors, isLast }) {
             isLast={isLast && !hasHeel}
           />
         ) : null}
+        {children}
       </FieldRow>
       {hasHeel ? (
         <DirectionalField

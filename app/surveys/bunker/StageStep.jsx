@@ -1,0 +1,87 @@
+import { useState } from "react";
+
+import Button from "@/src/components/Button";
+import FieldMessage from "@/src/components/fields/FieldMessage";
+import Stack from "@/src/components/Stack";
+import { useChangeEffect } from "@/src/hooks/useChangeEffect";
+import { formatCount } from "@/src/lib/text";
+import { getGaugeText, getStepLabel } from "@/src/surveys/surveyInputs";
+import { formatTonnes } from "@/src/surveys/surveyMass";
+
+import { useCalculatorForm } from "../../calculations/useCalculatorForm";
+import TimeField from "../../orb/fields/TimeField";
+import TotalPanel from "../TotalPanel";
+import TrimHeelFields from "../TrimHeelFields";
+import ProblemBanners from "./ProblemBanners";
+import StepScreen from "./StepScreen";
+import SurveyTankCard from "./SurveyTankCard";
+import { useStageTime } from "./useStageTime";
+
+const NEXT_STEPS = {
+  opening: { step: "closing", label: "Go to closing readings" },
+  closing: { step: "delivery", label: "Go to result" },
+};
+
+/** The opening or the closing readings. One tank is expanded at a time. */
+export default function StageStep({ editor }) {
+  const { inputs, evaluation, step, setStep, updateStep } = editor;
+  const stage = inputs[step];
+  const { rows, timeError } = evaluation[step];
+  const [expandedIndex, setExpandedIndex] = useState(rows.findIndex((row) => !row.figures));
+  const time = useStageTime(stage, updateStep);
+  const { control, values } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg });
+  useChangeEffect(values, updateStep);
+
+  function updateReading(tankId, reading) {
+    updateStep({ readings: { ...stage.readings, [tankId]: reading } });
+    if (getGaugeText(reading) !== "") time.fillBlankTime();
+  }
+
+  const nextIndex = rows.findIndex((row, index) => index > expandedIndex && !row.figures);
+  const footer =
+    nextIndex >= 0 ? (
+      <Button label="Next tank" onPress={() => setExpandedIndex(nextIndex)} />
+    ) : (
+      <Button label={NEXT_STEPS[step].label} onPress={() => setStep(NEXT_STEPS[step].step)} />
+    );
+  return (
+    <StepScreen editor={editor} panel={<StageTotal editor={editor} />} footer={footer}>
+      <ProblemBanners editor={editor} steps={["setup"]} />
+      <Stack gap="xs">
+        <TimeField form={time.form} field={{ name: "takenAt", label: getStepLabel(step) }} />
+        <FieldMessage
+          hint={time.isBlank ? "Filled in when you enter the first reading." : null}
+          errorMessage={time.isBlank ? null : timeError}
+        />
+      </Stack>
+      <TrimHeelFields
+        control={control}
+        tanks={rows.map((row) => row.tank)}
+        enteredRows={rows.filter((row) => row.isEntered)}
+      />
+      {rows.map((row, index) => (
+        <SurveyTankCard
+          key={row.tank.id}
+          row={row}
+          previousRow={rows[index - 1]}
+          isExpanded={index === expandedIndex}
+          onToggle={() => setExpandedIndex(index === expandedIndex ? -1 : index)}
+          onChange={(reading) => updateReading(row.tank.id, reading)}
+        />
+      ))}
+    </StepScreen>
+  );
+}
+
+function StageTotal({ editor: { evaluation, step } }) {
+  const { rows, subtotalT, completeCount } = evaluation[step];
+  const { comparison, massBasis } = evaluation;
+  return (
+    <TotalPanel
+      label={`Total in ${massBasis}`}
+      value={formatTonnes(subtotalT)}
+      caption={`${completeCount} of ${formatCount(rows.length, "tank")}`}
+      detail={comparison && `Received ${formatTonnes(comparison.receivedMassT)}`}
+    />
+  );
+}

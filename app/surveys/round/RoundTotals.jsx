@@ -1,0 +1,57 @@
+import AppText from "@/src/components/AppText";
+import GroupCaption from "@/src/components/GroupCaption";
+import ListRow from "@/src/components/ListRow";
+import RowGroup from "@/src/components/RowGroup";
+import { formatChange, formatQuantity } from "@/src/lib/numbers";
+import { joinDetails } from "@/src/lib/text";
+
+import FigurePair from "../FigurePair";
+import TotalPanel from "../TotalPanel";
+
+// Each `total` is one entry of summarizeRound.
+
+export function ContentTotalPanel({ total }) {
+  const { label, totalM3, changeM3 } = total;
+  return (
+    <TotalPanel
+      label={label}
+      value={formatQuantity(totalM3, "m³", 3)}
+      caption={describeReadCount(total)}
+      detail={changeM3 === null ? null : `${formatChange(changeM3, null, 3)} since last round`}
+    />
+  );
+}
+
+export function ContentTotals({ totals }) {
+  return (
+    <>
+      <GroupCaption title="Totals and change since last round" />
+      <RowGroup>
+        {totals.map((total) => (
+          <ListRow
+            key={total.content}
+            title={total.label}
+            subtitle={joinDetails([
+              describeReadCount(total),
+              total.notSoundedCount > 0 && `${total.notSoundedCount} never sounded`,
+            ])}
+            trailing={
+              <FigurePair
+                value={formatQuantity(total.totalM3, "m³", 3)}
+                detail={total.changeM3 === null ? null : formatChange(total.changeM3, "m³", 3)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="secondary">
+        A tank that you leave blank keeps its balance. It counts in the total, but not in the
+        change.
+      </AppText>
+    </>
+  );
+}
+
+function describeReadCount({ readCount, tanks }) {
+  return `${readCount} of ${tanks.length} read`;
+}

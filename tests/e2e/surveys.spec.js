@@ -1,0 +1,66 @@
+import { writeFile } from "node:fs/promises";
+
+import { PDFDocument } from "@cantoo/pdf-lib";
+import { expect, test } from "@playwright/test";
+
+import { addPageMargins } from "@/src/reports/page";
+import { buildProtestLetter } from "@/src/reports/survey/buildProtestLetter";
+import { buildSurveyReport } from "@/src/reports/survey/buildSurveyReport";
+
+import { finishTestSurvey } from "../support/surveyFixtures";
+import { removeTemporaryDirectories } from "../support/testSqlite";
+import { createTestTank, createTestVessel } from "../support/testWorkspace";
+import { fillFields, openApp, pressButton } from "./pageActions";
+
+const SAMPLE_TANK_COUNT = 16;
+const REPORTS = [
+  { name: "report", buildReport: buildSurveyReport, pageCount: 2 },
+  { name: "letter of protest", buildReport: buildProtestLetter, pageCount: 1 },
+];
+
+test.afterAll(removeTemporaryDirectories);
+
+test("a sounding round takes one number and one key per tank", async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, "Soundings");
+  await fillFields(page, { Trim: "1.2" });
+  await page.getByRole("textbox", { name: "No.1 FO Tank P sounding" }).focus();
+
+  for (let index = 0; index < SAMPLE_TANK_COUNT; index += 1) {
+    await page.keyboard.type("85");
+    await page.keyboard.press("Enter");
+  }
+  await pressButton(page, "Save round");
+
+  await expect(page.getByText("Round saved: 16 tanks sounded.")).toBeVisible();
+});
+
+for (const { name, buildReport, pageCount } of REPORTS) {
+  test(`the ${name} of a six-tank survey has a page count of ${pageCount}`, async ({
+    page,
+  }, testInfo) => {
+    const workspace = await createTestVessel();
+    const calibration = [
+      { levelCm: 0, volumeM3: 0 },
+      { levelCm: 200, volumeM3: 2468.13 },
+    ];
+    const tanks = [];
+    for (const position of ["1 P", "1 S", "2 P", "2 S", "3 P", "3 S"]) {
+      tanks.push(await createTestTank(workspace, { name: `HFO Tank No.${position}`, calibration }));
+    }
+    const { result } = await finishTestSurvey(
+      { ...workspace, tanks },
+      { delivery: { bdnMassT: "7080" } },
+    );
+    workspace.adapters.print.renderPdf = async (html) => {
+      await page.setContent(addPageMargins(html));
+      return page.pdf({ format: "A4" });
+    };
+
+    await workspace.services.pdfs.sharePdf(buildReport(result));
+
+    const [file] = workspace.adapters.sharing.sharedFiles;
+    await writeFile(testInfo.outputPath(file.name), file.bytes);
+    expect((await PDFDocument.load(file.bytes)).getPageCount()).toBe(pageCount);
+  });
+}

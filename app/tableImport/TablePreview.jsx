@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import Banner from "@/src/components/Banner";
 
 import ColumnRoles from "./ColumnRoles";
@@ -8,14 +10,23 @@ import UnitFields from "./UnitFields";
 import { useTableEditing } from "./useTableEditing";
 
 /** Shows how `source` was read as the resolved `table`, and lets the user change each part. */
-export default function TablePreview({ source, table, warnings, onChange }) {
+export default function TablePreview({ warnings, ...detailProps }) {
+  return (
+    <>
+      {warnings.map((message) => (
+        <Banner key={message} tone="warning" message={message} />
+      ))}
+      <TableDetails {...detailProps} />
+    </>
+  );
+}
+
+// Memoized, so that typing a capacity does not draw the curve and every column again.
+const TableDetails = memo(function TableDetails({ source, table, onChange }) {
   const editing = useTableEditing(source, onChange);
   return (
     <>
       <TableErrors errors={table.errors} editing={editing} />
-      {warnings.map((message) => (
-        <Banner key={message} tone="warning" message={message} />
-      ))}
       {table.calibration.length > 0 ? <TableCard table={table} /> : null}
       {table.columns.length > 0 ? (
         <>
@@ -26,4 +37,4 @@ export default function TablePreview({ source, table, warnings, onChange }) {
       <SkippedLines lines={table.skippedLines} onPressLine={editing.openLineEditor} />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import {
@@ -15,7 +15,7 @@ import { formatFieldText, parseDecimal } from "@/src/lib/numbers";
  * The sounding table of the tank `form`. `source` and `table` are null while the saved table of
  * `tank` stays. `changes` holds the table's part of the tank input, and is null while incomplete.
  */
-export function useTankTable({ control, setValue }, tank) {
+export function useTankTable({ control, getValues, setValue }, tank) {
   const [source, setSource] = useState(() =>
     tank?.calibrationRowCount ? null : createTableSource(""),
   );
@@ -31,20 +31,19 @@ export function useTankTable({ control, setValue }, tank) {
     [source, signs, heightCm],
   );
 
-  function changeSource(nextSource) {
-    setSource(nextSource);
-    setValue("hasNewRows", Boolean(nextSource?.text), { shouldDirty: true });
-    suggestReferenceHeight(nextSource && findReferenceHeightCm(nextSource.analysis));
-  }
+  const changeSource = useCallback(
+    (nextSource) => {
+      setSource(nextSource);
+      setValue("hasNewRows", Boolean(nextSource?.text), { shouldDirty: true });
 
-  /** A suggested height follows its table. One that the user entered stays. */
-  function suggestReferenceHeight(tableHeightCm) {
-    if (referenceHeightCm !== "" && referenceHeightCm !== suggestedHeightRef.current) return;
-    suggestedHeightRef.current = formatFieldText(tableHeightCm);
-    setValue("referenceHeightCm", suggestedHeightRef.current, {
-      shouldValidate: Boolean(tableHeightCm),
-    });
-  }
+      // A suggested reference height follows its table. One that the user entered stays.
+      if (!["", suggestedHeightRef.current].includes(getValues("referenceHeightCm"))) return;
+      const heightText = formatFieldText(nextSource && findReferenceHeightCm(nextSource.analysis));
+      suggestedHeightRef.current = heightText;
+      setValue("referenceHeightCm", heightText, { shouldValidate: heightText !== "" });
+    },
+    [getValues, setValue],
+  );
 
   /** Another table can follow other conventions, so no choice carries over. */
   function replaceText(text) {

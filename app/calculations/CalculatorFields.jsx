@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, memo } from "react";
 
 import DensitySuggestion from "@/src/components/fields/DensitySuggestion";
 import FieldRow from "@/src/components/fields/FieldRow";
@@ -11,6 +11,10 @@ import { DENSITY_15_RANGE } from "@/src/lib/bunkerMass";
 /** Options with more text than this, in total, do not fit side by side on a small phone. */
 const MAX_SEGMENTED_TEXT_LENGTH = 30;
 
+// A keystroke renders only the fields whose text or error changes.
+const MemoizedNumberField = memo(NumberField);
+const MemoizedChoiceField = memo(ChoiceField);
+
 /** Renders the `fields` of a calculator definition. `form` comes from useCalculatorForm. */
 export default function CalculatorFields({ fields, form, errors }) {
   const { control, values, getFieldProps } = form;
@@ -18,7 +22,7 @@ export default function CalculatorFields({ fields, form, errors }) {
 
   function renderNumberField(field) {
     return (
-      <NumberField
+      <MemoizedNumberField
         key={field.name}
         {...getFieldProps(field.name, errors)}
         label={field.label}
@@ -34,7 +38,7 @@ export default function CalculatorFields({ fields, form, errors }) {
   return groupIntoRows(fields).map((rowFields) => {
     const [firstField] = rowFields;
     if (firstField.options)
-      return <ChoiceField key={firstField.name} control={control} field={firstField} />;
+      return <MemoizedChoiceField key={firstField.name} control={control} field={firstField} />;
 
     const densityField = rowFields.find((field) => field.unit === DENSITY_15_RANGE.unit);
     return (

@@ -1,6 +1,6 @@
 import { GRAVITY_M_PER_S2 } from "../constants";
 import { defineCalculator } from "../defineCalculator";
-import { findBoreError } from "./annulus";
+import { BORE_FIELD, findBoreError, OUTER_DIAMETER_FIELD } from "./annulus";
 
 export const hydraulicJackForce = defineCalculator({
   id: "hydraulicJackForce",
@@ -9,20 +9,9 @@ export const hydraulicJackForce = defineCalculator({
   icon: "push-outline",
   keywords: "ram stud tensioner pressure",
   fields: [
+    { ...OUTER_DIAMETER_FIELD, label: "Piston diameter" },
     {
-      name: "outerDiameterMm",
-      label: "Piston diameter",
-      term: "Diameter",
-      unit: "mm",
-      min: 5,
-      max: 2000,
-    },
-    {
-      name: "innerDiameterMm",
-      label: "Bore",
-      unit: "mm",
-      min: 0,
-      max: 2000,
+      ...BORE_FIELD,
       hint: "The bore is the inner diameter of an annular piston; 0 for a plain one.",
     },
     {

@@ -1,6 +1,6 @@
 import { TORQUE_FIELD } from "../commonFields";
 import { defineCalculator } from "../defineCalculator";
-import { findBoreError } from "./annulus";
+import { BORE_FIELD, findBoreError, OUTER_DIAMETER_FIELD } from "./annulus";
 
 export const shaftShearStress = defineCalculator({
   id: "shaftShearStress",
@@ -8,23 +8,8 @@ export const shaftShearStress = defineCalculator({
   description: "Solid or hollow shaft in torsion",
   icon: "sync-outline",
   fields: [
-    {
-      name: "outerDiameterMm",
-      label: "Shaft diameter",
-      term: "Diameter",
-      unit: "mm",
-      min: 5,
-      max: 2000,
-    },
-    {
-      name: "innerDiameterMm",
-      label: "Bore",
-      unit: "mm",
-      min: 0,
-      max: 2000,
-      defaultValue: "0",
-      hint: "The bore of a solid shaft is 0.",
-    },
+    { ...OUTER_DIAMETER_FIELD, label: "Shaft diameter" },
+    { ...BORE_FIELD, defaultValue: "0", hint: "The bore of a solid shaft is 0." },
     TORQUE_FIELD,
   ],
   findErrors: findBoreError,

@@ -16,7 +16,7 @@ export const BLANK_READING = { readingCm: "", trimM: "", heelDeg: "0", observedV
  * `sharesTrimAndHeel` omits those two fields, and `children` is a field beside the reading.
  */
 export default function ReadingFields({ volumeM3, ...fieldProps }) {
-  const { form, tank, errors, isLast, children } = fieldProps;
+  const { form, tank, errors, isLast, autoFocus, children } = fieldProps;
   return (
     <>
       {form.values.mode === "volume" ? (
@@ -25,6 +25,7 @@ export default function ReadingFields({ volumeM3, ...fieldProps }) {
             {...form.getFieldProps("observedVolumeM3", errors)}
             label="Observed volume"
             unit="m³"
+            autoFocus={autoFocus}
             isLast={isLast}
           />
           {children}
@@ -42,7 +43,7 @@ export default function ReadingFields({ volumeM3, ...fieldProps }) {
   );
 }
 
-function LevelFields({ form, tank, errors, isLast, sharesTrimAndHeel, children }) {
+function LevelFields({ form, tank, errors, isLast, autoFocus, sharesTrimAndHeel, children }) {
   const {
     values: { mode },
     getFieldProps,
@@ -59,6 +60,7 @@ function LevelFields({ form, tank, errors, isLast, sharesTrimAndHeel, children }
           {...getFieldProps("readingCm", errors)}
           label={mode === "ullage" ? "Ullage" : "Sounding"}
           unit="cm"
+          autoFocus={autoFocus}
           hint={tank && `Table covers ${describeReadingRange(tank, mode)}.`}
           isLast={isLast && !hasTrim && !hasHeel}
         />

@@ -38,7 +38,7 @@ async function seedBunkerSurvey(context) {
     closing: buildStage(context, { trimM: "1.4", heelDeg: "-0.5" }, CLOSING_READINGS),
     delivery: {
       ...BLANK_SURVEY.delivery,
-      bdnMassT: "885",
+      bdnMassT: "870",
       massBasis: "air",
       bdnNumber: "SG-48213",
       fuelGrade: "RMG 380",

@@ -38,7 +38,9 @@ export function createBunkerSurveyService({ database, clock, createId }) {
       requireRecord(row, "bunkerSurveys", surveyId);
       const inputs = JSON.parse(row.inputs) ?? BLANK_SURVEY;
       const tanks = await selectSurveyTanks(reader, row.vesselId, inputs);
-      return { ...row, inputs, result: JSON.parse(row.result), tanks };
+      const result = JSON.parse(row.result);
+      const orbEntryId = result && (await findOrbEntryId(reader, result));
+      return { ...row, inputs, result, tanks, orbEntryId };
     });
   }
 
@@ -130,6 +132,17 @@ async function selectSurveyTanks(reader, vesselId, inputs) {
       .filter((tank) => isBunkerTank(tank) || selectedIds.includes(tank.id))
       .map((tank) => selectTankWithTable(reader, tank.id)),
   );
+}
+
+/** Returns the id of a bunkering entry that stops within the survey in one of its tanks, or null. */
+async function findOrbEntryId(reader, { tanks, opening, closing }) {
+  const entry = await reader.selectRow(
+    `SELECT orbEntries.id FROM tankEvents JOIN orbEntries ON orbEntries.id = orbEntryId
+     WHERE code = 'H' AND tankId IN (SELECT value FROM json_each(?))
+       AND sortMinute BETWEEN substr(?, 1, 16) AND substr(?, 1, 16)`,
+    [JSON.stringify(tanks.map((tank) => tank.id)), opening.takenAt, closing.takenAt],
+  );
+  return entry?.id ?? null;
 }
 
 function buildClosingEvents({ rows, takenAt }) {

@@ -28,15 +28,15 @@ export function buildSurveyResult({ inputs, evaluation, vessel, officer }) {
   };
 }
 
-/** Returns the `{ label, value }` lines from the two totals to the difference. */
+/** Returns the `{ label, value, isResult? }` lines from the two totals to the difference. */
 export function listComparisonLines(comparison) {
   return [
-    { label: "Closing quantity", value: formatTonnes(comparison.closingMassT) },
-    { label: "Less opening quantity", value: formatTonnes(comparison.openingMassT) },
+    { label: "Closing", value: formatTonnes(comparison.closingMassT) },
+    { label: "Less opening", value: formatTonnes(comparison.openingMassT) },
     { label: "Plus consumed", value: formatTonnes(comparison.consumedMassT) },
-    { label: "Received", value: formatTonnes(comparison.receivedMassT) },
+    { label: "Received", value: formatTonnes(comparison.receivedMassT), isResult: true },
     { label: "Less delivery note", value: formatTonnes(comparison.bdnMassT) },
-    { label: "Difference", value: formatChange(comparison.differenceT, "t", 3) },
+    { label: "Difference", value: formatChange(comparison.differenceT, "t", 3), isResult: true },
   ];
 }
 

@@ -40,6 +40,8 @@ for (const { name, buildReport, pageCount } of REPORTS) {
     page,
   }, testInfo) => {
     const workspace = await createTestVessel();
+    const particulars = { name: "MV Test", imo: "9074729", flag: "Malta" };
+    await workspace.services.vessels.updateVessel(workspace.vesselId, particulars);
     const calibration = [
       { levelCm: 0, volumeM3: 0 },
       { levelCm: 200, volumeM3: 2468.13 },

@@ -84,7 +84,7 @@ describe("a finished survey", () => {
     expect(screen.queryByText(/Letter of protest|ORB/)).toBeNull();
   });
 
-  it("drafts an ORB entry that does not count the fuel twice", async () => {
+  it("drafts one ORB entry, which does not count the fuel twice", async () => {
     await setEntitlement(workspace, { orbUnlocked: true });
     await workspace.services.profile.updateProfile({ name: "Chief Engineer", rank: "C/E" });
     await finishTestSurvey(workspace, { delivery: { fuelGrade: "RMG", sulphurPercent: "0.47" } });
@@ -99,6 +99,7 @@ describe("a finished survey", () => {
     );
     expect(entries).toEqual([{ code: "H", quantityT: 38 }]);
     expect(await listBalancesM3(workspace)).toEqual([30, 30]);
+    expect(screen.getByText("Already drafted")).toBeOnTheScreen();
   });
 
   it("returns to its inputs when it is reopened", async () => {

@@ -23,8 +23,8 @@ export function ComparisonCard({ comparison }) {
     <>
       <GroupCaption title="Working" />
       <RowGroup>
-        {listComparisonLines(comparison).map((line) => (
-          <DetailRow key={line.label} {...line} isFigure />
+        {listComparisonLines(comparison).map(({ label, value }) => (
+          <DetailRow key={label} label={label} value={value} isFigure />
         ))}
       </RowGroup>
     </>

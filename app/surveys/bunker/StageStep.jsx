@@ -28,6 +28,8 @@ export default function StageStep({ editor }) {
   const stage = inputs[step];
   const { rows, timeError } = evaluation[step];
   const [expandedIndex, setExpandedIndex] = useState(rows.findIndex((row) => !row.figures));
+  // Focus scrolls the next tank into view; on a small phone it starts outside the viewport.
+  const [autoFocus, setAutoFocus] = useState(false);
   const time = useStageTime(stage, updateStep);
   const { control, values } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg });
   useChangeEffect(values, updateStep);
@@ -37,10 +39,15 @@ export default function StageStep({ editor }) {
     if (getGaugeText(reading) !== "") time.fillBlankTime();
   }
 
+  function expandTank(index, { shouldFocus = false } = {}) {
+    setExpandedIndex(index);
+    setAutoFocus(shouldFocus);
+  }
+
   const nextIndex = rows.findIndex((row, index) => index > expandedIndex && !row.figures);
   const footer =
     nextIndex >= 0 ? (
-      <Button label="Next tank" onPress={() => setExpandedIndex(nextIndex)} />
+      <Button label="Next tank" onPress={() => expandTank(nextIndex, { shouldFocus: true })} />
     ) : (
       <Button label={NEXT_STEPS[step].label} onPress={() => setStep(NEXT_STEPS[step].step)} />
     );
@@ -65,7 +72,8 @@ export default function StageStep({ editor }) {
           row={row}
           previousRow={rows[index - 1]}
           isExpanded={index === expandedIndex}
-          onToggle={() => setExpandedIndex(index === expandedIndex ? -1 : index)}
+          autoFocus={autoFocus}
+          onToggle={() => expandTank(index === expandedIndex ? -1 : index)}
           onChange={(reading) => updateReading(row.tank.id, reading)}
         />
       ))}

@@ -4,18 +4,21 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import FormScreen from "@/src/components/FormScreen";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import SegmentedControl from "@/src/components/SegmentedControl";
+import { useActiveVessel } from "@/src/hooks/useVessels";
 import { joinDetails } from "@/src/lib/text";
 import { SURVEY_STEPS } from "@/src/surveys/surveyInputs";
 
 import AutosaveBanner from "../AutosaveBanner";
 import { useSurveyActions } from "./useSurveyActions";
 
-/** The frame of each step. The step selector gives way to the keyboard; `panel` stays. */
+/** The frame of each step. The step selector is hidden while the keyboard is open; `panel` stays. */
 export default function StepScreen({ editor, panel, footer, children }) {
   const { survey, inputs, autosave, step, setStep } = editor;
   const navigation = useNavigation();
   const openSurveyActions = useSurveyActions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { isReadOnly } = useActiveVessel();
+  const isAutosaved = !isReadOnly && !autosave.error;
 
   function openActions() {
     openSurveyActions(survey, { onDeleted: () => autosave.runUnguarded(navigation.goBack) });
@@ -24,10 +27,7 @@ export default function StepScreen({ editor, panel, footer, children }) {
   return (
     <FormScreen
       title="Bunker survey"
-      subtitle={joinDetails([
-        autosave.error ? "Not saved" : "Saved as you type",
-        inputs.setup.port.trim(),
-      ])}
+      subtitle={joinDetails([inputs.setup.port.trim(), isAutosaved && "Saved as you type"])}
       action={{ icon: "ellipsis-horizontal", label: "Survey actions", onPress: openActions }}
       toolbar={
         <>

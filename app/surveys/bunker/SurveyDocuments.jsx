@@ -18,6 +18,10 @@ export default function SurveyDocuments({ survey }) {
   const orbDraft = orbUnlocked ? buildOrbDraft(survey.result, survey.tanks) : null;
   if (!isShort && !orbDraft) return null;
 
+  function openOrbEntry() {
+    navigation.navigate("OrbEntryDetail", { entryId: survey.orbEntryId });
+  }
+
   function confirmOrbEntry() {
     openConfirmation({
       title: "Check these in the ORB entry",
@@ -42,8 +46,8 @@ export default function SurveyDocuments({ survey }) {
         <ListRow
           icon="book-outline"
           title="ORB bunkering entry"
-          subtitle="Code H, filled in from this survey"
-          onPress={guardWrite(confirmOrbEntry)}
+          subtitle={survey.orbEntryId ? "Already drafted" : "Code H, filled in from this survey"}
+          onPress={survey.orbEntryId ? openOrbEntry : guardWrite(confirmOrbEntry)}
         />
       ) : null}
     </RowGroup>

@@ -54,7 +54,8 @@ function TankStatus({ row: { figures, isEntered }, isExpanded }) {
   return <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} color="captionText" />;
 }
 
-function TankFields({ row: { tank, values, isEntered, errors, figures }, previousRow, onChange }) {
+function TankFields({ row, previousRow, autoFocus, onChange }) {
+  const { tank, values, isEntered, errors, figures } = row;
   const form = useCalculatorForm(values);
   useChangeEffect(form.values, onChange);
   const { mode } = form.values;
@@ -80,6 +81,7 @@ function TankFields({ row: { tank, values, isEntered, errors, figures }, previou
         tank={tank}
         errors={errors}
         volumeM3={figures?.observedVolumeM3}
+        autoFocus={autoFocus}
         sharesTrimAndHeel
       >
         <NumberField

@@ -29,6 +29,7 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
 
   const rows = evaluateRound({ tanks, draft: round.draft, now: clock.getNow() });
   const enteredRows = rows.filter((row) => row.input);
+  const readCount = enteredRows.filter((row) => !row.errors).length;
   const staleInstant = findStaleInstant(rows);
   const totals = summarizeRound(rows);
   const focusedTotal = totals.find(({ content }) => content === tanks[focusedIndex]?.content);
@@ -36,7 +37,7 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
   return (
     <FormScreen
       title={title}
-      subtitle={`${enteredRows.length} of ${formatCount(tanks.length, "tank")} read`}
+      subtitle={`${readCount} of ${formatCount(tanks.length, "tank")} read`}
       action={{
         icon: "ellipsis-horizontal",
         label: "Round actions",

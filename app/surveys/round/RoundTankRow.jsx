@@ -118,7 +118,7 @@ function VolumeLine({ tank: { previousSounding, capacityM3 }, volumeM3 }) {
 function describePreviousReading(sounding, mode) {
   if (!sounding) return "first reading";
   const { reading, volumeM3 } = sounding;
-  if (reading?.readingCm === undefined) return `last ${formatQuantity(volumeM3, "m³")}`;
+  if (reading?.readingCm === undefined) return `last ${formatQuantity(volumeM3, "m³", 3)}`;
   const modeText = reading.mode === mode ? "" : `${reading.mode} `;
   return `last ${modeText}${formatQuantity(reading.readingCm, "cm")}`;
 }

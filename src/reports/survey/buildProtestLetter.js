@@ -20,7 +20,10 @@ export function buildProtestLetter(result) {
     notice: NOTICE,
     sections: [
       { heading: "Short delivery of bunkers", content: renderText(buildLetterText(result)) },
-      { heading: "Figures", content: renderComparison(result) },
+      {
+        heading: `Ship's figures, in ${result.massBasis}`,
+        content: renderComparison(result.comparison),
+      },
       {
         heading: "Signatures",
         isUnbroken: true,

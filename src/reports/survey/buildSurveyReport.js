@@ -13,26 +13,25 @@ const CHANGE_COLUMNS = [
   ...["Opening", "Closing", "Change"].map((heading) => ({ heading, unit: "t", isFigure: true })),
 ];
 
+/** The signatures precede the readings, so that they share a page with the result. */
 export function buildSurveyReport(result) {
   return buildReport({
     ...buildTitleBlock(result),
     title: "Bunker survey report",
     sections: [
       {
-        heading: "Quantity received",
+        heading: `Quantity received, in ${result.massBasis}`,
         lead: describeDifference(result.comparison),
-        content: renderComparison(result),
+        content: renderComparison(result.comparison),
       },
-      ...["opening", "closing"].map((stageName) => buildStageSection(result, stageName)),
       {
         heading: "Change by tank",
         isUnbroken: true,
         content: renderTankChanges(result),
       },
-      { heading: "Method", isUnbroken: true, content: describeMethod(result).map(renderRemark) },
       {
         heading: "Signatures",
-        lead: `The readings on ${result.vessel.name} were witnessed by those who sign below. ${describeDifference(result.comparison)}`,
+        lead: `Those who sign below witnessed the readings of this report on ${result.vessel.name}.`,
         isUnbroken: true,
         content: renderSignatures([
           { role: "For the vessel", ...result.officer },
@@ -40,6 +39,8 @@ export function buildSurveyReport(result) {
           { role: "Surveyor, if attending" },
         ]),
       },
+      ...["opening", "closing"].map((stageName) => buildStageSection(result, stageName)),
+      { heading: "Method", isUnbroken: true, content: describeMethod(result).map(renderRemark) },
     ],
   });
 }

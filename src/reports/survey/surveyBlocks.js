@@ -5,6 +5,7 @@ import { getWallTime } from "@/src/lib/timeZones";
 import { formatTonnes } from "@/src/surveys/surveyMass";
 import { listComparisonLines } from "@/src/surveys/surveyResult";
 
+import { html } from "../html";
 import { renderTable } from "../table";
 
 // The parts that the survey report and the letter of protest share. `result` is a survey's snapshot.
@@ -39,13 +40,10 @@ export function describeDifference({ differenceT, differencePercent }) {
   return `The quantity received is ${formatTonnes(Math.abs(differenceT))} (${percentText}) ${differenceT < 0 ? "less" : "more"} than the delivery note states.`;
 }
 
-export function renderComparison({ comparison, massBasis }) {
-  const rows = listComparisonLines(comparison).map(({ label, value }) => [label, value]);
+export function renderComparison(comparison) {
+  const lines = listComparisonLines(comparison);
   return renderTable({
-    columns: [{ heading: "Ship's figures" }, { heading: `Mass in ${massBasis}`, isFigure: true }],
-    groups: [
-      { rows: rows.slice(0, 3), totalRow: rows[3] },
-      { rows: [rows[4]], totalRow: rows[5] },
-    ],
+    columns: lines.map(({ label }) => ({ heading: label, isFigure: true })),
+    rows: [lines.map(({ value, isResult }) => (isResult ? html`<b>${value}</b>` : value))],
   });
 }

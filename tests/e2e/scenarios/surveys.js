@@ -44,6 +44,7 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await pressButton(page, "Back");
       await page.clock.setSystemTime(Date.now() + 24 * 3_600_000);
+      await page.reload();
       await pressButton(page, "Soundings");
       await captureScreen("round-stale");
     },

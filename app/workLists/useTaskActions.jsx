@@ -12,13 +12,15 @@ import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { TASK_STATUSES, taskTextSchema } from "@/src/lib/workLists";
 
 import { useOpenLogbook } from "../logbook/useOpenLogbook";
+import { useMachinePicker } from "../machinery/useMachinePicker";
 import { describeTask } from "./describeTask";
 
 /** Returns `openTaskActions(task)`. */
 export function useTaskActions() {
   const today = useToday();
-  const { openSheet, openOptions, openTextPrompt } = useSheets();
+  const { openSheet, openTextPrompt } = useSheets();
   const { data: machines } = useMachines(useActiveVessel().id);
+  const openMachinePicker = useMachinePicker();
   const openLogbook = useOpenLogbook();
   const { setTaskStatus, updateTaskText, setTaskMachine, deleteTask } = useTaskMutations();
   const buildDeleteAction = useDeleteAction();
@@ -43,13 +45,9 @@ export function useTaskActions() {
   }
 
   function promptMachine(task) {
-    openOptions({
-      title: "Choose machinery",
+    openMachinePicker({
       subtitle: "Once logged, the task shows in that machine's history.",
-      options: [
-        { value: null, label: "None" },
-        ...machines.map(({ id, name }) => ({ value: id, label: name })),
-      ],
+      machines,
       value: task.machineryId,
       onSelect: (machineryId) => setTaskMachine(task.id, machineryId),
     });

@@ -1,10 +1,14 @@
 import { LIBRARY_JOBS } from "./jobLibrary";
-import { ABBREVIATIONS, PHRASE_SYNONYMS, SYNONYMS, SYSTEM_KEYWORDS } from "./jobVocabulary";
+import {
+  ABBREVIATIONS,
+  PHRASE_SYNONYMS,
+  SYNONYMS,
+  SYSTEM_KEYWORDS,
+  UNIT_NUMBER_PATTERN,
+} from "./jobVocabulary";
 import { normalizeSearchText, splitSearchTerms } from "./text";
 
 const PUNCTUATION_PATTERN = /[-–.,:;/()'’"“”]+/g;
-/** Library jobs name no unit, so "No.2" and "#2" would match nothing. */
-const UNIT_NUMBER_PATTERN = /(\bno\.? ?|#)\d+/g;
 /** A shorter term starts too many synonyms: "re" starts "reefer", "renew" and "replace". */
 const MIN_SYNONYM_PREFIX_LENGTH = 5;
 
@@ -24,6 +28,7 @@ const SEARCH_INDEX = LIBRARY_JOBS.map((job) => ({
  * a word or of a synonym. An abbreviation matches only its meaning, so "ME" excludes "meter".
  */
 export function searchJobs(query) {
+  // Library jobs name no unit, so a unit number would match nothing.
   const literalQuery = normalizeSearchText(query).replace(UNIT_NUMBER_PATTERN, " ");
   const synonymQuery = PHRASE_SYNONYMS.reduce(
     (text, [phrase, replacement]) => text.replace(phrase, replacement),

@@ -1,5 +1,8 @@
 // All phrases are lowercase, with a space in place of a hyphen.
 
+/** Matches "no.2", "no 2", "nr.2" and "#2", and captures the number. */
+export const UNIT_NUMBER_PATTERN = /(?:\bn[or]\.?|#) ?(\d+)/g;
+
 /** Keys omit the slashes and points of forms such as T/C and F.O. */
 export const ABBREVIATIONS = new Map(
   Object.entries({

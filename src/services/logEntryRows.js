@@ -1,19 +1,14 @@
-import { requireRecord } from "@/src/lib/errors";
 import { logEntrySchema } from "@/src/lib/logEntrySchema";
+import { buildLogSearchText } from "@/src/lib/logSearch";
 import { parseInput } from "@/src/lib/schemas";
-import { normalizeSearchText } from "@/src/lib/text";
+
+import { assertVesselMachine } from "./machineryRows";
 
 /** Validates `input` and returns the columns that an insert or an update writes. */
 export async function buildLogEntryColumns(transaction, { vesselId, input }) {
   const fields = parseInput(logEntrySchema, input);
-  if (fields.machineryId) {
-    const machine = await transaction.selectRow(
-      "SELECT id FROM machinery WHERE id = ? AND vesselId = ?",
-      [fields.machineryId, vesselId],
-    );
-    requireRecord(machine, "machinery", fields.machineryId);
-  }
-  return { ...fields, searchText: normalizeSearchText(fields.text) };
+  await assertVesselMachine(transaction, { vesselId, machineryId: fields.machineryId });
+  return { ...fields, searchText: buildLogSearchText(fields.text) };
 }
 
 /** Inserts and returns a log entry. `input` is `{ date, kind, text, machineryId? }`. */

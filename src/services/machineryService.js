@@ -1,8 +1,9 @@
 import { requireRecord } from "@/src/lib/errors";
+import { buildLogSearchText } from "@/src/lib/logSearch";
 import { getMachineryCategory } from "@/src/lib/machineryCategories";
 import { machinerySchema, runningHoursSchema } from "@/src/lib/machinerySchema";
 import { parseInput } from "@/src/lib/schemas";
-import { compareNames, normalizeSearchText } from "@/src/lib/text";
+import { compareNames } from "@/src/lib/text";
 
 import { runRecordTransaction, runVesselTransaction } from "./vesselTransaction";
 
@@ -58,5 +59,5 @@ export function createMachineryService({ database, createId }) {
 function buildMachineColumns(input) {
   const fields = parseInput(machinerySchema, input);
   const { label } = getMachineryCategory(fields.category);
-  return { ...fields, searchText: normalizeSearchText(`${fields.name} ${label}`) };
+  return { ...fields, searchText: buildLogSearchText(`${fields.name} ${label}`) };
 }

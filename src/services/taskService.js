@@ -4,6 +4,7 @@ import { getToday } from "@/src/lib/timeZones";
 import { newTasksSchema, taskStatusSchema, taskTextSchema } from "@/src/lib/workLists";
 
 import { insertLogEntry } from "./logEntryRows";
+import { assertVesselMachine } from "./machineryRows";
 import { insertTasks } from "./taskRows";
 import { runRecordTransaction } from "./vesselTransaction";
 
@@ -55,13 +56,7 @@ export function createTaskService({ database, clock, createId }) {
   function setTaskMachine(id, machineryId) {
     return runTaskTransaction(id, async (transaction, task) => {
       assertTaskUnlogged(task);
-      if (machineryId) {
-        const machine = await transaction.selectRow(
-          "SELECT id FROM machinery WHERE id = ? AND vesselId = ?",
-          [machineryId, task.vesselId],
-        );
-        requireRecord(machine, "machinery", machineryId);
-      }
+      await assertVesselMachine(transaction, { vesselId: task.vesselId, machineryId });
       await transaction.updateRow("tasks", id, { machineryId });
     });
   }

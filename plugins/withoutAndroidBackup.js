@@ -1,0 +1,37 @@
+const { mkdir, writeFile } = require("node:fs/promises");
+const path = require("node:path");
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
+
+const RESOURCE_NAME = "data_extraction_rules";
+const EXCLUSIONS = ["root", "file", "database", "sharedpref", "external"]
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join("\n");
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/** From Android 12, `allowBackup: false` alone does not stop the transfer to a new phone. */
+module.exports = function withoutAndroidBackup(config) {
+  return withDangerousMod(withAndroidManifest(config, referenceRules), ["android", writeRules]);
+};
+
+function referenceRules(config) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
+  application.$["android:dataExtractionRules"] = `@xml/${RESOURCE_NAME}`;
+  return config;
+}
+
+async function writeRules(config) {
+  const directory = path.join(config.modRequest.platformProjectRoot, "app/src/main/res/xml");
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, `${RESOURCE_NAME}.xml`), RULES_XML);
+  return config;
+}

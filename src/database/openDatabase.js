@@ -6,19 +6,21 @@ import { MIGRATIONS } from "./migrations";
 export const DATABASE_NAME = "bedplate.db";
 
 /** Opens and migrates a database. On failure it closes the connection and changes nothing. */
-export async function openDatabase(
-  sqlite,
-  { name = DATABASE_NAME, directory, migrations = MIGRATIONS } = {},
-) {
-  const database = createDatabase(await sqlite.openConnection(name, directory));
+export async function openDatabase(sqlite, { name = DATABASE_NAME, migrations = MIGRATIONS } = {}) {
+  const database = createDatabase(await sqlite.openConnection(name));
   try {
-    await database.runExclusive(enableForeignKeys);
-    await applyMigrations(database, migrations);
+    await migrateDatabase(database, migrations);
     return database;
   } catch (error) {
     await database.closeConnection();
     throw error;
   }
+}
+
+/** Turns foreign keys on, and applies the `migrations` that `database` lacks. */
+export async function migrateDatabase(database, migrations) {
+  await database.runExclusive(enableForeignKeys);
+  await applyMigrations(database, migrations);
 }
 
 async function enableForeignKeys(statements) {

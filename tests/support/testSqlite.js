@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 
 import BetterSqlite from "better-sqlite3";
 
@@ -25,14 +26,16 @@ export function createTestSqlite(defaultDirectory = createTemporaryDirectory()) 
   const sqlite = {
     defaultDirectory,
     onStatement: null,
-    async openConnection(name, directory = defaultDirectory) {
-      mkdirSync(directory, { recursive: true });
-      return createConnection(path.join(directory, name), (sql) => sqlite.onStatement?.(sql));
-    },
-    async deleteDatabase(name, directory = defaultDirectory) {
-      rmSync(path.join(directory, name));
-    },
+    openConnection: (name) => openPath(path.join(defaultDirectory, name)),
+    openFileConnection: (uri) => openPath(fileURLToPath(uri)),
+    deleteDatabase: async (name) => rmSync(path.join(defaultDirectory, name)),
   };
+
+  async function openPath(filePath) {
+    mkdirSync(path.dirname(filePath), { recursive: true });
+    return createConnection(filePath, (sql) => sqlite.onStatement?.(sql));
+  }
+
   return sqlite;
 }
 

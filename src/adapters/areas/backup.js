@@ -1,3 +1,6 @@
+import { computeSha256 } from "../computeSha256";
+import { fileChunks } from "../fileChunks";
+
 export function createBackupAdapters() {
-  return {};
+  return { computeSha256, fileChunks };
 }

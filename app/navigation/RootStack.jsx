@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useAppStore } from "@/src/contexts/WorkspaceContext";
+import { useBackupFileCleanup } from "@/src/hooks/useBackup";
 
 import { useReminderSync } from "../certificates/useReminderSync";
 import { useOrphanFileCleanup } from "../documents/useOrphanFileCleanup";
@@ -28,5 +29,6 @@ function Home({ navigation }) {
   useEntitlementSync();
   useReminderSync();
   useOrphanFileCleanup();
+  useBackupFileCleanup();
   return isFirstLaunch ? <WelcomeScreen navigation={navigation} /> : <MainTabs />;
 }

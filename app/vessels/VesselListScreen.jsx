@@ -12,7 +12,7 @@ import NoVesselState from "./NoVesselState";
 import { useAddVessel } from "./useAddVessel";
 import { useVesselActions } from "./useVesselActions";
 
-export default function VesselListScreen() {
+export default function VesselListScreen({ navigation }) {
   const activeVessel = useActiveVessel();
   const vesselsQuery = useVessels();
   const { selectVessel } = useVesselMutations();
@@ -39,11 +39,19 @@ export default function VesselListScreen() {
     );
   }
 
+  const footer = (
+    <>
+      <Button
+        label="Import file"
+        variant="secondary"
+        onPress={() => navigation.navigate("Restore", { expectedKind: "vessel" })}
+      />
+      {activeVessel ? <Button label="Add vessel" icon="add" onPress={addVessel} /> : null}
+    </>
+  );
+
   return (
-    <StackScreen
-      title="Vessels"
-      footer={activeVessel && <Button label="Add vessel" icon="add" onPress={addVessel} />}
-    >
+    <StackScreen title="Vessels" footer={footer}>
       <QueryContent query={vesselsQuery}>
         {(vessels) => (
           <CardList

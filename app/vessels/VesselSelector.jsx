@@ -17,6 +17,11 @@ export default function VesselSelector({ onClose }) {
   const actions = [
     { label: "Add vessel", icon: "add", onPress: addVessel },
     {
+      label: "Import a vessel file",
+      icon: "download-outline",
+      onPress: () => navigation.navigate("Restore", { expectedKind: "vessel" }),
+    },
+    {
       label: "Manage vessels",
       icon: "boat-outline",
       onPress: () => navigation.navigate("VesselList"),

@@ -41,19 +41,22 @@ export async function countTotalRows(reader, tables) {
 /** Awaits `visitPage(rows)` for each page of the matching rows, in insertion order. */
 export async function visitRows(reader, { name, condition = ALL_ROWS }, visitPage) {
   const pageRowCount = PAGE_ROW_COUNTS[name] ?? DEFAULT_PAGE_ROW_COUNT;
-  let lastRowId = -Number.MAX_VALUE;
-  while (true) {
+  let remainingCount = await countRows(reader, { name, condition });
+  let lastRowId = 0;
+  while (remainingCount > 0) {
     // With an index on the condition, SQLite would sort all matches again for each page.
     const rows = await reader.selectRows(
       `SELECT rowid AS rowId, * FROM ${name} NOT INDEXED
        WHERE (${condition.sql}) AND rowid > ? ORDER BY rowid LIMIT ${pageRowCount}`,
       [...condition.parameters, lastRowId],
     );
-    if (rows.length === 0) return;
-    lastRowId = rows.at(-1).rowId;
-    if (!Number.isSafeInteger(lastRowId)) {
-      throw new RangeError(`rowid ${lastRowId} of ${name} is not a safe integer`);
+    if (rows.length === 0) {
+      throw new RangeError(
+        `${name} has ${remainingCount} unread rows, none after rowid ${lastRowId}`,
+      );
     }
+    remainingCount -= rows.length;
+    lastRowId = rows.at(-1).rowId;
     await visitPage(rows.map(({ rowId, ...row }) => row));
   }
 }

@@ -3,7 +3,8 @@ import { z } from "zod";
 import { LONG_TEXT_MAX_LENGTH } from "@/src/lib/schemas";
 
 import { createFileError } from "./fileErrors";
-import { instantSchema, ROW_SCHEMAS } from "./rowSchemas";
+import { ROW_SCHEMAS } from "./rowSchemas";
+import { instantSchema } from "./rowSchemas/values";
 
 export const UUID_SOURCE = "[\\da-f]{8}(?:-[\\da-f]{4}){3}-[\\da-f]{12}";
 
@@ -26,7 +27,7 @@ export function createRowValidator(table) {
   return function validateRow(row) {
     try {
       columnsSchema.parse(row);
-      const jsonEntries = jsonColumnNames.map((name) => [name, JSON.parse(row[name])]);
+      const jsonEntries = jsonColumnNames.map((name) => [name, parseStoredJson(row[name])]);
       ROW_SCHEMAS[table.name]?.parse({ ...row, ...Object.fromEntries(jsonEntries) });
     } catch (error) {
       throw createFileError("fileDamaged", `Invalid row in ${table.name}: ${error.message}`);
@@ -36,6 +37,13 @@ export function createRowValidator(table) {
 
 export function listJsonColumnNames({ columns, sql }) {
   return columns.map(({ name }) => name).filter((name) => sql.includes(`json_valid(${name})`));
+}
+
+/** Queries compare these columns with the text 'null', so no other spelling may mean null. */
+function parseStoredJson(text) {
+  if (text !== null && text !== text.trim())
+    throw new Error("JSON text has surrounding whitespace");
+  return JSON.parse(text);
 }
 
 function getColumnSchema({ sql }, { name, type }) {

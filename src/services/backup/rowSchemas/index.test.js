@@ -5,9 +5,9 @@ import { exportBackup, inspectBytes } from "@/tests/support/backupFiles";
 import { buildExampleRecord } from "@/tests/support/calculatorExamples";
 import { createTestVessel, createTestWorkspace } from "@/tests/support/testWorkspace";
 
-import { ROW_SCHEMAS } from "./rowSchemas";
-import { listJsonColumnNames } from "./rowValidator";
-import { listBackupTables } from "./tableSelection";
+import { ROW_SCHEMAS } from "./index";
+import { listJsonColumnNames } from "../rowValidator";
+import { listBackupTables } from "../tableSelection";
 
 it("has a schema for every JSON column", async () => {
   const tables = await listBackupTables((await createTestWorkspace()).database);

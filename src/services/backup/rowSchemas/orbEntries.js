@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { entrySchema } from "@/src/orb/entrySchema";
+import { OPERATIONS } from "@/src/orb/operations";
+import { listTankReferences } from "@/src/orb/tankChanges";
+
+import { idsSchema, optionalNumberSchema } from "./values";
+
+const orbBlockSchema = z.object({
+  day: z.iso.date(),
+  code: z.string(),
+  items: z.array(z.object({ itemNumber: z.string(), lines: z.array(z.string()) })).min(1),
+});
+
+const orbTankChangeSchema = z
+  .object({
+    tankId: z.string(),
+    name: z.string(),
+    printsRetained: z.boolean(),
+    deltaM3: z.number(),
+  })
+  .catchall(optionalNumberSchema);
+
+export const orbEntrySchema = z
+  .object({
+    operation: z.string(),
+    input: z.looseObject({}).refine(isParsedOrbInput),
+    items: z.array(orbBlockSchema).min(1),
+    tankDeltas: z.array(z.object({ tankId: z.string(), deltaM3: z.number() })),
+    tankChanges: z.array(orbTankChangeSchema),
+    tankIds: idsSchema,
+    inventoryTankIds: idsSchema,
+  })
+  .refine(({ operation, input }) => operation === input.operation)
+  .refine(listsEveryTank);
+
+/** entrySchema also accepts form text, but a stored input already has the parsed types. */
+function isParsedOrbInput(input) {
+  const parsedEntries = Object.entries(entrySchema.parse(input));
+  return parsedEntries.every(
+    ([name, value]) => value === null || typeof value === typeof input[name],
+  );
+}
+
+function listsEveryTank({ input, tankIds, tankChanges, inventoryTankIds }) {
+  const namedIds = [
+    ...listTankReferences(OPERATIONS[input.operation], input).map(({ value }) => value.tankId),
+    ...tankChanges.map((change) => change.tankId),
+    ...inventoryTankIds,
+  ];
+  return namedIds.every((tankId) => tankIds.includes(tankId));
+}

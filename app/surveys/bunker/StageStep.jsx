@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 
 import Button from "@/src/components/Button";
 import FieldMessage from "@/src/components/fields/FieldMessage";
@@ -12,11 +12,14 @@ import { useCalculatorForm } from "../../calculations/useCalculatorForm";
 import TimeField from "../../orb/fields/TimeField";
 import TotalPanel from "../TotalPanel";
 import TrimHeelFields from "../TrimHeelFields";
+import { describeTypedReading } from "./describeTypedReading";
 import ProblemBanners from "./ProblemBanners";
 import StepScreen from "./StepScreen";
 import SurveyTankCard from "./SurveyTankCard";
+import SurveyTankFields from "./SurveyTankFields";
 import { useStageTime } from "./useStageTime";
 
+const MemoizedTimeField = memo(TimeField);
 const NEXT_STEPS = {
   opening: { step: "closing", label: "Go to closing readings" },
   closing: { step: "delivery", label: "Go to result" },
@@ -31,6 +34,7 @@ export default function StageStep({ editor }) {
   // Focus scrolls the next tank into view; on a small phone it starts outside the viewport.
   const [autoFocus, setAutoFocus] = useState(false);
   const time = useStageTime(stage, updateStep);
+  const timeField = useMemo(() => ({ name: "takenAt", label: getStepLabel(step) }), [step]);
   const { control, values } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg });
   useChangeEffect(values, updateStep);
 
@@ -39,10 +43,10 @@ export default function StageStep({ editor }) {
     if (getGaugeText(reading) !== "") time.fillBlankTime();
   }
 
-  function expandTank(index, { shouldFocus = false } = {}) {
+  const expandTank = useCallback((index, { shouldFocus = false } = {}) => {
     setExpandedIndex(index);
     setAutoFocus(shouldFocus);
-  }
+  }, []);
 
   const nextIndex = rows.findIndex((row, index) => index > expandedIndex && !row.figures);
   const footer =
@@ -55,7 +59,7 @@ export default function StageStep({ editor }) {
     <StepScreen editor={editor} panel={<StageTotal editor={editor} />} footer={footer}>
       <ProblemBanners editor={editor} steps={["setup"]} />
       <Stack gap="xs">
-        <TimeField form={time.form} field={{ name: "takenAt", label: getStepLabel(step) }} />
+        <MemoizedTimeField form={time.form} field={timeField} />
         <FieldMessage
           hint={time.isBlank ? "Filled in when you enter the first reading." : null}
           errorMessage={time.isBlank ? null : timeError}
@@ -69,13 +73,23 @@ export default function StageStep({ editor }) {
       {rows.map((row, index) => (
         <SurveyTankCard
           key={row.tank.id}
-          row={row}
-          previousRow={rows[index - 1]}
-          isExpanded={index === expandedIndex}
-          autoFocus={autoFocus}
-          onToggle={() => expandTank(index === expandedIndex ? -1 : index)}
-          onChange={(reading) => updateReading(row.tank.id, reading)}
-        />
+          index={index}
+          name={row.tank.name}
+          summary={describeTypedReading(row.values)}
+          massT={row.figures?.massT}
+          volumeM3={row.figures?.observedVolumeM3}
+          isEntered={row.isEntered}
+          onExpand={expandTank}
+        >
+          {index === expandedIndex ? (
+            <SurveyTankFields
+              row={row}
+              previousRow={rows[index - 1]}
+              autoFocus={autoFocus}
+              onChange={(reading) => updateReading(row.tank.id, reading)}
+            />
+          ) : null}
+        </SurveyTankCard>
       ))}
     </StepScreen>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import FormScreen from "@/src/components/FormScreen";
@@ -10,6 +11,8 @@ import { SURVEY_STEPS } from "@/src/surveys/surveyInputs";
 
 import AutosaveBanner from "../AutosaveBanner";
 import { useSurveyActions } from "./useSurveyActions";
+
+const StepSelector = memo(SegmentedControl);
 
 /** The frame of each step. The step selector is hidden while the keyboard is open; `panel` stays. */
 export default function StepScreen({ editor, panel, footer, children }) {
@@ -32,7 +35,7 @@ export default function StepScreen({ editor, panel, footer, children }) {
       toolbar={
         <>
           {isKeyboardVisible ? null : (
-            <SegmentedControl label="Step" options={SURVEY_STEPS} value={step} onChange={setStep} />
+            <StepSelector label="Step" options={SURVEY_STEPS} value={step} onChange={setStep} />
           )}
           {autosave.error ? <AutosaveBanner autosave={autosave} /> : panel}
         </>

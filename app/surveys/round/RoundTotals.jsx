@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import AppText from "@/src/components/AppText";
 import GroupCaption from "@/src/components/GroupCaption";
 import ListRow from "@/src/components/ListRow";
@@ -28,19 +30,15 @@ export function ContentTotals({ totals }) {
       <GroupCaption title="Totals and change since last round" />
       <RowGroup>
         {totals.map((total) => (
-          <ListRow
+          <ContentTotalRow
             key={total.content}
             title={total.label}
             subtitle={joinDetails([
               describeReadCount(total),
               total.notSoundedCount > 0 && `${total.notSoundedCount} never sounded`,
             ])}
-            trailing={
-              <FigurePair
-                value={formatQuantity(total.totalM3, "m³", 3)}
-                detail={total.changeM3 === null ? null : formatChange(total.changeM3, "m³", 3)}
-              />
-            }
+            totalM3={total.totalM3}
+            changeM3={total.changeM3}
           />
         ))}
       </RowGroup>
@@ -51,6 +49,16 @@ export function ContentTotals({ totals }) {
     </>
   );
 }
+
+const ContentTotalRow = memo(function ContentTotalRow({ totalM3, changeM3, ...rowProps }) {
+  const changeText = changeM3 === null ? null : formatChange(changeM3, "m³", 3);
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={<FigurePair value={formatQuantity(totalM3, "m³", 3)} detail={changeText} />}
+    />
+  );
+});
 
 function describeReadCount({ readCount, tanks }) {
   return `${readCount} of ${tanks.length} read`;

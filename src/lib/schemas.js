@@ -88,7 +88,7 @@ export function getFieldErrors(error) {
 
 function describeAmbiguousNumber(text, value) {
   const digits = text.replace(/[.,]/, "");
-  return `${text} could mean ${digits} or ${formatNumber(value)}. Leave out the thousands separator, or use fewer decimals.`;
+  return `${text} could mean ${digits} or ${formatNumber(value)}. Leave out a thousands separator, or add a 0 after decimals.`;
 }
 
 function describeRange({ min, max, unit, excludesMin }) {

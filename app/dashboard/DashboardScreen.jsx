@@ -49,21 +49,8 @@ function Dashboard({ vesselId }) {
 }
 
 function DashboardCards({ counts, tanks }) {
-  const {
-    machineryCount,
-    hasWorkList,
-    hasLogEntry,
-    expiredCertificateCount,
-    expiringCertificateCount,
-  } = counts;
-  const hasRecords = [
-    tanks.length,
-    machineryCount,
-    hasWorkList,
-    hasLogEntry,
-    expiredCertificateCount,
-    expiringCertificateCount,
-  ].some(Boolean);
+  const { machineryCount, hasWorkList, hasLogEntry } = counts;
+  const hasRecords = [tanks.length, machineryCount, hasWorkList, hasLogEntry].some(Boolean);
   return (
     <ScrollBody>
       <BackupReminder />

@@ -44,7 +44,7 @@ export default function OnBoardPanel({ tanks }) {
             >{`Last sounded ${formatInstant(lastMeasuredAt)}`}</AppText>
           ) : null}
         </Inline>
-        <Inline wraps>
+        <Inline align="stretch" wraps>
           {summaries.map((summary) => (
             <ContentTotal key={summary.content} {...summary} />
           ))}
@@ -66,10 +66,16 @@ function ContentTotal({ label, totalM3, soundedCapacityM3 }) {
       <AppText variant="secondary" color="resultCaption">
         {label}
       </AppText>
-      <AppText variant="figureMedium" color="resultText">
-        {formatNumber(totalM3, 1)}
-        <AppText variant="secondary" color="resultCaption">{`${NO_BREAK_SPACE}m³`}</AppText>
-      </AppText>
+      {totalM3 === null ? (
+        <AppText variant="rowTitle" color="resultText">
+          Not sounded
+        </AppText>
+      ) : (
+        <AppText variant="figureMedium" color="resultText">
+          {formatNumber(totalM3, 1)}
+          <AppText variant="secondary" color="resultCaption">{`${NO_BREAK_SPACE}m³`}</AppText>
+        </AppText>
+      )}
       <LevelBar
         fraction={totalM3 === null ? 0 : totalM3 / soundedCapacityM3}
         color="resultAccent"
@@ -79,4 +85,6 @@ function ContentTotal({ label, totalM3, soundedCapacityM3 }) {
   );
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1, minWidth: 72 } });
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: 72, justifyContent: "space-between" },
+});

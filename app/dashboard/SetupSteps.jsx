@@ -8,6 +8,8 @@ import StatusChip from "@/src/components/StatusChip";
 
 import { useOpenTab } from "../navigation/useOpenTab";
 
+const DONE_CHIP = { label: "Done", tone: "success" };
+
 /** Renders nothing once every step is done. */
 export default function SetupSteps({ counts, tanks }) {
   const navigation = useNavigation();
@@ -39,6 +41,7 @@ export default function SetupSteps({ counts, tanks }) {
       subtitle: "Get a reminder before each one expires",
       icon: "ribbon-outline",
       isDone: counts.certificateCount > 0,
+      chip: buildExpiryChip(counts),
       onPress: () => openTab("Records", { section: "certificates" }),
     },
   ];
@@ -49,14 +52,25 @@ export default function SetupSteps({ counts, tanks }) {
       <SectionHeading title="Set up this vessel" />
       <AppText color="secondaryText">Take these in any order. Each one works on its own.</AppText>
       <RowGroup>
-        {steps.map(({ isDone, ...rowProps }) => (
+        {steps.map(({ isDone, chip = DONE_CHIP, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
             {...rowProps}
-            trailing={isDone ? <StatusChip label="Done" tone="success" /> : undefined}
+            trailing={isDone ? <StatusChip {...chip} /> : undefined}
           />
         ))}
       </RowGroup>
     </>
   );
+}
+
+/** A new vessel has no count tiles, so its certificate step carries their warning, if any. */
+function buildExpiryChip({ expiredCertificateCount, expiringCertificateCount }) {
+  if (expiredCertificateCount > 0) {
+    return { label: `${expiredCertificateCount} expired`, tone: "danger" };
+  }
+  if (expiringCertificateCount > 0) {
+    return { label: `${expiringCertificateCount} expiring`, tone: "warning" };
+  }
+  return undefined;
 }

@@ -3,13 +3,39 @@ import { screen } from "@testing-library/react-native";
 import { renderLogbook } from "../support/logbookActions";
 import { createTestLogEntry } from "../support/logbookRecords";
 import { fillFields, openTab, pressButton, renderApp } from "../support/screenActions";
-import { createTestVessel } from "../support/testWorkspace";
+import { createTestCertificate } from "../support/testRecords";
+import { createTestTank, createTestVessel } from "../support/testWorkspace";
 
 it("shows the set-up steps instead of counts for a new vessel", async () => {
   await renderApp(await createTestVessel());
 
   expect(screen.getByText("Set up this vessel")).toBeOnTheScreen();
   expect(screen.queryByText("Open tasks")).not.toBeOnTheScreen();
+});
+
+it.each([
+  ["2027-03-10", "1 expired"],
+  ["2027-04-10", "1 expiring"],
+])(
+  "flags a personal certificate valid to %s in a new vessel's set-up steps",
+  async (expires, warning) => {
+    const workspace = await createTestVessel();
+    await createTestCertificate({ services: workspace.services }, { expires });
+
+    await renderApp(workspace);
+
+    expect(screen.getByRole("button", { name: warning })).toHaveTextContent(/Track certificates/);
+    expect(screen.queryByText("Open tasks")).not.toBeOnTheScreen();
+  },
+);
+
+it("shows Not sounded for a content without a measurement", async () => {
+  const workspace = await createTestVessel();
+  await createTestTank(workspace);
+
+  await renderApp(workspace);
+
+  expect(screen.getByText("Not sounded")).toBeOnTheScreen();
 });
 
 it("shows today's three latest entries", async () => {

@@ -60,6 +60,15 @@ export const SCENARIOS = [
       await captureScreen("note-detail");
       await pressButton(page, "Edit");
       await captureScreen("note-form");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await openTab(page, "Vessel");
+      await pressButton(page, /Change vessel/);
+      await pressButton(page, "Add vessel");
+      await fillFields(page, { "Vessel name": "MV Test" });
+      await pressButton(page, "Save vessel");
+      await page.getByText("Set up this vessel").waitFor();
+      await captureScreen("dashboard-second-vessel");
     },
   },
   {
@@ -87,6 +96,9 @@ export const SCENARIOS = [
       await pressButton(page, LONG_NAME);
       await page.getByText("Log history").waitFor();
       await captureScreen("machinery-detail-empty");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await captureScreen("dashboard-partial-setup");
     },
   },
 ];

@@ -1,7 +1,8 @@
 import CardList from "@/src/components/CardList";
 import QueryContent from "@/src/components/QueryContent";
+import { useStableCallback } from "@/src/hooks/useStableCallback";
 
-import DatedEntryRow from "./DatedEntryRow";
+import LogEntryRow from "./LogEntryRow";
 import { useEntryActions } from "./useEntryActions";
 
 /** These rows are tall, so fewer than CardList's default fill a screen. */
@@ -9,13 +10,15 @@ const INITIAL_ROW_COUNT = 8;
 
 /** The entries of a paged `query` that spans several days. Other props go to CardList. */
 export default function DatedEntryList({ query, hidesMachineName, ...listProps }) {
-  const openEntryActions = useEntryActions({ hasDayLink: true });
+  const openEntryActions = useStableCallback(useEntryActions({ hasDayLink: true }));
 
   function renderRow(entry) {
     return (
-      <DatedEntryRow
-        entry={hidesMachineName ? { ...entry, machineName: null } : entry}
-        onOpenActions={() => openEntryActions(entry)}
+      <LogEntryRow
+        {...entry}
+        machineName={hidesMachineName ? null : entry.machineName}
+        isDated
+        onOpenActions={openEntryActions}
       />
     );
   }

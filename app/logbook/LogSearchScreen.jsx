@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import DeferredContent from "@/src/components/DeferredContent";
 import EmptyState from "@/src/components/EmptyState";
 import SearchInput from "@/src/components/fields/SearchInput";
 import FilterChips from "@/src/components/FilterChips";
@@ -7,6 +8,7 @@ import NoSearchResults from "@/src/components/NoSearchResults";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import StackScreen from "@/src/components/StackScreen";
 import { useLogSearch } from "@/src/hooks/useLogbook";
+import { useScrollReset } from "@/src/hooks/useScrollReset";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { LOG_KINDS } from "@/src/lib/logKinds";
 
@@ -23,6 +25,7 @@ export default function LogSearchScreen() {
   const [query, setQuery] = useState("");
   const [kind, setKind] = useState(null);
   const entriesQuery = useLogSearch({ vesselId: vessel.id, query, kind });
+  const listRef = useScrollReset(query);
   const hasQuery = query.trim() !== "";
   const includesMaintenance = kind === null || kind === "maintenance";
   const showsLastDone = hasQuery && includesMaintenance;
@@ -61,7 +64,14 @@ export default function LogSearchScreen() {
         />
       }
     >
-      <DatedEntryList query={entriesQuery} header={header} emptyState={emptyState} />
+      <DeferredContent>
+        <DatedEntryList
+          ref={listRef}
+          query={entriesQuery}
+          header={header}
+          emptyState={emptyState}
+        />
+      </DeferredContent>
     </StackScreen>
   );
 }

@@ -6,6 +6,8 @@ import EmptyState from "@/src/components/EmptyState";
 import QueryContent from "@/src/components/QueryContent";
 import { useToday } from "@/src/hooks/useClock";
 import { useDayEntries, useOpenEntryCount } from "@/src/hooks/useLogbook";
+import { useScrollReset } from "@/src/hooks/useScrollReset";
+import { useStableCallback } from "@/src/hooks/useStableCallback";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { formatDay } from "@/src/lib/dates";
@@ -25,7 +27,8 @@ export default function LogbookSection({ tabProps }) {
   const vessel = useActiveVessel();
   const entriesQuery = useDayEntries(vessel.id, day);
   const { data: openCount } = useOpenEntryCount(vessel.id);
-  const openEntryActions = useEntryActions();
+  const openEntryActions = useStableCallback(useEntryActions());
+  const listRef = useScrollReset(day);
   const guardWrite = useWriteGuard();
   const addEntry = guardWrite(() => navigation.navigate("LogEntryForm", { logbookDay: day }));
 
@@ -68,11 +71,10 @@ export default function LogbookSection({ tabProps }) {
       <QueryContent query={entriesQuery}>
         {(entries) => (
           <CardList
+            ref={listRef}
             header={header}
             sections={groupEntriesByKind(entries)}
-            renderRow={(entry) => (
-              <LogEntryRow entry={entry} onOpenActions={() => openEntryActions(entry)} />
-            )}
+            renderRow={(entry) => <LogEntryRow {...entry} onOpenActions={openEntryActions} />}
             emptyState={emptyState}
           />
         )}

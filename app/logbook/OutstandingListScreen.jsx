@@ -6,6 +6,7 @@ import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import StackScreen from "@/src/components/StackScreen";
 import { useOutstandingEntries } from "@/src/hooks/useLogbook";
+import { useScrollReset } from "@/src/hooks/useScrollReset";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 
 import DatedEntryList from "./DatedEntryList";
@@ -31,6 +32,7 @@ export default function OutstandingListScreen() {
   const vessel = useActiveVessel();
   const [isResolved, setIsResolved] = useState(false);
   const entriesQuery = useOutstandingEntries(vessel.id, isResolved);
+  const listRef = useScrollReset(isResolved);
   const hint = isResolved
     ? "Last resolved first. Tap an entry to reopen it."
     : "Oldest first. Tap an entry to resolve it.";
@@ -49,6 +51,7 @@ export default function OutstandingListScreen() {
   return (
     <StackScreen title="Outstanding" subtitle={vessel.name} toolbar={toolbar}>
       <DatedEntryList
+        ref={listRef}
         query={entriesQuery}
         header={entriesQuery.data?.length > 0 && <AppText variant="secondary">{hint}</AppText>}
         emptyState={<EmptyState {...(isResolved ? NO_RESOLVED_ENTRIES : NO_OPEN_ENTRIES)} />}

@@ -1,24 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import CardList from "@/src/components/CardList";
+import DeferredContent from "@/src/components/DeferredContent";
 import EmptyState from "@/src/components/EmptyState";
 import SearchInput from "@/src/components/fields/SearchInput";
-import ListRow from "@/src/components/ListRow";
 import NoSearchResults from "@/src/components/NoSearchResults";
-import QueryContent from "@/src/components/QueryContent";
 import { useNotes } from "@/src/hooks/useNotes";
+import { useScrollReset } from "@/src/hooks/useScrollReset";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 
 import TabScreen from "../navigation/TabScreen";
-import { useNoteActions } from "./useNoteActions";
+import NoteList from "./NoteList";
 
 export default function NotesSection({ tabProps }) {
   const navigation = useNavigation();
   const [query, setQuery] = useState("");
   const notesQuery = useNotes(useActiveVessel().id, query);
-  const openNoteActions = useNoteActions();
+  const listRef = useScrollReset(query);
   const guardWrite = useWriteGuard();
   const addNote = guardWrite(() => navigation.navigate("NoteForm"));
 
@@ -33,24 +32,11 @@ export default function NotesSection({ tabProps }) {
   ) : (
     <EmptyState
       icon="reader-outline"
-      title="Keep what the manual leaves out"
+      title="Keep technical notes"
       message="Settings, part numbers and procedures, ready for you and your relief."
       action={{ label: "Write a note", onPress: addNote }}
     />
   );
-
-  function renderRow(note) {
-    return (
-      <ListRow
-        title={note.title}
-        titleLineCount={2}
-        subtitle={note.excerpt}
-        subtitleLineCount={2}
-        onPress={() => navigation.navigate("NoteDetail", { noteId: note.id })}
-        onOpenActions={() => openNoteActions(note)}
-      />
-    );
-  }
 
   return (
     <TabScreen
@@ -58,16 +44,9 @@ export default function NotesSection({ tabProps }) {
       toolbar={toolbar}
       actions={[{ icon: "add", label: "New note", variant: "primary", onPress: addNote }]}
     >
-      <QueryContent query={notesQuery}>
-        {(notes) => (
-          <CardList
-            sections={[{ key: "notes", data: notes }]}
-            renderRow={renderRow}
-            emptyState={emptyState}
-            onEndReached={notesQuery.loadNextPage}
-          />
-        )}
-      </QueryContent>
+      <DeferredContent>
+        <NoteList ref={listRef} query={notesQuery} emptyState={emptyState} />
+      </DeferredContent>
     </TabScreen>
   );
 }

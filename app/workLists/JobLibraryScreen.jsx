@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import Button from "@/src/components/Button";
+import DeferredContent from "@/src/components/DeferredContent";
 import SearchInput from "@/src/components/fields/SearchInput";
 import IconTile from "@/src/components/IconTile";
 import ListRow from "@/src/components/ListRow";
@@ -38,10 +39,15 @@ function JobLibrary({ workList }) {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(ALL_JOBS_FILTER);
   const selection = useJobSelection();
-  const selectedCount = selection.selectedJobs.length;
-  const runUnguarded = useDiscardGuard(selectedCount > 0);
+  const runUnguarded = useDiscardGuard(selection.selectedJobs.length > 0);
   const typedText = query.trim();
-  const filteredJobs = filter.jobs ?? [...selection.customJobs, ...LIBRARY_JOBS];
+  const jobs = typedText
+    ? searchJobs(query)
+    : (filter.jobs ?? [...selection.customJobs, ...LIBRARY_JOBS]);
+  // Text that matches no job is added with the selection, so that a typed task is not discarded.
+  const hasTypedTask = typedText !== "" && jobs.length === 0;
+  const taskInputs = selection.selectedJobs.map(buildTaskInput);
+  if (hasTypedTask) taskInputs.push({ text: typedText });
 
   function selectTypedText() {
     selection.addCustomJob(typedText);
@@ -49,9 +55,9 @@ function JobLibrary({ workList }) {
     setFilter(ALL_JOBS_FILTER);
   }
 
-  async function addSelectedJobs() {
-    await addTasks(workList.id, selection.selectedJobs.map(buildTaskInput));
-    showToast(`${formatCount(selectedCount, "task")} added.`);
+  async function saveTasks() {
+    await addTasks(workList.id, taskInputs);
+    showToast(`${formatCount(taskInputs.length, "task")} added.`);
     navigation.goBack();
   }
 
@@ -84,25 +90,31 @@ function JobLibrary({ workList }) {
       }
       footer={
         <Button
-          label={selectedCount > 0 ? `Add ${formatCount(selectedCount, "task")}` : "Add tasks"}
-          isDisabled={selectedCount === 0}
-          onPress={() => runUnguarded(addSelectedJobs)}
+          label={buildAddLabel({ selectedCount: selection.selectedJobs.length, hasTypedTask })}
+          isDisabled={taskInputs.length === 0}
+          onPress={() => runUnguarded(saveTasks)}
         />
       }
     >
-      <JobList
-        // A new key scrolls to the top and renders only the first rows of the new results.
-        key={`${filter.kind}/${filter.system}/${typedText}`}
-        jobs={typedText ? searchJobs(query) : filteredJobs}
-        tasks={workList.tasks}
-        selection={selection}
-        header={header}
-        emptyState={<NoSearchResults query={query} />}
-      />
+      <DeferredContent>
+        <JobList
+          jobs={jobs}
+          tasks={workList.tasks}
+          selection={selection}
+          header={header}
+          emptyState={<NoSearchResults query={query} />}
+        />
+      </DeferredContent>
     </StackScreen>
   );
 }
 
 function buildTaskInput({ id, text, isCustom }) {
   return { text, libraryJobId: isCustom ? null : id };
+}
+
+function buildAddLabel({ selectedCount, hasTypedTask }) {
+  if (selectedCount === 0) return hasTypedTask ? "Add typed task" : "Add tasks";
+  if (hasTypedTask) return `Add typed task and ${selectedCount} selected`;
+  return `Add ${formatCount(selectedCount, "task")}`;
 }

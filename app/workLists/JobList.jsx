@@ -31,7 +31,14 @@ export default function JobList({ jobs, tasks, selection, ...listProps }) {
   }
 
   return (
-    <CardList {...listProps} sections={sections} renderRow={renderJob} initialNumToRender={12} />
+    <CardList
+      // Different results mount a new list, which starts at the top and renders only its first rows.
+      key={`${jobs[0]?.id}/${jobs.length}`}
+      {...listProps}
+      sections={sections}
+      renderRow={renderJob}
+      initialNumToRender={12}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import CardList from "@/src/components/CardList";
 import Icon from "@/src/components/Icon";
 import ListRow from "@/src/components/ListRow";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
+import { useStableCallback } from "@/src/hooks/useStableCallback";
 import { getTaskStatus } from "@/src/lib/workLists";
 
 import TaskRow from "./TaskRow";
@@ -18,8 +19,8 @@ const LOGGED_TOGGLE_ITEM = { id: "loggedToggle" };
 
 export default function TaskList({ workList, emptyState }) {
   const [isLoggedExpanded, setIsLoggedExpanded] = useState(false);
-  const toggleTask = useTaskToggle();
-  const openTaskActions = useTaskActions();
+  const toggleTask = useStableCallback(useTaskToggle());
+  const openTaskActions = useStableCallback(useTaskActions());
   const { tasks, taskCount, doneCount, loggedCount } = workList;
 
   function renderRow(item) {

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import Icon from "@/src/components/Icon";
 import ListRow from "@/src/components/ListRow";
 import { useToday } from "@/src/hooks/useClock";
@@ -8,7 +10,7 @@ import { describeTask } from "./describeTask";
 const CHECKED_STATES = { Pending: false, InProgress: "mixed", Done: true };
 
 /** The whole row is the Done checkbox. A logged task cannot change, so its row opens the actions. */
-export default function TaskRow({ task, onToggle, onOpenActions }) {
+function TaskRow({ task, onToggle, onOpenActions }) {
   const today = useToday();
   const { icon, tone } = getTaskStatus(task.status);
   const rowProps = {
@@ -36,3 +38,5 @@ export default function TaskRow({ task, onToggle, onOpenActions }) {
     />
   );
 }
+
+export default memo(TaskRow);

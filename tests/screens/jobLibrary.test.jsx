@@ -55,6 +55,17 @@ it("adds the typed text as a custom task", async () => {
   );
 });
 
+it("adds typed text that matches no job together with the selection", async () => {
+  await renderJobLibrary();
+  await pressCheckbox(CRANKCASE_JOB);
+  await searchLibrary("Paint the purifier room deck");
+
+  await pressButton("Add typed task and 1 selected");
+
+  expect(screen.getByText("Pending · 2")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Paint the purifier room deck" })).toBeOnTheScreen();
+});
+
 it("marks a job that is already on the list", async () => {
   await renderJobLibrary();
   await pressCheckbox(CRANKCASE_JOB);

@@ -47,6 +47,21 @@ it("opens a logged task's entry, which names the chosen machine", async () => {
   expect(screen.getByText("No.2 Generator · From Arrival checks")).toBeOnTheScreen();
 });
 
+it("searches a task's machine options by unit number", async () => {
+  const workspace = await createTestVessel();
+  for (let unitNumber = 1; unitNumber <= 10; unitNumber += 1) {
+    await createTestMachine(workspace, { name: `No.${unitNumber} Fan` });
+  }
+  await createTestWorkList(workspace, { "Grease bearings": "Pending" });
+  await openWorkList(workspace);
+  await pressButton("More actions for Grease bearings");
+  await pressButton("Choose machinery");
+
+  await fillFields({ "Search machinery": "no 1" });
+
+  expect(screen.getByRole("radio", { name: /Fan/ })).toHaveTextContent("No.1 Fan");
+});
+
 it("shows a status change in the list's counts on the Work tab", async () => {
   await renderWorkList(PARTLY_DONE_TASKS);
 

@@ -67,6 +67,7 @@ export const SCENARIOS = [
       await fillFields(page, { [SEARCH_LABEL]: "LO filter" });
       await captureScreen("job-library-search");
       await fillFields(page, { [SEARCH_LABEL]: "Ask port control for immobilisation permit" });
+      await page.getByText("Nothing found").waitFor();
       await captureScreen("job-library-no-results");
       await pressButton(page, "Add as your own task");
       await pressOption(page, "Selected 2");

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { buildBunkerSteps, BUNKER_NOTES } from "@/src/calculators/bunker/bunkerWorking";
 import { evaluateBunker } from "@/src/calculators/bunker/evaluateBunker";
 import { getDefaultReadingMode, READING_MODES } from "@/src/calibration/tankReading";
@@ -8,7 +10,7 @@ import { useTank, useTanks } from "@/src/hooks/useTanks";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
 import { getTankContent } from "@/src/lib/tankContents";
-import { formatVcf, VCF_METHODS } from "@/src/lib/vcfMethods";
+import { formatVcf, getVcfMethod, VCF_METHODS } from "@/src/lib/vcfMethods";
 
 import ReadingFields, { BLANK_READING } from "../tanks/ReadingFields";
 import BunkerTankField from "./BunkerTankField";
@@ -49,6 +51,7 @@ export default function BunkerCalculatorScreen({ route }) {
 function BunkerCalculator({ tanks, initialTankId, calculation, onSaved }) {
   const form = useCalculatorForm(calculation?.inputs ?? buildInitialValues(tanks, initialTankId));
   const { values, setFieldValue } = form;
+  const [hasSelectedMode, setHasSelectedMode] = useState(false);
   // A saved calculation can name a tank that has since been deleted.
   const tankQuery = useTank(findTank(tanks, values.tankId)?.id ?? null);
   const tank = tankQuery.data ?? null;
@@ -64,11 +67,20 @@ function BunkerCalculator({ tanks, initialTankId, calculation, onSaved }) {
     onSaved,
   });
 
+  function selectMode(mode) {
+    setHasSelectedMode(true);
+    setFieldValue("mode", mode);
+  }
+
+  // A tank's defaults do not replace a selected mode, the mode of a typed reading, or the edition.
   function applyTankDefaults(tankId) {
     if (tankId === null) return;
     const { mode, vcfMethod } = getTankDefaults(findTank(tanks, tankId));
-    if (values.observedVolumeM3 === "" || values.mode !== "volume") setFieldValue("mode", mode);
-    setFieldValue("vcfMethod", vcfMethod);
+    const readingText = values.mode === "volume" ? values.observedVolumeM3 : values.readingCm;
+    if (!hasSelectedMode && readingText === "") setFieldValue("mode", mode);
+    const isSameTable =
+      getVcfMethod(vcfMethod).vcfTable === getVcfMethod(values.vcfMethod).vcfTable;
+    if (!isSameTable) setFieldValue("vcfMethod", vcfMethod);
   }
 
   return (
@@ -84,7 +96,7 @@ function BunkerCalculator({ tanks, initialTankId, calculation, onSaved }) {
         label="Measured by"
         options={READING_MODES}
         value={values.mode}
-        onChange={(mode) => setFieldValue("mode", mode)}
+        onChange={selectMode}
       />
       <BunkerTankField form={form} tanks={tanks} onSelect={applyTankDefaults} />
       {tankQuery.error ? (

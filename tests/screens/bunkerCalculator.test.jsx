@@ -8,6 +8,7 @@ import {
   pressOption,
   renderApp,
   restartApp,
+  selectOption,
 } from "../support/screenActions";
 import { openBunkerCalculator } from "../support/tankActions";
 import { createTestTank, createTestVessel, createTestWorkspace } from "../support/testWorkspace";
@@ -132,6 +133,31 @@ it("selects Table 54D for a lube oil tank", async () => {
   await openBunkerCalculator("Sump");
 
   expect(screen.getByText("Table 54D, lube oils (1980)")).toBeOnTheScreen();
+});
+
+it("keeps Ullage selected when a tank that defaults to sounding is selected", async () => {
+  const workspace = await createTestVessel();
+  const tank = await createTestTank(workspace);
+  await renderApp(workspace);
+  await openBunkerCalculator();
+  await pressOption("Ullage");
+
+  await selectOption("Tank", tank.name);
+
+  expect(screen.getByRole("radio", { name: "Ullage" })).toBeChecked();
+});
+
+it("keeps the selected edition when another fuel tank is selected", async () => {
+  const workspace = await createTestVessel();
+  await createTestTank(workspace, { name: "Port" });
+  await createTestTank(workspace, { name: "Starboard" });
+  await renderApp(workspace);
+  await openBunkerCalculator("Port");
+  await selectOption("Volume correction", "Table 54B, fuels (2004)");
+
+  await selectOption("Tank", "Starboard");
+
+  expect(screen.getByText("Table 54B, fuels (2004)")).toBeOnTheScreen();
 });
 
 it("keeps the figures while the first vessel is added", async () => {

@@ -1,5 +1,6 @@
 import { Fragment, memo } from "react";
 
+import { getFieldUnit } from "@/src/calculators/defineCalculator";
 import DensitySuggestion from "@/src/components/fields/DensitySuggestion";
 import FieldRow from "@/src/components/fields/FieldRow";
 import NumberField from "@/src/components/fields/NumberField";
@@ -26,7 +27,7 @@ export default function CalculatorFields({ fields, form, errors }) {
         key={field.name}
         {...getFieldProps(field.name, errors)}
         label={field.label}
-        unit={field.getUnit?.(values) ?? field.unit}
+        unit={getFieldUnit(field, values)}
         hint={field.hint}
         placeholder={field.isOptional ? "Optional" : undefined}
         isSigned={field.min < 0}

@@ -3,8 +3,8 @@ import { DENSITY_15_RANGE } from "@/src/lib/bunkerMass";
 // Ranges and fields that several calculators share. A divisor has a positive minimum, which keeps
 // every result finite.
 
-export const SPEED_RANGE = { unit: "rpm", min: 1, max: 50_000, rejectsThousands: true };
-export const POWER_RANGE = { unit: "kW", min: 0.1, max: 150_000, rejectsThousands: true };
+export const SPEED_RANGE = { unit: "rpm", min: 1, max: 50_000 };
+export const POWER_RANGE = { unit: "kW", min: 0.1, max: 150_000 };
 export const VISCOSITY_RANGE = { unit: "cSt", min: 0.5, max: 50_000 };
 export const SULPHUR_RANGE = { unit: "% m/m", min: 0, max: 6 };
 export const FUEL_MASS_RANGE = { unit: "t", min: 0, max: 500_000 };
@@ -24,7 +24,6 @@ export const DURATION_FIELD = {
   unit: "h",
   min: 0.01,
   max: 10_000,
-  rejectsThousands: true,
 };
 
 export const DENSITY_15_FIELD = {

@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { createNumberSchema } from "@/src/lib/schemas";
 
+import { findThousandsError } from "./thousandsSeparator";
+
 /**
  * Adds the zod `schema` to a calculator definition; docs/calculations.md lists its properties. The
  * schema parses the visible fields and then applies `findErrors`. It is built on first use, so the
@@ -22,6 +24,10 @@ export function getVisibleFields({ fields }, values) {
   return fields.filter((field) => field.isVisible?.(values) ?? true);
 }
 
+export function getFieldUnit(field, values) {
+  return field.getUnit?.(values) ?? field.unit;
+}
+
 function createInputSchema(definition) {
   const fieldSchemas = Object.fromEntries(
     definition.fields.map((field) => [field.name, createSchemaForField(field)]),
@@ -30,9 +36,13 @@ function createInputSchema(definition) {
   return z.looseObject({}).transform((values, context) => {
     const inputs = {};
     const fieldErrors = {};
-    for (const { name } of getVisibleFields(definition, values)) {
+    for (const field of getVisibleFields(definition, values)) {
+      const { name, max } = field;
       const { data, error } = fieldSchemas[name].safeParse(values[name]);
-      if (error) fieldErrors[name] = error.issues[0].message;
+      const errorMessage =
+        findThousandsError(values[name], { unit: getFieldUnit(field, values), max }) ??
+        error?.issues[0].message;
+      if (errorMessage) fieldErrors[name] = errorMessage;
       else inputs[name] = data;
     }
 

@@ -39,3 +39,9 @@ it("refuses a petroleum table for water", () => {
     vcfMethod: "The petroleum tables do not apply to water. Use a manual VCF.",
   });
 });
+
+it("reports an observed volume of 1,250 as ambiguous", () => {
+  const { errors } = evaluateBunker(null, { ...VALUES, observedVolumeM3: "1,250" });
+
+  expect(errors.observedVolumeM3).toMatch(/could mean 1250 or 1.25/);
+});

@@ -8,7 +8,7 @@ export const cylinderOilFeedRate = defineCalculator({
   icon: "water-outline",
   keywords: "lubricator lube SCOC consumption",
   fields: [
-    { name: "volumeL", label: "Oil used", unit: "L", min: 0, max: 100_000, rejectsThousands: true },
+    { name: "volumeL", label: "Oil used", unit: "L", min: 0, max: 100_000 },
     { name: "densityKgPerL", label: "Oil density", unit: "kg/L", min: 0.8, max: 1.1 },
     { name: "powerKw", label: "Mean power", ...POWER_RANGE },
     DURATION_FIELD,

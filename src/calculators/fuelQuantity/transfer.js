@@ -3,6 +3,8 @@ import { createNumberSchema } from "@/src/lib/schemas";
 import { getBalanceStatus } from "@/src/lib/tankBalance";
 import { getTankContent } from "@/src/lib/tankContents";
 
+import { findThousandsError } from "../thousandsSeparator";
+
 export const TRANSFER_KIND = "transfer";
 
 export const TRANSFER_NOTES = [
@@ -27,12 +29,15 @@ export function evaluateTransfer(tanks, values) {
   const sourceTank = tanks.find((tank) => tank.id === values.sourceTankId);
   const destinationTank = tanks.find((tank) => tank.id === values.destinationTankId);
   const { data: quantityM3, error } = quantitySchema.safeParse(values.quantityM3);
+  const quantityError =
+    findThousandsError(values.quantityM3, { unit: "m³", max: sourceTank?.capacityM3 ?? 0 }) ??
+    error?.issues[0].message;
 
   const errors = {};
   if (!sourceTank) errors.sourceTankId = "Choose the tank to take from.";
   if (!destinationTank) errors.destinationTankId = "Choose the tank to fill.";
   else if (destinationTank === sourceTank) errors.destinationTankId = "Choose two different tanks.";
-  if (error) errors.quantityM3 = error.issues[0].message;
+  if (quantityError) errors.quantityM3 = quantityError;
   if (Object.keys(errors).length > 0) return { errors, transfer: null };
 
   const source = applyChange(sourceTank, -quantityM3);
@@ -58,8 +63,12 @@ export function buildTransferResult({ quantityM3, source, destination }) {
   };
 }
 
-export function listTransferWarnings({ source, destination }) {
-  const warnings = [describeBalanceWarning(source), describeBalanceWarning(destination)];
+export function listTransferWarnings({ quantityM3, source, destination }) {
+  const warnings = [source, destination].map(({ tank, afterM3 }) =>
+    afterM3 === null
+      ? describeCapacityWarning(tank, quantityM3)
+      : describeBalanceWarning(tank, afterM3),
+  );
   if (source.tank.content !== destination.tank.content) {
     const labels = [source, destination].map(({ tank }) => getTankContent(tank.content).label);
     warnings.push(`The tanks have different contents: ${labels.join(" and ")}.`);
@@ -84,7 +93,13 @@ function applyChange(tank, changeM3) {
   };
 }
 
-function describeBalanceWarning({ tank, afterM3 }) {
+/** For a tank that is not sounded, whose only known limit is its capacity. */
+function describeCapacityWarning({ name, capacityM3 }, quantityM3) {
+  if (quantityM3 <= capacityM3) return null;
+  return `${name} holds only ${formatQuantity(capacityM3, "m³")} when full.`;
+}
+
+function describeBalanceWarning(tank, afterM3) {
   const status = getBalanceStatus({ ...tank, balanceM3: afterM3 });
   const afterText = formatQuantity(afterM3, "m³", 3);
   if (status === "belowZero") return `${tank.name} goes below 0, to ${afterText}.`;

@@ -7,6 +7,7 @@ const TANKS = [
   { id: "settling", name: "Settling", content: "HFO", capacityM3: 50, balanceM3: 10 },
   { id: "drain", name: "Drain", content: "HFO", capacityM3: 0.3, balanceM3: 0.1 },
   { id: "gasOil", name: "Gas oil", content: "MGO", capacityM3: 40, balanceM3: null },
+  { id: "deep", name: "Deep tank", content: "HFO", capacityM3: 1800, balanceM3: 1500 },
 ];
 
 function evaluateValues(overrides) {
@@ -63,4 +64,20 @@ it("warns when the contents differ", () => {
   expect(listWarnings({ destinationTankId: "gasOil" })).toEqual([
     "The tanks have different contents: HFO and MGO.",
   ]);
+});
+
+it("warns when the quantity exceeds the capacity of a tank that is not sounded", () => {
+  expect(listWarnings({ destinationTankId: "gasOil", quantityM3: "41" })).toContain(
+    "Gas oil holds only 40\u00A0m³ when full.",
+  );
+});
+
+it("reports 1,250 as ambiguous when the source tank can hold 1250 m³", () => {
+  const { errors } = evaluateValues({ sourceTankId: "deep", quantityM3: "1,250" });
+
+  expect(errors.quantityM3).toMatch(/could mean 1250 or 1.25/);
+});
+
+it("parses 1,250 as a decimal when the source tank cannot hold 1250 m³", () => {
+  expect(evaluateValues({ quantityM3: "1,250" }).transfer.quantityM3).toBe(1.25);
 });

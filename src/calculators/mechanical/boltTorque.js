@@ -26,7 +26,6 @@ export const boltTorque = defineCalculator({
       unit: "kN",
       min: 0,
       max: 50_000,
-      rejectsThousands: true,
     },
     {
       name: "nutFactor",

@@ -21,7 +21,6 @@ export const hydraulicJackForce = defineCalculator({
       unit: "bar g",
       min: 0,
       max: 4000,
-      rejectsThousands: true,
     },
   ],
   findErrors: findBoreError,

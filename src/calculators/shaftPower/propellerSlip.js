@@ -18,7 +18,6 @@ export const propellerSlip = defineCalculator({
       unit: "NM",
       min: 0,
       max: 30_000,
-      rejectsThousands: true,
     },
   ],
   calculateOutputs({ pitchM, speedRpm, durationH, observedDistanceNmi }) {

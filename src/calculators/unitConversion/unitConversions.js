@@ -29,7 +29,6 @@ export const UNIT_CONVERSIONS = [
   {
     quantity: "power",
     icon: "flash-outline",
-    valueField: { rejectsThousands: true },
     notes: [
       "Metric and mechanical horsepower differ by 1.4 %. Check which one the manual means by BHP.",
     ],

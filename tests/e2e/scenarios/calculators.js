@@ -23,6 +23,8 @@ export const SCENARIOS = [
       await pressButton(page, "Pressure units");
       await fillFields(page, { Value: "7.5" });
       await captureScreen("calculator-conversion");
+      await fillFields(page, { Value: "2,500" });
+      await captureScreen("calculator-ambiguous");
       await discardCalculator(page);
       await pressButton(page, "Back");
       await captureScreen("tools-recent");

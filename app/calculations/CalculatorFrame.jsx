@@ -17,6 +17,7 @@ import SaveButtons from "./SaveButtons";
  *
  * - `form` comes from useCalculatorForm, and `saving` from useCalculationSaving.
  * - `panel` holds the props of ResultPanel, and `steps` and `notes` those of WorkingCard.
+ * - `savedSummary` replaces the saved main result in the banner of an outdated calculation.
  * - `footer` replaces the standard save buttons.
  */
 export default function CalculatorFrame({
@@ -26,6 +27,7 @@ export default function CalculatorFrame({
   panel,
   steps = [],
   notes,
+  savedSummary,
   footer,
   children,
 }) {
@@ -56,7 +58,7 @@ export default function CalculatorFrame({
       {saving.isOutdated ? (
         <Banner
           tone="warning"
-          title={`Saved as ${saving.calculation.resultText}.`}
+          title={savedSummary ?? `Saved as ${saving.calculation.resultText}.`}
           message="Tank records have changed since. The saved result stays until you press Update."
         />
       ) : null}

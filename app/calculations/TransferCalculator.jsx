@@ -58,6 +58,7 @@ export default function TransferCalculator({
       panel={buildPanel(transfer)}
       steps={result?.steps}
       notes={TRANSFER_NOTES}
+      savedSummary={calculation && describeSavedBalances(calculation.outputs)}
       footer={<TransferFooter transfer={transfer} saving={{ ...saving, saveAsNew }} />}
     >
       <TransferStatus transfer={transfer} saving={saving} />
@@ -101,16 +102,27 @@ function buildDefaultTitle(transfer) {
   return title.length <= NAME_MAX_LENGTH ? title : TRANSFER_TITLE;
 }
 
+function describeSavedBalances({ sourceAfterM3, destinationAfterM3 }) {
+  const [sourceText, destinationText] = [sourceAfterM3, destinationAfterM3].map((volumeM3) =>
+    volumeM3 === null ? "not sounded" : formatQuantity(volumeM3, "m³", 3),
+  );
+  return `Saved as: source tank ${sourceText}, receiving tank ${destinationText}.`;
+}
+
 function buildPanel(transfer) {
   const afterM3 = transfer?.destination.afterM3 ?? null;
   const freeVolumeM3 = afterM3 === null ? null : transfer.destination.tank.capacityM3 - afterM3;
+  const capacityDetail =
+    freeVolumeM3 < 0
+      ? { label: "Over capacity by", value: formatQuantity(-freeVolumeM3, "m³", 3) }
+      : { label: "Room left in it", value: formatQuantity(freeVolumeM3, "m³", 3) };
   return {
     label: "Receiving tank after",
     value: formatNumber(afterM3, 3),
     unit: "m³",
     caption: transfer && afterM3 === null ? "Not sounded" : undefined,
     details: [
-      { label: "Room left in it", value: formatQuantity(freeVolumeM3, "m³", 3) },
+      capacityDetail,
       { label: "Source tank after", value: formatQuantity(transfer?.source.afterM3, "m³", 3) },
     ],
   };

@@ -9,7 +9,7 @@ import {
   renderApp,
   restartApp,
 } from "../support/screenActions";
-import { createTestVessel, makeVesselReadOnly } from "../support/testWorkspace";
+import { createTestVessel, failStatements, makeVesselReadOnly } from "../support/testWorkspace";
 
 async function openCalculator(workspace, title) {
   await renderApp(workspace);
@@ -27,6 +27,28 @@ it("lists a calculator as recently used after a restart", async () => {
   await openTab("Tools");
 
   expect(screen.getByRole("button", { name: "Pipe flow" })).toBeOnTheScreen();
+});
+
+it("opens a calculator from its category", async () => {
+  await renderApp(await createTestVessel());
+  await openTab("Tools");
+
+  await pressButton("Thermal");
+  await pressButton("Heat duty");
+
+  expect(screen.getByLabelText("Specific heat")).toBeOnTheScreen();
+});
+
+it("keeps the figures unsaved when the write fails", async () => {
+  const workspace = await createTestVessel();
+  await openCalculator(workspace, "Length units");
+  await fillFields({ Value: "12" });
+  failStatements(workspace, /INSERT INTO "?calculations/);
+
+  await pressButton("Save to vessel");
+
+  expect(screen.getByLabelText("Value")).toHaveDisplayValue("12");
+  expect(screen.getByRole("button", { name: "Save to vessel" })).toBeEnabled();
 });
 
 it("shows one value in every unit of its quantity", async () => {

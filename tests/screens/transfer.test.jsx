@@ -7,6 +7,7 @@ import {
   pressButton,
   pressOption,
   renderApp,
+  restartApp,
   selectOption,
 } from "../support/screenActions";
 import { createTestTank } from "../support/testWorkspace";
@@ -54,6 +55,22 @@ it("records a saved transfer without adding a calculation", async () => {
 
   expect(await listBalancesM3(workspace)).toEqual([25, 15]);
   expect(await workspace.services.calculations.countCalculations(workspace.vesselId)).toBe(1);
+});
+
+it("shows the saved balances of a transfer after the tanks change", async () => {
+  const workspace = await createTransferVessel();
+  await enterTransfer(workspace, { quantity: "8" });
+  await pressButton("Save to vessel");
+  await recordTestTransfer(workspace);
+
+  await restartApp(workspace);
+  await openTab("Tools");
+  await pressOption("Saved 2");
+  await pressButton("8.000 m³");
+
+  expect(
+    screen.getByText("Saved as: source tank 22.000 m³, receiving tank 18.000 m³."),
+  ).toBeOnTheScreen();
 });
 
 it("warns about balances outside the tanks' limits", async () => {

@@ -5,7 +5,8 @@ import { buildFileName, getFileExtension } from "@/src/lib/fileNames";
 import { runOwnerTransaction } from "./recordOwners";
 
 export const ARCHIVE_DIRECTORY = "archive";
-const NAMED_COPY_DIRECTORY = "namedCopies";
+/** The cache directory of files made for the share sheet. deleteOrphanFiles deletes it. */
+export const NAMED_COPY_DIRECTORY = "namedCopies";
 
 /** Owns the files of documents. Each is written once, as archive/<uuid>.<extension>. */
 export function createDocumentArchive({ database, files, createId }) {

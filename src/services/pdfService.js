@@ -1,7 +1,10 @@
 import { UserFacingError } from "@/src/lib/errors";
 import { buildFileName } from "@/src/lib/fileNames";
 import { createTaskQueue } from "@/src/lib/taskQueue";
+import { rejectAfterTimeout } from "@/src/lib/timeout";
 import { stampFooter } from "@/src/reports/stampFooter";
+
+import { NAMED_COPY_DIRECTORY } from "./documentArchive";
 
 const PRINT_TIMEOUT_MS = 120_000;
 /** The print engine reports no progress, so each stage starts at a fixed fraction. */
@@ -12,7 +15,9 @@ export function createPdfService({ print, files, sharing }) {
   const enqueueTask = createTaskQueue();
 
   async function printToBytes(html) {
-    const uri = await enqueueTask(() => rejectAfterTimeout(print.printToFile(html)));
+    const uri = await enqueueTask(() =>
+      rejectAfterTimeout(print.printToFile(html), PRINT_TIMEOUT_MS, createTimeoutError),
+    );
     try {
       return await files.readBytes(uri);
     } finally {
@@ -42,7 +47,8 @@ export function createPdfService({ print, files, sharing }) {
       onProgress: (fraction) => reportProgress("stamping", fraction),
     });
     // The subject comes last, because a long file name is cut at its end.
-    const uri = files.getCacheUri("reports", buildFileName(`${title} ${day} ${subject}`, "pdf"));
+    const fileName = buildFileName(`${title} ${day} ${subject}`, "pdf");
+    const uri = files.getCacheUri(NAMED_COPY_DIRECTORY, fileName);
     await files.writeBytes(uri, stampedBytes);
     if (signal?.aborted) return;
 
@@ -51,13 +57,6 @@ export function createPdfService({ print, files, sharing }) {
   }
 
   return { sharePdf };
-}
-
-function rejectAfterTimeout(promise) {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(() => reject(createTimeoutError()), PRINT_TIMEOUT_MS);
-    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
-  });
 }
 
 function createTimeoutError() {

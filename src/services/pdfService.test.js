@@ -4,7 +4,7 @@ import { afterEach, expect, it, vi } from "vitest";
 import { buildReport } from "@/src/reports/buildReport";
 import { readStampedTexts } from "@/tests/support/reportText";
 import { createBlankPdf } from "@/tests/support/testPrint";
-import { createTestWorkspace } from "@/tests/support/testWorkspace";
+import { createTestVessel, createTestWorkspace } from "@/tests/support/testWorkspace";
 
 const FOOTER_TEXT = "Draft for verification by the responsible officer. Prepared with Bedplate.";
 
@@ -58,6 +58,17 @@ it("deletes the print engine's file, which has no footer", async () => {
   await services.pdfs.sharePdf(buildTestReport());
 
   expect(await adapters.files.listFileNames(adapters.files.getCacheUri("Print"))).toEqual([]);
+});
+
+it("leaves no shared PDF on the phone after its vessel is deleted", async () => {
+  const { adapters, services, vesselId } = await createTestVessel();
+  const shareSpy = vi.spyOn(adapters.sharing, "shareFile");
+  await services.pdfs.sharePdf(buildTestReport());
+  const [sharedUri] = shareSpy.mock.lastCall;
+
+  await services.vessels.deleteVessel(vesselId);
+
+  expect(await adapters.files.getFileSize(sharedUri)).toBeNull();
 });
 
 it("reports progress while it stamps a long document", async () => {

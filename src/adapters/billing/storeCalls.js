@@ -1,5 +1,6 @@
 import { createConnectionError, createRefusalError } from "@/src/lib/billingErrors";
 import { UserFacingError } from "@/src/lib/errors";
+import { rejectAfterTimeout } from "@/src/lib/timeout";
 
 const QUERY_TIMEOUT_MS = 20_000;
 /** For calls that wait for the user in a store dialog. */
@@ -30,14 +31,9 @@ const REFUSAL_REASONS = {
 
 /** Settles as `promise` does, or rejects with a connection error after `timeoutMs`. */
 export function applyTimeout(promise, timeoutMs = QUERY_TIMEOUT_MS) {
-  let timeoutId;
-  const timeout = new Promise((resolve, reject) => {
-    timeoutId = setTimeout(
-      () => reject(createConnectionError(`The store call exceeded timeoutMs ${timeoutMs}`)),
-      timeoutMs,
-    );
-  });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId));
+  return rejectAfterTimeout(promise, timeoutMs, () =>
+    createConnectionError(`The store call exceeded timeoutMs ${timeoutMs}`),
+  );
 }
 
 /** Converts an expo-iap rejection or error event to a UserFacingError. */

@@ -5,44 +5,51 @@ import { getInstant } from "@/src/lib/timeZones";
 // log entry. A resolved outstanding entry is completed work on the day it was resolved, unless only
 // the day it was raised is in the period: then it is a log entry.
 
-const ENTRIES = `scope JOIN logEntries AS entry USING (vesselId)
-  LEFT JOIN machinery ON machinery.id = entry.machineryId`;
-const TASKS = "scope JOIN workLists USING (vesselId) JOIN tasks ON tasks.listId = workLists.id";
+const ENTRIES = "scope JOIN logEntries AS entry USING (vesselId)";
+const UNLOGGED_TASKS = `scope JOIN workLists USING (vesselId)
+  JOIN tasks INDEXED BY unloggedTasks ON listId = workLists.id AND loggedEntryId IS NULL`;
 const IS_RESOLVED_OUTSIDE_PERIOD =
   "(date BETWEEN startDay AND endDay AND resolvedOn NOT BETWEEN startDay AND endDay)";
+
+// With subqueries instead of joins, and UNION ALL instead of OR, a count reads only logEntriesByKind.
+const MACHINE_NAME = "(SELECT name FROM machinery WHERE machinery.id = machineryId)";
+const SOURCE_LIST_NAME = `(SELECT name FROM tasks JOIN workLists ON workLists.id = listId
+  WHERE tasks.id = sourceTaskId)`;
 
 /** Each `select` gives all of a section's rows, with `isListed` true for those in the period. */
 const SECTION_QUERIES = {
   openItems: {
     select: `
-      SELECT TRUE AS isListed, 'Outstanding' AS status, date, text, machinery.name AS machineName,
-        NULL AS listName, entry.createdAt, entry.rowid AS sortIndex
+      SELECT TRUE AS isListed, 'Outstanding' AS status, date, text, ${MACHINE_NAME} AS machineName,
+        NULL AS listName, createdAt, entry.rowid AS sortIndex
       FROM ${ENTRIES} WHERE kind = 'outstanding' AND resolvedOn IS NULL
       UNION ALL
-      SELECT TRUE, status, NULL, text, NULL, workLists.name, workLists.createdAt, tasks.sortIndex
-      FROM ${TASKS} WHERE status IN ('Pending', 'InProgress')`,
+      SELECT TRUE, status, NULL, text, ${MACHINE_NAME}, workLists.name, createdAt, sortIndex
+      FROM ${UNLOGGED_TASKS} WHERE status <> 'Done'`,
     orderBy: "date NULLS LAST, createdAt, listName, sortIndex",
   },
   completedWork: {
     select: `
-      SELECT coalesce(resolvedOn, date) BETWEEN startDay AND endDay AS isListed,
-        coalesce(resolvedOn, date) AS completedOn, iif(kind = 'outstanding', date, NULL) AS raisedOn,
-        entry.text, machinery.name AS machineName, workLists.name AS listName, entry.rowid AS sortIndex
-      FROM ${ENTRIES}
-        LEFT JOIN tasks ON tasks.id = entry.sourceTaskId
-        LEFT JOIN workLists ON workLists.id = tasks.listId
-      WHERE kind = 'maintenance'
-        OR (kind = 'outstanding' AND resolvedOn IS NOT NULL AND NOT ${IS_RESOLVED_OUTSIDE_PERIOD})
+      SELECT date BETWEEN startDay AND endDay AS isListed, date AS completedOn, NULL AS raisedOn,
+        text, ${MACHINE_NAME} AS machineName, ${SOURCE_LIST_NAME} AS listName,
+        entry.rowid AS sortIndex
+      FROM ${ENTRIES} WHERE kind = 'maintenance'
       UNION ALL
-      SELECT doneOn IS NULL OR doneOn BETWEEN startDay AND endDay,
-        doneOn, NULL, text, NULL, workLists.name, tasks.rowid
-      FROM ${TASKS} WHERE status = 'Done' AND loggedEntryId IS NULL`,
+      SELECT resolvedOn BETWEEN startDay AND endDay, resolvedOn, date,
+        text, ${MACHINE_NAME}, ${SOURCE_LIST_NAME}, entry.rowid
+      FROM ${ENTRIES}
+      WHERE kind = 'outstanding' AND resolvedOn IS NOT NULL AND NOT ${IS_RESOLVED_OUTSIDE_PERIOD}
+      UNION ALL
+      SELECT doneOn IS NULL OR doneOn BETWEEN startDay AND endDay, doneOn, NULL,
+        text, ${MACHINE_NAME}, workLists.name, tasks.rowid
+      FROM ${UNLOGGED_TASKS} WHERE status = 'Done'`,
     orderBy: "completedOn NULLS LAST, listName, sortIndex",
   },
-  logEntries: buildEntryQuery(
-    `kind IN ('activity', 'watchNote') OR (kind = 'outstanding' AND ${IS_RESOLVED_OUTSIDE_PERIOD})`,
-  ),
-  recommendations: buildEntryQuery("kind = 'recommendation'"),
+  logEntries: buildEntryQuery([
+    "kind IN ('activity', 'watchNote')",
+    `kind = 'outstanding' AND ${IS_RESOLVED_OUTSIDE_PERIOD}`,
+  ]),
+  recommendations: buildEntryQuery(["kind = 'recommendation'"]),
   calculations: {
     select: `
       SELECT updatedAt >= startInstant AND updatedAt < endInstant AS isListed,
@@ -92,14 +99,15 @@ function selectInScope(reader, { vesselId, startDay, endDay, timeZone }, sql) {
   );
 }
 
-function buildEntryQuery(condition) {
-  return {
-    select: `
+/** Selects the entries that meet one of `conditions`, which exclude each other. */
+function buildEntryQuery(conditions) {
+  const selects = conditions.map(
+    (condition) => `
       SELECT date BETWEEN startDay AND endDay AS isListed, date, kind, text, resolvedOn,
-        machinery.name AS machineName, entry.createdAt, entry.rowid AS sortIndex
+        ${MACHINE_NAME} AS machineName, createdAt, entry.rowid AS sortIndex
       FROM ${ENTRIES} WHERE ${condition}`,
-    orderBy: "date, createdAt, sortIndex",
-  };
+  );
+  return { select: selects.join(" UNION ALL "), orderBy: "date, createdAt, sortIndex" };
 }
 
 function buildTableQuery(tableName, orderBy) {

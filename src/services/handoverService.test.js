@@ -72,6 +72,19 @@ it("totals the sounded tanks and says how many it omits", async () => {
   );
 });
 
+it.each(["Pending", "Done"])("names the machine of a %s task", async (status) => {
+  const workspace = await createTestVessel();
+  const { id: machineryId } = await workspace.services.machinery.createMachine(workspace.vesselId, {
+    category: "pump",
+    name: "Fire Pump",
+  });
+  await insertTaskRow(workspace, { status, machineryId, text: "Renew seal" });
+
+  expect(await buildHandoverText(workspace)).toContain(
+    "Renew seal Fire Pump · Work list: Port jobs",
+  );
+});
+
 it("names the calculator of a renamed calculation", async () => {
   const workspace = await createTestVessel();
   const calculation = { kind: "shaftPower", title: "Sea trial", resultText: "8200 kW" };

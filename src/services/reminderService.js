@@ -93,20 +93,23 @@ export function createReminderService({ database, clock, notifications }) {
   return { reconcileReminders, requestPermission, getReminderProblem, listReminders };
 }
 
-/** A reminder is delivered once per dueDay, so changing the expiry or the lead time repeats it. */
+/**
+ * A reminder is delivered once per dueDay, so changing the expiry or the lead time repeats it. An
+ * expired certificate gets no new reminder, but keeps the one that was scheduled on its last day.
+ */
 function selectRemindedCertificates(reader, { now, today }) {
   return reader.selectRows(
     `WITH reminded AS (
        SELECT id, title, expires, date(expires, -reminderDaysBefore || ' days') AS dueDay,
          (SELECT name FROM vessels WHERE vessels.id = vesselId) AS vesselName
-       FROM certificates WHERE reminderOn AND expires >= ?
+       FROM certificates WHERE reminderOn
      )
-     SELECT *, EXISTS (
-       SELECT 1 FROM deviceReminders
-       WHERE certificateId = reminded.id AND dueDay = reminded.dueDay AND deliverAt <= ?
-     ) AS isDelivered
-     FROM reminded ORDER BY expires, id`,
-    [today, now],
+     SELECT reminded.*, deliverAt <= ? AS isDelivered
+     FROM reminded
+       LEFT JOIN deviceReminders ON certificateId = id AND deviceReminders.dueDay = reminded.dueDay
+     WHERE expires >= ? OR deliverAt IS NOT NULL
+     ORDER BY expires, id`,
+    [now, today],
   );
 }
 

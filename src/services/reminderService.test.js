@@ -74,6 +74,14 @@ describe("a reminder", () => {
     expect(listDeliveryTimes()).toEqual([]);
   });
 
+  it("stays scheduled when its certificate expires before the next 09:00", async () => {
+    await createTestCertificate(workspace, { expires: "2027-03-11" });
+
+    await reconcileAt("2027-03-12T07:00:00Z");
+
+    expect(listDeliveryTimes()).toEqual(["2027-03-12T09:00:00.000Z"]);
+  });
+
   it("is not repeated after delivery", async () => {
     await createTestCertificate(workspace, { expires: "2027-03-31" });
 

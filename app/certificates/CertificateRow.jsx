@@ -5,7 +5,7 @@ import ListRow from "@/src/components/ListRow";
 import Stack from "@/src/components/Stack";
 import { useToday } from "@/src/hooks/useClock";
 import { getCertificateCategory } from "@/src/lib/certificateCategories";
-import { describeExpiry, RENEWAL_STATUS_LABELS } from "@/src/lib/certificateStatus";
+import { describeExpiry, describeRenewal } from "@/src/lib/certificateStatus";
 
 import CertificateChips from "./CertificateChips";
 import { useCertificateActions } from "./useCertificateActions";
@@ -38,9 +38,9 @@ export default function CertificateRow({ certificate }) {
 }
 
 function buildSubtitle(certificate, today) {
-  const expiryText = describeExpiry(certificate, today);
-  if (certificate.renewalStatus === "notStarted") return expiryText;
-  return `${expiryText}\nRenewal ${RENEWAL_STATUS_LABELS[certificate.renewalStatus].toLowerCase()}`;
+  return [describeExpiry(certificate, today), describeRenewal(certificate)]
+    .filter(Boolean)
+    .join("\n");
 }
 
 const styles = StyleSheet.create({ chips: { alignItems: "flex-end" } });

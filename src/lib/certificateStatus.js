@@ -64,6 +64,12 @@ export function describeExpiry({ issued, expires, reminderDaysBefore }, today) {
   return `Expires in ${formatCount(daysLeft, "day")}`;
 }
 
+/** Returns text such as "Renewal booked", or null before the renewal has started. */
+export function describeRenewal({ renewalStatus }) {
+  if (renewalStatus === "notStarted") return null;
+  return `Renewal ${RENEWAL_STATUS_LABELS[renewalStatus].toLowerCase()}`;
+}
+
 function buildSortKey(certificate, today) {
   const status = getCertificateStatus(certificate, today);
   const urgency =

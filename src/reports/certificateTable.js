@@ -1,9 +1,9 @@
 import { getCertificateCategory } from "@/src/lib/certificateCategories";
 import {
   CERTIFICATE_STATUSES,
+  describeRenewal,
   getCertificateStatus,
   isSurveyOverdue,
-  RENEWAL_STATUS_LABELS,
 } from "@/src/lib/certificateStatus";
 import { formatDay } from "@/src/lib/dates";
 import { joinDetails } from "@/src/lib/text";
@@ -42,12 +42,10 @@ function describeCertificate({ title, category, nextSurveyDue }) {
 }
 
 function renderStatusCell(certificate, today) {
-  const { renewalStatus } = certificate;
   return [
     renderText(
       renderStatus(CERTIFICATE_STATUSES[getCertificateStatus(certificate, today)]),
-      renewalStatus !== "notStarted" &&
-        `Renewal ${RENEWAL_STATUS_LABELS[renewalStatus].toLowerCase()}`,
+      describeRenewal(certificate),
     ),
     isSurveyOverdue(certificate, today) &&
       renderStatus({ label: "Survey overdue", tone: "danger" }),

@@ -11,6 +11,8 @@ import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { PRIVACY_NOTICE, VERIFICATION_NOTICE } from "@/src/lib/notices";
 import { SPACING } from "@/src/theme";
 
+import LegalLinks from "../plans/LegalLinks";
+
 const BACKUP_NOTICE =
   "Bedplate is left out of your phone's cloud backup. Make a backup file on the Me tab and keep it somewhere else, or a lost phone takes your records with it.";
 
@@ -31,6 +33,7 @@ export default function AboutScreen() {
         />
         <Notice icon="lock-closed-outline" title="Privacy" text={PRIVACY_NOTICE} />
         <Notice icon="archive-outline" title="Keep a copy" text={BACKUP_NOTICE} />
+        <LegalLinks />
       </ScrollBody>
     </StackScreen>
   );

@@ -31,7 +31,7 @@ export default function MeScreen({ navigation }) {
               <ListRow
                 icon="information-circle-outline"
                 title="About Bedplate"
-                subtitle={`Version ${appVersion}, notices and privacy`}
+                subtitle={`Version ${appVersion}, terms and privacy`}
                 onPress={() => navigation.navigate("About")}
               />
             </RowGroup>

@@ -1,17 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-
 import AppText from "@/src/components/AppText";
-import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
 import { findTierProductId } from "@/src/lib/storeProducts";
 
+import LegalLinks from "./LegalLinks";
 import { RENEWAL_TERMS, STORE_NAME } from "./legalTexts";
 import StoreActionRow from "./StoreActionRow";
 import { StoreErrorBanner } from "./StoreBanners";
 import { useStoreActions } from "./useStoreActions";
 
 export default function PlanLinks({ vesselLimit }) {
-  const navigation = useNavigation();
   const { startRestore, openSubscriptionSettings, error } = useStoreActions();
   const productId = findTierProductId(vesselLimit);
   return (
@@ -32,17 +29,8 @@ export default function PlanLinks({ vesselLimit }) {
             onPress={() => openSubscriptionSettings(productId)}
           />
         ) : null}
-        <ListRow
-          icon="document-text-outline"
-          title="Terms of use"
-          onPress={() => navigation.navigate("Terms")}
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="Privacy policy"
-          onPress={() => navigation.navigate("Privacy")}
-        />
       </RowGroup>
+      <LegalLinks />
       <AppText variant="secondary">{RENEWAL_TERMS}</AppText>
     </>
   );

@@ -45,3 +45,10 @@ it("starts a new certificate with the default lead time", async () => {
 
   expect(screen.getByLabelText("Show as due")).toHaveDisplayValue("90");
 });
+
+it("opens the terms of use from About", async () => {
+  await pressButton("About Bedplate");
+  await pressButton("Terms of use");
+
+  expect(screen.getByRole("heading", { name: "Payment and renewal" })).toBeOnTheScreen();
+});

@@ -10,10 +10,9 @@ async function selectDay(page, fieldLabel, day) {
   await pressButton(page, /^Use \d/);
 }
 
-async function choosePhoto(page) {
+async function choosePhoto(page, buffer) {
   const chooserPromise = page.waitForEvent("filechooser");
   await pressButton(page, "Choose a photo");
-  const buffer = Buffer.from(buildGaugeImage(0.7));
   await (await chooserPromise).setFiles({ name: "IMG_0412.bmp", mimeType: "image/bmp", buffer });
 }
 
@@ -32,7 +31,11 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await pressButton(page, "Add document");
       await captureScreen("document-sources");
-      await choosePhoto(page);
+      await choosePhoto(page, Buffer.alloc(0));
+      await page.getByText("is empty or could not be read").waitFor();
+      await captureScreen("document-refused");
+      await pressButton(page, "Add document");
+      await choosePhoto(page, Buffer.from(buildGaugeImage(0.7)));
       await fillFields(page, { Title: LONG_TITLE });
       await captureScreen("document-form");
       await pressButton(page, "Save document");
@@ -101,6 +104,8 @@ export const SCENARIOS = [
       await pressButton(page, "Close");
       await pressButton(page, "About Bedplate");
       await captureScreen("me-about");
+      await page.getByText("Privacy policy").scrollIntoViewIfNeeded();
+      await captureScreen("me-about-links");
       await pressButton(page, "Back");
       await pressButton(page, "Reminders");
       await captureScreen("me-reminders-empty");

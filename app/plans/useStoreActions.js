@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { showToast } from "@/src/components/toast";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
-import { useEntitlementMutations } from "@/src/hooks/useEntitlement";
+import { useChangeEffect } from "@/src/hooks/useChangeEffect";
+import { useEntitlement, useEntitlementMutations } from "@/src/hooks/useEntitlement";
 import { findTier } from "@/src/lib/storeProducts";
 import { formatVesselLimit, FREE_VESSEL_LIMIT } from "@/src/lib/vesselLimit";
 
@@ -14,6 +15,10 @@ export function useStoreActions() {
   const { billing } = useAdapters();
   const { purchaseProduct, restorePurchases } = useEntitlementMutations();
   const [error, setError] = useState(null);
+  const { vesselLimit, orbUnlocked, missingSince } = useEntitlement();
+
+  // A payment can complete after its call has failed, for example by a timeout.
+  useChangeEffect([vesselLimit, orbUnlocked, missingSince], () => setError(null));
 
   function trackFailure(promise) {
     setError(null);

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useAppStore } from "@/src/contexts/WorkspaceContext";
 
 import { useRefreshData, useServiceMutation } from "./useServiceMutation";
@@ -18,6 +19,13 @@ export function usePlanUsage() {
 export function useStoreCatalog() {
   const { data, error, isPending, refetch } = useServiceQuery("entitlement", "getProducts");
   const refreshData = useRefreshData();
+  const { system } = useAdapters();
+
+  // The user leaves the app to connect, or to settle a pending payment.
+  useEffect(() => {
+    const subscription = system.subscribeToForeground(() => refetch({ cancelRefetch: false }));
+    return () => subscription.remove();
+  }, [system, refetch]);
 
   // The store returns the entitlement with the products, so this query can change the cached one.
   useEffect(() => {

@@ -19,40 +19,46 @@ export function createEntitlementService({ database, clock, billing }) {
   }
 
   async function getProducts() {
-    const response = await billing.getProducts();
-    return { products: response.products, ...(await applyResponse(response)) };
+    const { products, hasChanged } = await callStore(() => billing.getProducts());
+    return { products, hasChanged };
   }
 
   /** `outcome` is "purchased", "scheduled" (a downgrade at renewal), "pending" or "cancelled". */
   async function purchaseProduct(productId) {
-    const response = await billing.purchase(productId);
-    return { outcome: response.outcome, ...(await applyResponse(response)) };
+    const { outcome } = await callStore(() => billing.purchase(productId));
+    return { outcome };
   }
 
   /** Returns `outcome` ("restored" or "cancelled") and the store account's `entitlement`. */
   async function restorePurchases() {
-    const response = await billing.restore();
-    await applyResponse(response, { isRestore: true });
-    return { outcome: response.outcome, entitlement: response.entitlement };
+    const { outcome, entitlement } = await callStore(() => billing.restore(), { isRestore: true });
+    return { outcome, entitlement };
   }
 
   /** Checks the store without any prompt. */
   async function refreshEntitlement() {
-    return applyResponse(await billing.getEntitlement());
+    const { hasChanged } = await callStore(() => billing.getEntitlement());
+    return { hasChanged };
   }
 
-  async function applyResponse(response, { isRestore = false } = {}) {
+  /** Caches the entitlement of `requestResponse()`, and returns that response with `hasChanged`. */
+  async function callStore(requestResponse, { isRestore = false } = {}) {
+    const cachedAtRequest = await getEntitlement();
+    const response = await requestResponse();
     const now = clock.getNow().toISOString();
     const hasChanged = await database.runTransaction(async (transaction) => {
       const cached = await selectEntitlement(transaction);
-      const merged = mergeEntitlement(cached, { ...response, isRestore, now });
+      // Calls overlap, because closing a store dialog is a foreground event. A response can then
+      // predate what another call has cached, so it must not lower the entitlement.
+      const isConclusive = response.isConclusive && !hasAccessChanged(cachedAtRequest, cached);
+      const merged = mergeEntitlement(cached, { ...response, isConclusive, isRestore, now });
       await transaction.updateRow("entitlement", 1, merged);
-      return ACCESS_FIELDS.some((field) => merged[field] !== cached[field]);
+      return hasAccessChanged(cached, merged);
     });
     // After the commit, so that the store delivers a purchase again when the write fails. Not
     // awaited, so that a slow acknowledgement does not delay what the user paid for.
     billing.finishPurchases(response.unfinishedPurchases);
-    return { hasChanged };
+    return { ...response, hasChanged };
   }
 
   /** Gives the plan's slots to `vesselIds`. Any slot left over goes to the oldest other vessel. */
@@ -84,6 +90,10 @@ export function createEntitlementService({ database, clock, billing }) {
     refreshEntitlement,
     setWritableVessels,
   };
+}
+
+function hasAccessChanged(previous, next) {
+  return ACCESS_FIELDS.some((field) => next[field] !== previous[field]);
 }
 
 async function selectEntitlement(reader) {

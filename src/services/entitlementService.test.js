@@ -51,6 +51,22 @@ it.each([
   expect((await services.entitlement.getEntitlement()).vesselLimit).toBe(5);
 });
 
+it("starts no grace period from a response that predates a purchase", async () => {
+  const { adapters, services } = await createStoreWorkspace("grants");
+  const freePlanResponse = await adapters.billing.getEntitlement();
+  adapters.billing.getEntitlement = async () => {
+    await services.entitlement.purchaseProduct(findTierProductId(5));
+    return freePlanResponse;
+  };
+
+  await services.entitlement.refreshEntitlement();
+
+  expect(await services.entitlement.getEntitlement()).toMatchObject({
+    vesselLimit: 5,
+    missingSince: null,
+  });
+});
+
 it("deletes no vessel on a lapse", async () => {
   expect((await createLapsedFleet()).vesselIds).toHaveLength(3);
 });

@@ -53,6 +53,30 @@ it("shows Needs connection offline, and the prices after a retry online", async 
   expect(screen.getByText("$2.99")).toBeOnTheScreen();
 });
 
+it("loads the prices when the app returns to the foreground online", async () => {
+  const { adapters } = await openPlansAtLimit("offline");
+
+  adapters.billing.setMode("grants");
+  await act(async () => adapters.system.emitForeground());
+  await flushUpdates();
+
+  expect(screen.getByText("$2.99")).toBeOnTheScreen();
+});
+
+it("removes a purchase's error when its payment completes later", async () => {
+  const { adapters } = await openPlansAtLimit("pending");
+  await pressButton("Subscribe for 3 vessels");
+  adapters.billing.setMode("offline");
+  await pressButton("Check payment");
+  expect(screen.getByText("Needs connection.")).toBeOnTheScreen();
+
+  adapters.billing.setMode("grants");
+  await act(async () => adapters.billing.approvePendingPurchases());
+  await flushUpdates();
+
+  expect(screen.queryByText("Needs connection.")).not.toBeOnTheScreen();
+});
+
 it("shows the store's refusal", async () => {
   await openPlansAtLimit("refuses");
 

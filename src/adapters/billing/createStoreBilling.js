@@ -30,15 +30,15 @@ export function createStoreBilling({ clock, androidPackageName }) {
     listeners.forEach((listener) => listener());
   }
 
+  function listOwnedPurchases(accountPurchases) {
+    return filterActivePurchases([...accountPurchases, ...recent.listRetained()], getNowMs());
+  }
+
   function buildResponse({ purchases, isConclusive }) {
-    const activePurchases = filterActivePurchases(
-      [...recent.listRetained(), ...purchases],
-      getNowMs(),
-    );
     // An acknowledgement can fail without an error, so each response repeats the missing ones.
     const unfinished = [...recent.listUnfinished(), ...purchases.filter(isUnacknowledged)];
     return {
-      entitlement: buildEntitlement(activePurchases),
+      entitlement: buildEntitlement(listOwnedPurchases(purchases)),
       isConclusive,
       unfinishedPurchases: unfinished.filter(({ productId }) => PRODUCT_IDS.includes(productId)),
     };
@@ -66,7 +66,7 @@ export function createStoreBilling({ clock, androidPackageName }) {
     const [[product], account] = await readCatalogAndAccount([productId]);
     const outcome =
       findPurchaseState(account.purchases, productId, getNowMs()) ??
-      (await payForProduct(product, filterActivePurchases(account.purchases, getNowMs())));
+      (await payForProduct(product, listOwnedPurchases(account.purchases)));
     return { outcome, ...buildResponse(account) };
   }
 

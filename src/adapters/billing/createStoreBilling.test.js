@@ -7,7 +7,7 @@ import {
   createNativeStoreWorkspace,
   PLATFORMS,
 } from "@/tests/support/billing/nativeStore";
-import { buildCodedError, TIER_5_ID } from "@/tests/support/billing/storePayloads";
+import { buildCodedError, TIER_5_ID, TIER_10_ID } from "@/tests/support/billing/storePayloads";
 import { TODAY } from "@/tests/support/testDevice";
 import { failStatements } from "@/tests/support/testWorkspace";
 
@@ -131,6 +131,17 @@ it("on android repeats an acknowledgement on each refresh until the account show
   await workspace.service.refreshEntitlement();
 
   expect(workspace.store.finishMock).toHaveBeenCalledTimes(2);
+});
+
+it("on android replaces a new subscription that the account's list still omits", async () => {
+  const { store, service } = await createSubscribedWorkspace("android");
+  store.answerDialog("purchase-updated", store.buildPurchase(TIER_10_ID));
+
+  await service.purchaseProduct(TIER_10_ID);
+
+  expect(store.nativeModule.requestPurchase.mock.lastCall[0]).toMatchObject({
+    subscriptionProductReplacementParams: { oldProductId: TIER_5_ID },
+  });
 });
 
 it("on android opens the subscription's own settings page", async () => {

@@ -3,6 +3,8 @@ import { formatNumber } from "@/src/lib/numbers";
 const READ_OPTIONS = {
   type: "array",
   dense: true,
+  // An ".xls" export can be text or HTML, in which the library would read "5,54" as 554.
+  raw: true,
   cellDates: true,
   cellFormula: false,
   cellHTML: false,

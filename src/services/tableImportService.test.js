@@ -42,6 +42,15 @@ it("names the row of a figure that the spreadsheet turned into a date", async ()
   expect(parseCalibrationTable(text).errors[0].message).toMatch(/Line 4: "#DATE"/);
 });
 
+it.each([
+  ["text", "cm\tm3\n0\t2,40\n90\t5,54"],
+  ["HTML", "<table><tr><td>0</td><td>2,40</td></tr><tr><td>90</td><td>5,54</td></tr></table>"],
+])("keeps the decimal commas of %s that was exported as .xls", async (_format, content) => {
+  const [{ text }] = await pickFiles(await createTestVessel(), [{ name: "tank.xls", content }]);
+
+  expect(parseCalibrationTable(text).calibration.at(-1)).toEqual({ levelCm: 90, volumeM3: 5.54 });
+});
+
 it("reads a file whose heading is not UTF-8", async () => {
   const file = readTableFile("decimal_comma_windows_1252.csv");
 

@@ -64,9 +64,13 @@ function ErrorCard({ error, actions }) {
 }
 
 function buildActions(error, editing) {
-  const { lineNumber, replacement, columnIndex, fix } = error;
-  if (fix)
-    return [{ label: fix.label, onPress: () => editing.changeChoices({ roles: fix.roles }) }];
+  const { lineNumber, replacement, columnIndex, fixes } = error;
+  if (fixes) {
+    return fixes.map(({ label, roles }) => ({
+      label,
+      onPress: () => editing.changeChoices({ roles }),
+    }));
+  }
   if (columnIndex !== undefined) {
     return [
       {

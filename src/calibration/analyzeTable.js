@@ -1,5 +1,6 @@
 import { resolveGroupSeparators } from "./parsing/cellNumbers";
 import { findLevelColumn, findRoleErrors, splitBlocks } from "./parsing/columnBlocks";
+import { addDoubts } from "./parsing/columnDoubts";
 import { assignUnits } from "./parsing/columnUnits";
 import { normalizeHeading } from "./parsing/headingWords";
 import { readGrid } from "./parsing/readGrid";
@@ -17,7 +18,7 @@ const EMPTY_ANALYSIS = { columns: [], block: [], rows: [], skippedLines: [], uni
  * `roles` maps a column index to `{ role, value? }`.
  *
  * Each of `errors` has a `message`, and what the user needs to resolve it: `lineNumber` and `text`
- * with an optional `replacement`, or a `columnIndex` to map, or a `fix` with new `roles`.
+ * with an optional `replacement`, or a `columnIndex` to map, or `fixes` with new `roles`.
  */
 export function analyzeTable(text, choices = {}) {
   const grid = readGrid(text);
@@ -48,10 +49,10 @@ export function analyzeTable(text, choices = {}) {
 function mapColumns(grid, choices) {
   const skippedText = grid.skippedLines.map(({ cells }) => cells.join(" ")).join("\n");
   const notes = normalizeHeading(skippedText.slice(0, MAX_NOTES_LENGTH));
-  const columns = suggestColumns(grid, notes).map((column) => {
+  const columns = addDoubts(suggestColumns(grid, notes), notes).map((column) => {
     const { index, heading, sampleCells } = column;
     const chosenRole = choices.roles?.[index];
-    return chosenRole ? { index, heading, sampleCells, ...chosenRole } : column;
+    return chosenRole ? { index, heading, sampleCells, ...chosenRole, isChosen: true } : column;
   });
   return assignUnits(grid, columns, { notes, choices });
 }

@@ -63,7 +63,7 @@ it("lists titles and repeated page headers as skipped lines", () => {
 it("suggests ullage and asks for the unit when the volumes fall", () => {
   const { errors, questions } = parseFixture("ullage_mm_no_header.csv");
 
-  expect(errors).toMatchObject([{ fix: { roles: { 0: { role: "ullage" } } } }]);
+  expect(errors).toMatchObject([{ fixes: [{ roles: { 0: { role: "ullage" } } }] }]);
   expect(questions).toEqual(["levelUnit"]);
 });
 

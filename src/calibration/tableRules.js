@@ -6,6 +6,10 @@ export const MAX_COLUMN_COUNT = 60;
 export const MAX_SOURCE_BYTES = 10 * 1024 * 1024;
 export const SOURCE_SIZE_MESSAGE = "A sounding table file or paste can be at most 10 MB.";
 const CAPACITY_TOLERANCE = 0.1;
+/** In a shorter table, one row can well be double the row before it. */
+const MIN_ROW_COUNT_FOR_OUTLIER = 5;
+/** Above a full tank, a sounding pipe adds level but hardly any volume. */
+const MAX_PIPE_VOLUME_RATIO = 1.01;
 
 /** Returns why a table cannot have `rowCount` rows, or null when it can. */
 export function describeRowCountError(rowCount) {
@@ -19,7 +23,7 @@ export function findTableWarnings(table, fields) {
   if (table.calibration.length === 0) return [];
   const capacityM3 = parseDecimal(fields.capacityM3);
   const heightCm = parseDecimal(fields.referenceHeightCm);
-  const { volumeM3 } = table.calibration.at(-1);
+  const { levelCm, volumeM3 } = table.calibration.at(-1);
   const warnings = [];
   if (capacityM3 > 0 && Math.abs(volumeM3 - capacityM3) > CAPACITY_TOLERANCE * capacityM3) {
     warnings.push(
@@ -31,7 +35,21 @@ export function findTableWarnings(table, fields) {
       `The table's reference height is ${formatQuantity(table.referenceHeightCm, "cm")}, but the tank's is ${formatQuantity(heightCm, "cm")}.`,
     );
   }
+  if (isLastRowOutlier(table.calibration)) {
+    warnings.push(
+      `The last row (${formatQuantity(levelCm, "cm")}, ${formatQuantity(volumeM3, "m³")}) is far beyond the row before it. Check it for a typing error.`,
+    );
+  }
   return warnings;
+}
+
+/** An extra digit in any other row makes the volume fall, which is an error. */
+function isLastRowOutlier(calibration) {
+  if (calibration.length < MIN_ROW_COUNT_FOR_OUTLIER) return false;
+  const [previousRow, lastRow] = calibration.slice(-2);
+  const volumeRatio = lastRow.volumeM3 / previousRow.volumeM3;
+  const levelRatio = lastRow.levelCm / previousRow.levelCm;
+  return volumeRatio > 2 || (levelRatio > 2 && volumeRatio > MAX_PIPE_VOLUME_RATIO);
 }
 
 /**

@@ -34,7 +34,7 @@ export function buildWideTableText(rowCount) {
     "Sounding cm",
     "Ullage cm",
     ...trimsM.map((trimM) => `Trim ${trimM}`),
-    ...heelsDeg.map((heelDeg) => `Heel ${Math.abs(heelDeg)} ${heelDeg < 0 ? "P" : "S"}`),
+    ...heelsDeg.map((heelDeg) => `Heel ${Math.abs(heelDeg)} ${heelDeg < 0 ? "P" : "S"} m3`),
   ];
   const rows = Array.from({ length: rowCount }, (_value, levelCm) => [
     levelCm,

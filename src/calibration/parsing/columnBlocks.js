@@ -1,3 +1,5 @@
+import { CONFIRMATION_LABELS, DOUBT_REASONS } from "./columnDoubts";
+
 const CAUSE_MESSAGES = {
   correction:
     "corrections to the reading (cm or mm) and trim corrections cannot be used. Bedplate needs a volume for each trim, and heel corrections in m³.",
@@ -54,7 +56,15 @@ export function findRoleErrors(columns) {
     return [{ message: "Choose the column with the sounding or ullage." }];
   if (!findColumn(block, "volume"))
     return [{ message: "Choose the column with the even-keel volume." }];
-  return findTrimSignErrors(block);
+  const signErrors = findTrimSignErrors(block);
+  return signErrors.length > 0 ? signErrors : findDoubtErrors(columns);
+}
+
+function findDoubtErrors(columns) {
+  return Object.keys(DOUBT_REASONS).flatMap((doubt) => {
+    const matches = columns.filter((column) => column.doubt === doubt);
+    return matches.length > 0 ? [buildDoubtError(matches, doubt)] : [];
+  });
 }
 
 function findTrimSignErrors(block) {
@@ -70,7 +80,16 @@ function findTrimSignErrors(block) {
 export function buildUnusableColumnError(columns, reason) {
   const roles = Object.fromEntries(columns.map(({ index }) => [index, { role: "unused" }]));
   const label = columns.length === 1 ? "Leave this column out" : "Leave these columns out";
-  return { ...buildColumnError(columns, reason), fix: { label, roles } };
+  return { ...buildColumnError(columns, reason), fixes: [{ label, roles }] };
+}
+
+/** Returns an error that the user can also fix by confirming the roles of `columns`. */
+export function buildDoubtError(columns, doubt) {
+  const { message, fixes } = buildUnusableColumnError(columns, DOUBT_REASONS[doubt]);
+  const roles = Object.fromEntries(
+    columns.map(({ index, role, value, isDirected }) => [index, { role, value, isDirected }]),
+  );
+  return { message, fixes: [{ label: CONFIRMATION_LABELS[doubt], roles }, ...fixes] };
 }
 
 export function buildCorrectionError(columns) {

@@ -16,6 +16,10 @@ const MAX_USUAL_LEVEL_CM = 2500;
 const MIN_USUAL_LEVEL_CM = 30;
 const MAX_USUAL_VOLUME_M3 = 3000;
 const MAX_POSSIBLE_LEVEL_CM = 5000;
+/** As in "litres x 1000". */
+const MULTIPLIER_PATTERN = /(\b|x)1,?0{2,3}\b/;
+/** In a title, or in a heading line that does not line up with the columns. */
+const OTHER_QUANTITY_PATTERN = /weight|\bton|\bmass\b|\bkg\b|(in |\()mt\b|[a-z] ?\(?%/;
 
 /**
  * Adds a `unit` to each of `columns`: the user's choice, else the heading's, else cm or m³. Returns
@@ -35,8 +39,9 @@ export function assignUnits({ rows }, columns, { notes, choices }) {
     levelUnit: statedLevelUnit
       ? maxLevelCm > MAX_POSSIBLE_LEVEL_CM
       : isCentimetreDoubtful(levelColumn, maxLevelCm, notes),
-    volumeUnit:
-      !statedVolumeUnit && isCubicMetreDoubtful(findColumn(columns, "volume"), rows, notes),
+    volumeUnit: statedVolumeUnit
+      ? volumeColumns.some(({ heading }) => MULTIPLIER_PATTERN.test(heading))
+      : isCubicMetreDoubtful(findColumn(columns, "volume"), rows, notes),
   };
 
   function getUnit(column) {
@@ -63,7 +68,9 @@ function isCentimetreDoubtful(column, maxLevelCm, notes) {
 function isCubicMetreDoubtful(column, rows, notes) {
   if (findEndValue(rows, column) > MAX_USUAL_VOLUME_M3) return true;
   return (
-    findVolumeUnit(notes) === "L" || /weight|\bton/.test(notes) || hasUnknownUnit(column, notes)
+    findVolumeUnit(notes) === "L" ||
+    OTHER_QUANTITY_PATTERN.test(notes) ||
+    hasUnknownUnit(column, notes)
   );
 }
 

@@ -13,8 +13,9 @@ export const HEADING_PATTERNS = {
   correction: /\bcorr/,
   weight: /weight|mass|\bton|\b(kg|mt|t)\b/,
   unused:
-    /%|percent|^(fill|no\.?|#|row)$|\b[lvt]\.?c\.?g|\bcg[xyz]\b|inertia|moment|\b(fsm|imom|m4)\b|remark/,
-  unsupportedUnit: /\b(ft3?|feet|inch|inches|usg|gal|gallons?|bbls?|barrels?)\b|\(in\)|\bin$/,
+    /%|percent|^(fill|no\.?|#|row)$|\b[lvt]\.?c\.?g|\bcg[xyz]\b|inertia|moment|\b(fsm|imom|m4)\b|remark|\b(base|baseline|b\.?l)\b/,
+  unsupportedUnit:
+    /\b(ft3?|feet|inch|inches|usg|gal|gallons?|bbls?|barrels?)\b|\((in|["'′]+)\)|\bin$/,
 };
 
 /** Positive is by the stern and to starboard, as stored. */
@@ -27,8 +28,8 @@ export const DIRECTION_PATTERNS = {
 };
 
 const VOLUME_UNIT_PATTERNS = {
-  L: /\b(l|ltr?s?|lit|liters?|litr[eo]s?|dm3)\b/,
-  "m³": /\b(m3|cbm|kl)\b|\bcu\.? ?m|cubic/,
+  L: /\b(l|ltr?s?|lit|liters?|litr[eo]s?|dm3)\b|cubic d/,
+  "m³": /\b(m3|cbm|kl)\b|\bcu(\.|bic)? ?m/,
 };
 const LEVEL_UNIT_PATTERNS = {
   mm: /(\b|\d)mm\b|millimet/,
@@ -40,10 +41,11 @@ const LEVEL_UNIT_PATTERNS = {
 const ROLE_PATTERN_NAMES = ["sounding", "ullage", "volume", "trim"];
 const FILLER_WORD_PATTERN = /^(at|by|in|of|m|even|keel|tank|net|gross|total|reading)$/;
 
-/** Lowercases, separates "volume_m3" and "levelCm" into words, and spells cubic metres "m3". */
+/** Lowercases, separates "volume_m3" and "levelCm" into words, and spells units "m3", "cm", "mm". */
 export function normalizeHeading(text) {
   return normalizeSearchText(text.replace(/([a-z]{2})([A-Z])/g, "$1 $2"))
     .replaceAll("_", " ")
+    .replace(/\b([cm])[./]m\b/g, "$1m")
     .replace(/\bm(\^3|[?\uFFFD]|a3)/g, "m3");
 }
 

@@ -1,11 +1,8 @@
 import { formatQuantity } from "@/src/lib/numbers";
 
-import { buildCorrectionError, buildUnusableColumnError, findLevelColumn } from "./columnBlocks";
+import { findLevelColumn } from "./columnBlocks";
+import { findContentErrors, findTrimOrderErrors } from "./columnChecks";
 import { buildLineError } from "./readGrid";
-
-// As fractions of the even-keel figure: volumes at a trim rise with it, corrections stay far below.
-const MIN_TRIM_RISE_RATIO = 0.25;
-const MAX_HEEL_CORRECTION_RATIO = 0.5;
 
 /**
  * Checks two or more rows from readRows: `sourceRows` in the order of the text, and `sortedRows`
@@ -19,9 +16,9 @@ export function findTableErrors({ sourceRows, sortedRows, blocks }) {
     (findRestartError(sourceRows) ?? findDirectionError(sortedRows, blocks));
   if (layoutError) return [layoutError];
   const contentErrors = findContentErrors(sortedRows, block);
-  return contentErrors.length > 0
-    ? contentErrors
-    : [...findNegativeVolumeErrors(sortedRows[0], block), ...orderErrors];
+  if (contentErrors.length > 0) return contentErrors;
+  const lineErrors = [...findNegativeVolumeErrors(sortedRows[0], block), ...orderErrors];
+  return lineErrors.length > 0 ? lineErrors : findTrimOrderErrors(sortedRows, blocks);
 }
 
 /** In any later row, a negative volume is also a decrease. */
@@ -84,41 +81,9 @@ function findDirectionError(rows, blocks) {
     levelColumns[0].role === "sounding"
       ? ["ullage", "fall", "an ullage"]
       : ["sounding", "rise", "a sounding"];
+  const roles = Object.fromEntries(levelColumns.map(({ index }) => [index, { role }]));
   return {
     message: `The volumes ${trend} as column ${levelColumns[0].index + 1} rises, so it looks like ${noun}.`,
-    fix: {
-      label: `Read it as ${noun}`,
-      roles: Object.fromEntries(levelColumns.map(({ index }) => [index, { role }])),
-    },
+    fixes: [{ label: `Read it as ${noun}`, roles }],
   };
-}
-
-/** Compares the middle and the last row, so one mistyped figure does not condemn a column. */
-function findContentErrors(rows, block) {
-  const [firstRow] = rows;
-  const sampleRows = [rows[Math.floor(rows.length / 2)], rows.at(-1)];
-  function filterColumns(role, isSuspect) {
-    return block.filter(
-      (column, position) =>
-        column.role === role && sampleRows.every((row) => isSuspect(row, position)),
-    );
-  }
-
-  if (rows.every(({ volumeM3 }) => volumeM3 === 0)) {
-    return [{ message: "Every even-keel figure is 0, so these are corrections and not volumes." }];
-  }
-  const correctionColumns = filterColumns(
-    "trim",
-    ({ values, volumeM3 }, position) =>
-      values[position] - firstRow.values[position] <
-      MIN_TRIM_RISE_RATIO * (volumeM3 - firstRow.volumeM3),
-  );
-  if (correctionColumns.length > 0) return [buildCorrectionError(correctionColumns)];
-
-  const volumeColumns = filterColumns(
-    "heel",
-    ({ values, volumeM3 }, position) => values[position] > MAX_HEEL_CORRECTION_RATIO * volumeM3,
-  );
-  const reason = "these figures are whole volumes. Bedplate needs heel corrections in m³.";
-  return volumeColumns.length > 0 ? [buildUnusableColumnError(volumeColumns, reason)] : [];
 }

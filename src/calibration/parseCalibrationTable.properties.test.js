@@ -96,3 +96,11 @@ it.each([1, -1])("reads back the text of a table saved with sternSign %i", (ster
 
   expect(parseCalibrationTable(formatTableText(table))).toMatchObject({ ...table, questions: [] });
 });
+
+it("writes a table that was entered by ullage with its ullages", () => {
+  const table = parseCalibrationTable("Ullage,m3\n20,40\n220,0", { referenceHeightCm: 250 });
+
+  expect(formatTableText({ ...table, referenceHeightCm: 250 })).toBe(
+    "Ullage cm | Volume m³\n220 | 0\n20 | 40",
+  );
+});

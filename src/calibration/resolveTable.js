@@ -44,8 +44,8 @@ export function isTableComplete({ errors, questions }) {
 }
 
 /** Returns the parts of a resolved table that a tank stores. */
-export function getStoredParts({ calibration, trimTable, heelTable }) {
-  return { calibration, trimTable, heelTable };
+export function getStoredParts({ calibration, trimTable, heelTable, isByUllage }) {
+  return { calibration, trimTable, heelTable, isByUllage };
 }
 
 function listSignNames(columns) {

@@ -2,20 +2,22 @@ import { formatFieldText, formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbe
 import { formatCount, joinDetails } from "@/src/lib/text";
 
 import { describeHeel, describeReadingRange, describeTrim } from "./tankReading";
+import { convertLevelToUllageCm } from "./tankVolume";
 
 /** Writes a stored table as editable text. Its headings name directions, so no sign can flip. */
-export function formatTableText({ calibration, trimTable, heelTable }) {
+export function formatTableText(tank) {
+  const { calibration, trimTable, heelTable, isByUllage } = tank;
   const volumeHeadings = trimTable?.trimsM.map((trimM) => `m³ at ${describeTrim(trimM)}`);
   const heelIndexes =
     heelTable?.heelsDeg.flatMap((heelDeg, index) => (heelDeg ? [index] : [])) ?? [];
   const headings = [
-    "Sounding cm",
+    isByUllage ? "Ullage cm" : "Sounding cm",
     ...(volumeHeadings ?? ["Volume m³"]),
     ...heelIndexes.map((index) => `m³ heel ${describeHeel(heelTable.heelsDeg[index])}`),
   ];
   const rows = calibration.map(({ levelCm, volumeM3 }, rowIndex) =>
     [
-      levelCm,
+      isByUllage ? convertLevelToUllageCm(tank, levelCm) : levelCm,
       ...(trimTable?.volumesM3[rowIndex] ?? [volumeM3]),
       ...heelIndexes.map((index) => heelTable.correctionsM3[rowIndex][index]),
     ].map(formatFieldText),

@@ -55,6 +55,10 @@ export function convertUllageToLevelCm({ referenceHeightCm, ullageCm }) {
   return roundToDecimals(referenceHeightCm - ullageCm, 6);
 }
 
+export function convertLevelToUllageCm({ referenceHeightCm }, levelCm) {
+  return roundToDecimals(referenceHeightCm - levelCm, 6);
+}
+
 export function getLevelRange(calibration) {
   return { min: calibration[0].levelCm, max: calibration.at(-1).levelCm };
 }

@@ -1,5 +1,7 @@
 import { describeRowCountError, findRowErrors } from "@/src/calibration/tableRules";
+import { convertLevelToUllageCm, convertUllageToLevelCm } from "@/src/calibration/tankVolume";
 import { requireRecord, UserFacingError } from "@/src/lib/errors";
+import { formatQuantity } from "@/src/lib/numbers";
 import { parseInput } from "@/src/lib/schemas";
 import { tankSchema } from "@/src/lib/tankSchema";
 
@@ -17,7 +19,7 @@ export function selectTanks(reader, vesselId) {
 /** Returns one tank with `calibration` (empty without a table), `trimTable` and `heelTable`. */
 export async function selectTankWithTable(reader, tankId) {
   const row = await reader.selectRow(
-    `SELECT tank.*, calibration, trimTable, heelTable
+    `SELECT tank.*, calibration, trimTable, heelTable, isByUllage
      FROM tanksWithBalance AS tank LEFT JOIN soundingTables ON soundingTables.tankId = tank.id
      WHERE tank.id = ?`,
     [tankId],
@@ -28,10 +30,11 @@ export async function selectTankWithTable(reader, tankId) {
     calibration: JSON.parse(row.calibration) ?? [],
     trimTable: JSON.parse(row.trimTable),
     heelTable: JSON.parse(row.heelTable),
+    isByUllage: row.isByUllage === 1,
   };
 }
 
-/** `input` holds the fields of tankSchema and, optionally, a sounding table's three parts. */
+/** `input` holds the fields of tankSchema and, optionally, the result of getStoredParts. */
 export async function insertTank(transaction, { clock, createId, vesselId, input }) {
   const { openingQuantityM3, ...fields } = parseInput(tankSchema, input);
   const { sortIndex } = await transaction.selectRow(
@@ -55,18 +58,38 @@ export async function insertTank(transaction, { clock, createId, vesselId, input
   return tank;
 }
 
-/** The sounding table stays as it is when `input.calibration` is undefined. */
+/** The tank keeps its sounding table when `input.calibration` is undefined. */
 export async function updateTankRow(transaction, tankId, input) {
   const { openingQuantityM3, ...changes } = parseInput(tankSchema, input);
+  const table = input.calibration
+    ? input
+    : rebaseUllageTable(await selectTankWithTable(transaction, tankId), changes.referenceHeightCm);
   await transaction.updateRow("tanks", tankId, changes);
-  if (input.calibration) await replaceSoundingTable(transaction, tankId, input);
+  if (table) await replaceSoundingTable(transaction, tankId, table);
+}
+
+/** Returns the table in which each printed ullage keeps its volume, or null when no level changes. */
+function rebaseUllageTable(tank, referenceHeightCm) {
+  if (!tank.isByUllage || referenceHeightCm === tank.referenceHeightCm) return null;
+  const maxUllageCm = convertLevelToUllageCm(tank, tank.calibration[0].levelCm);
+  if (referenceHeightCm === null || referenceHeightCm < maxUllageCm) {
+    throw new UserFacingError(`referenceHeightCm ${referenceHeightCm} is below ${maxUllageCm}`, {
+      code: "invalidInput",
+      userMessage: `This tank's table is by ullage, so it needs a reference height of at least ${formatQuantity(maxUllageCm, "cm")}.`,
+    });
+  }
+  const calibration = tank.calibration.map(({ levelCm, volumeM3 }) => {
+    const ullageCm = convertLevelToUllageCm(tank, levelCm);
+    return { levelCm: convertUllageToLevelCm({ referenceHeightCm, ullageCm }), volumeM3 };
+  });
+  return { ...tank, calibration };
 }
 
 /** An empty `calibration` leaves the tank without a sounding table. */
-export async function replaceSoundingTable(
+async function replaceSoundingTable(
   transaction,
   tankId,
-  { calibration = [], trimTable = null, heelTable = null },
+  { calibration = [], trimTable = null, heelTable = null, isByUllage = false },
 ) {
   await transaction.runStatement("DELETE FROM soundingTables WHERE tankId = ?", [tankId]);
   if (calibration.length === 0) return;
@@ -82,6 +105,7 @@ export async function replaceSoundingTable(
   await transaction.insertRow("soundingTables", {
     tankId,
     rowCount: calibration.length,
+    isByUllage: Number(isByUllage),
     calibration: JSON.stringify(calibration),
     trimTable: JSON.stringify(trimTable),
     heelTable: JSON.stringify(heelTable),

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 
+import { evaluateTankReading } from "@/src/calibration/tankReading";
 import { createTestTank, createTestVessel, failStatements } from "@/tests/support/testWorkspace";
 
 it("refuses ullage mode without a reference height", async () => {
@@ -56,3 +57,35 @@ it("creates no tank when its opening quantity cannot be written", async () => {
 
   expect(await workspace.services.tanks.listTanks(workspace.vesselId)).toEqual([]);
 });
+
+it.each([
+  ["ullage", true, 10],
+  ["sounding", false, 16],
+])(
+  "follows a table printed by %s after the reference height changes",
+  async (_mode, isByUllage, expectedM3) => {
+    const workspace = await createTestVessel();
+    const tank = await createTestTank(workspace, { referenceHeightCm: 200, isByUllage });
+
+    await workspace.services.tanks.updateTank(tank.id, { ...tank, referenceHeightCm: 230 });
+
+    const savedTank = await workspace.services.tanks.getTank(tank.id);
+    expect(evaluateTankReading(savedTank, { mode: "ullage", readingCm: 150 }).volumeM3).toBe(
+      expectedM3,
+    );
+  },
+);
+
+it.each([199, null])(
+  "refuses the reference height %s for ullages up to 200 cm",
+  async (referenceHeightCm) => {
+    const workspace = await createTestVessel();
+    const tank = await createTestTank(workspace, { referenceHeightCm: 200, isByUllage: true });
+
+    const result = workspace.services.tanks.updateTank(tank.id, { ...tank, referenceHeightCm });
+
+    await expect(result).rejects.toMatchObject({
+      userMessage: expect.stringMatching(/at least 200\scm/),
+    });
+  },
+);

@@ -20,6 +20,8 @@ CREATE INDEX tanksByVessel ON tanks (vesselId, sortIndex);
 CREATE TABLE soundingTables (
   tankId TEXT PRIMARY KEY REFERENCES tanks (id) ON DELETE CASCADE,
   rowCount INTEGER NOT NULL CHECK (rowCount >= 2),
+  -- The levels were computed from printed ullages, so they follow the tank's reference height.
+  isByUllage INTEGER NOT NULL DEFAULT 0 CHECK (isByUllage IN (0, 1)),
   calibration TEXT NOT NULL CHECK (json_valid(calibration)),
   trimTable TEXT NOT NULL CHECK (json_valid(trimTable)),
   heelTable TEXT NOT NULL CHECK (json_valid(heelTable))

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { createTableSource } from "@/src/calibration/tableSource";
 import { formatTableText } from "@/src/calibration/tableText";
 import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
@@ -71,9 +70,7 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
             label="Rows"
             placeholder={"0  2.40\n10  5.54"}
             value={source.text}
-            onChangeText={(text) =>
-              text ? changeSource(createTableSource(text, source.choices)) : replaceText("")
-            }
+            onChangeText={tankTable.editText}
             hasError={isSubmitted && !hasText}
             style={styles.rows}
           />

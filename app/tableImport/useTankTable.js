@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { splitLines } from "@/src/calibration/parsing/textLines";
 import {
   findReferenceHeightCm,
   getStoredParts,
@@ -51,6 +52,11 @@ export function useTankTable({ control, getValues, setValue }, tank) {
     changeSource(createTableSource(text));
   }
 
+  function editText(text) {
+    if (isSameTable(source.text, text)) changeSource(createTableSource(text, source.choices));
+    else replaceText(text);
+  }
+
   function buildChanges() {
     if (hasNoTable) return { calibration: [] };
     if (!table) return {};
@@ -67,6 +73,15 @@ export function useTankTable({ control, getValues, setValue }, tank) {
     changes: buildChanges(),
     changeSource,
     replaceText,
+    editText,
     setSigns,
   };
+}
+
+/** An edit leaves at least half of the shorter text's lines as they were; another table does not. */
+function isSameTable(previousText, text) {
+  const previousLines = new Set(splitLines(previousText).filter(Boolean));
+  const lines = splitLines(text).filter(Boolean);
+  const sharedCount = lines.filter((line) => previousLines.has(line)).length;
+  return sharedCount > 0 && 2 * sharedCount >= Math.min(previousLines.size, lines.length);
 }

@@ -113,6 +113,18 @@ it("removes a suggested reference height with its table", async () => {
   expect(screen.getByLabelText("Reference height")).toHaveDisplayValue("");
 });
 
+it.each([
+  ["keeps a chosen unit when a row is typed", "0 0\n1000 20\n2000 40"],
+  ["resets a chosen unit when another table overwrites the rows", "cm m3\n0 1\n200 40"],
+])("%s", async (_title, rowsText) => {
+  await openNewTank({ Rows: "0 0\n1000 20" });
+  await pressOption("mm");
+
+  await fillFields({ Rows: rowsText });
+
+  expect(screen.getByText(/0 to 200 cm/)).toBeOnTheScreen();
+});
+
 it("questions a last volume far from the capacity", async () => {
   const workspace = await openNewTank({ Rows: "0 0\n200 400" });
 

@@ -79,7 +79,7 @@ function findTrimSignErrors(block) {
 /** Returns an error that the user can fix by leaving all of `columns` out. */
 export function buildUnusableColumnError(columns, reason) {
   const roles = Object.fromEntries(columns.map(({ index }) => [index, { role: "unused" }]));
-  const label = columns.length === 1 ? "Leave this column out" : "Leave these columns out";
+  const label = columns.length === 1 ? "Leave it out" : "Leave them out";
   return { ...buildColumnError(columns, reason), fixes: [{ label, roles }] };
 }
 

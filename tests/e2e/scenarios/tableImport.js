@@ -13,6 +13,11 @@ export const SCENARIOS = [
       await fillFields(page, { Rows: "0 2.40\n100 37.40\n200 8.04\n290 125.94" });
       await scrollToText(page, "Sounding table");
       await captureScreen("tank-form-row-error");
+      await pasteTable(page, "cm,m3,Heel 1 P,Heel 1 S\n0,2.4,-3,3\n290,125.94,-3,3");
+      await scrollToText(page, "Rows");
+      await captureScreen("tank-form-doubtful-columns");
+      await pressButton(page, "They correct the volume");
+      await page.getByText(/2\sheels/).waitFor();
       await pasteTable(page, readTableText("trim_and_heel.csv"));
       await scrollToText(page, "How does the table print trim by the stern?");
       await captureScreen("tank-form-preview");

@@ -1,14 +1,19 @@
-import { FlatList, ScrollView, useWindowDimensions, View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 
-import { describeHeel, describeTrim } from "@/src/calibration/tankReading";
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import QueryScreen from "@/src/components/QueryScreen";
 import StackScreen from "@/src/components/StackScreen";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { useTank } from "@/src/hooks/useTanks";
-import { formatChange, formatNumber } from "@/src/lib/numbers";
 import { SPACING } from "@/src/theme";
+
+import { buildColumns } from "./soundingTableColumns";
 
 const TITLE = "Sounding table";
 const ROW_HEIGHT = 36;
@@ -26,23 +31,46 @@ export default function SoundingTableScreen({ route }) {
 
 function SoundingTable({ tank }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   const columns = buildColumns(tank);
   const rowHeight = ROW_HEIGHT * fontScale;
+  const tableWidth = columns.length * COLUMN_WIDTH * fontScale;
+
+  /** The first cell stays in view, so every volume is read beside its level. */
+  function renderCells(renderText, backgroundStyle) {
+    return (
+      <>
+        <Animated.View style={[styles.cell, styles.pinnedCell, backgroundStyle, pinnedStyle]}>
+          {renderText(columns[0])}
+        </Animated.View>
+        {columns.slice(1).map((column) => renderText(column, styles.cell))}
+      </>
+    );
+  }
+
+  function renderHeading({ heading }, style) {
+    return (
+      <AppText key={heading} variant="chip" color="secondaryText" style={[styles.text, style]}>
+        {heading}
+      </AppText>
+    );
+  }
 
   function renderRow({ index }) {
+    function renderFigure({ heading, color, formatCell }, style) {
+      return (
+        <AppText key={heading} variant="figureSmall" color={color} style={[styles.text, style]}>
+          {formatCell(index)}
+        </AppText>
+      );
+    }
+
     return (
       <View accessible style={[styles.row, { height: rowHeight }]}>
-        {columns.map((column) => (
-          <AppText
-            key={column.heading}
-            variant="figureSmall"
-            color={column.color}
-            style={styles.cell}
-          >
-            {column.formatCell(index)}
-          </AppText>
-        ))}
+        {renderCells(renderFigure, styles.rowBackground)}
       </View>
     );
   }
@@ -50,16 +78,15 @@ function SoundingTable({ tank }) {
   return (
     <StackScreen title={TITLE} subtitle={`${tank.name} · ${tank.calibrationRowCount} rows`}>
       <Card hasPadding={false} isFlexible style={styles.card}>
-        <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
-          <View
-            style={[styles.scrollContent, { width: columns.length * COLUMN_WIDTH * fontScale }]}
-          >
-            <View style={[styles.row, styles.headingRow]}>
-              {columns.map(({ heading }) => (
-                <AppText key={heading} variant="chip" color="secondaryText" style={styles.cell}>
-                  {heading}
-                </AppText>
-              ))}
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          onScroll={handleScroll}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View style={[styles.scrollContent, { width: tableWidth }]}>
+            <View style={[styles.row, styles.headingRow, styles.headingBackground]}>
+              {renderCells(renderHeading, styles.headingBackground)}
             </View>
             <FlatList
               data={tank.calibration}
@@ -75,41 +102,15 @@ function SoundingTable({ tank }) {
               style={styles.rows}
             />
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
       </Card>
+      {tableWidth > windowWidth ? (
+        <AppText variant="secondary" style={styles.hint}>
+          Swipe sideways for all {columns.length} columns.
+        </AppText>
+      ) : null}
     </StackScreen>
   );
-}
-
-function buildColumns({ calibration, referenceHeightCm, trimTable, heelTable }) {
-  const levelColumn = {
-    heading: "Sounding\ncm",
-    color: "accent",
-    formatCell: (rowIndex) => formatNumber(calibration[rowIndex].levelCm),
-  };
-  const ullageColumn = {
-    heading: "Ullage\ncm",
-    color: "accent",
-    formatCell: (rowIndex) => formatNumber(referenceHeightCm - calibration[rowIndex].levelCm),
-  };
-  const volumeColumn = {
-    heading: "Volume\nm³",
-    formatCell: (rowIndex) => formatNumber(calibration[rowIndex].volumeM3, 3),
-  };
-  const trimColumns = trimTable?.trimsM.map((trimM, columnIndex) => ({
-    heading: `m³ at ${describeTrim(trimM)}`,
-    formatCell: (rowIndex) => formatNumber(trimTable.volumesM3[rowIndex][columnIndex], 3),
-  }));
-  const heelColumns = heelTable?.heelsDeg.map((heelDeg, columnIndex) => ({
-    heading: `Correction, ${describeHeel(heelDeg)}`,
-    formatCell: (rowIndex) => formatChange(heelTable.correctionsM3[rowIndex][columnIndex], null, 3),
-  }));
-  return [
-    levelColumn,
-    ...(referenceHeightCm ? [ullageColumn] : []),
-    ...(trimColumns ?? [volumeColumn]),
-    ...(heelColumns ?? []),
-  ];
 }
 
 const useStyles = createStyleHook((colors) => ({
@@ -122,6 +123,17 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  headingRow: { paddingVertical: SPACING.sm, backgroundColor: colors.controlBackground },
-  cell: { flex: 1, paddingRight: SPACING.md, textAlign: "right" },
+  rowBackground: { backgroundColor: colors.cardBackground },
+  headingRow: { paddingVertical: SPACING.sm },
+  headingBackground: { backgroundColor: colors.controlBackground },
+  cell: { flex: 1, paddingRight: SPACING.md },
+  pinnedCell: {
+    zIndex: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    borderRightWidth: 1,
+    borderRightColor: colors.divider,
+  },
+  text: { textAlign: "right" },
+  hint: { marginBottom: SPACING.lg, textAlign: "center" },
 }));

@@ -41,7 +41,7 @@ export default function TankSummary({ tank, lastEvent }) {
         <Card>
           <SectionHeading
             variant="caption"
-            title={`Calibration · ${tank.calibrationRowCount} rows`}
+            title={`Calibration · ${formatQuantity(tank.calibrationRowCount, "rows")}`}
             action={{
               label: "View table",
               onPress: () => navigation.navigate("SoundingTable", { tankId: tank.id }),

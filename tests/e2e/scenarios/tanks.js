@@ -11,6 +11,8 @@ export const SCENARIOS = [
       await captureScreen("tank-detail");
       await pressButton(page, "View table");
       await captureScreen("tank-table");
+      await page.getByText(/^m³ at 4\sm by stern/).evaluate((element) => element.scrollIntoView());
+      await captureScreen("tank-table-last-columns");
       await pressButton(page, "Back");
       await pressButton(page, "Record sounding");
       await fillFields(page, { Sounding: "842", Trim: "1.2" });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { splitSearchTerms } from "@/src/lib/text";
 
@@ -23,6 +24,8 @@ export default function Confirmation({
   children,
 }) {
   const [typedText, setTypedText] = useState("");
+  // On a small phone, only the field and the buttons fit above the keyboard.
+  const isTyping = useKeyboardState((state) => state.isVisible) && Boolean(requiredText);
   const isConfirmable = !requiredText || normalizeText(typedText) === normalizeText(requiredText);
   const fieldLabel = `Type ${requiredText} to confirm`;
 
@@ -33,8 +36,8 @@ export default function Confirmation({
 
   return (
     <>
-      <AppText color="secondaryText">{message}</AppText>
-      {children}
+      {isTyping ? null : <AppText color="secondaryText">{message}</AppText>}
+      {isTyping ? null : children}
       {requiredText ? (
         <FieldFrame label={fieldLabel}>
           <InputBox

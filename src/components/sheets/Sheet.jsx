@@ -1,6 +1,6 @@
-import { useEffect } from "react";
-import { Pressable, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo, Keyboard, Pressable, View } from "react-native";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,22 +13,54 @@ import ScrollBody from "../ScrollBody";
 
 const ENTRY_OFFSET = 64;
 const ENTRY_DURATION_MS = 160;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export default function Sheet({ title, subtitle, isCovered, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const isOpeningRef = useRef(true);
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
   }, [offset]);
 
+  // A confirmation's button opens where "Delete" was, so the overlay absorbs a double tap.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => {
+      isOpeningRef.current = false;
+    }, DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  /** A tap beside a field is the usual way to close the keyboard, and must not discard the text. */
+  function handleBackdropPress() {
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
-    <View aria-hidden={isCovered} style={styles.overlay}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+    <View
+      testID="sheetOverlay"
+      aria-hidden={isCovered}
+      onStartShouldSetResponderCapture={() => isOpeningRef.current}
+      style={styles.overlay}
+    >
+      <Pressable
+        testID="sheetBackdrop"
+        aria-hidden
+        tabIndex={-1}
+        onPress={handleBackdropPress}
+        style={styles.backdrop}
+      />
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.positioner, { paddingTop: insets.top + SPACING.xxxl }]}
       >
         <Animated.View

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "@/src/components/Icon";
@@ -12,7 +13,8 @@ import ToolsScreen from "../tools/ToolsScreen";
 import WorkScreen from "../work/WorkScreen";
 
 const { Navigator, Screen } = createBottomTabNavigator();
-const TAB_BAR_HEIGHT = 58;
+/** The icon and the padding. The label below them grows with the system text size. */
+const ICON_AREA_HEIGHT = 42;
 
 const TABS = [
   { name: "Vessel", icon: "boat", component: DashboardScreen },
@@ -25,13 +27,14 @@ const TABS = [
 export default function MainTabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const labelHeight = TEXT_STYLES.chip.lineHeight * Math.max(1, useWindowDimensions().fontScale);
   const screenOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.primaryText,
     tabBarInactiveTintColor: colors.captionText,
     tabBarLabelPosition: "below-icon",
     tabBarLabelStyle: { ...TEXT_STYLES.chip, fontWeight: "normal" },
-    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+    tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom, elevation: 0 },
   };
 
   return (

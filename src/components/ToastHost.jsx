@@ -9,20 +9,27 @@ import Banner from "./Banner";
 
 /** Clears the tab bar and a pinned footer. */
 const BOTTOM_CLEARANCE = 88;
+/** Also clears the focused field and its error, which a form scrolls to just above the footer. */
+const KEYBOARD_CLEARANCE = 200;
 const TOAST_CONFIG = { banner: renderBanner };
 
-/** Toasts let touches through. The library avoids the keyboard on iOS only, so the offset does it. */
+/**
+ * Toasts let touches through. The host follows the keyboard, because the library avoids it on iOS
+ * only, and reads `bottomOffset` only when a toast opens.
+ */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom =
+    keyboardHeight > 0 ? keyboardHeight + KEYBOARD_CLEARANCE : insets.bottom + BOTTOM_CLEARANCE;
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, { bottom }]}>
       <Toast
         config={TOAST_CONFIG}
         type="banner"
         position="bottom"
         avoidKeyboard={false}
-        bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+        bottomOffset={0}
       />
     </View>
   );
@@ -38,6 +45,13 @@ function renderBanner({ text1, props, isVisible }) {
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
+  host: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
   toast: { alignSelf: "stretch", paddingHorizontal: SPACING.lg, pointerEvents: "none" },
 });

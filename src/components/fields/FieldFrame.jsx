@@ -28,6 +28,5 @@ export default function FieldFrame({ label, hint, errorMessage, children }) {
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
-  // Two cells do not fit under 344 points, so they stack on a small phone.
   rowCell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -1,32 +1,45 @@
 import { createContext, useCallback, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
-import Inline from "../Inline";
+import { SPACING } from "@/src/theme";
+
 import Stack from "../Stack";
 import FieldMessage from "./FieldMessage";
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
+const MIN_SIDE_BY_SIDE_WIDTH = 312;
 
 export const FieldRowContext = createContext(null);
 
-/** Two fields side by side, with their messages at full width. Large system text stacks them. */
+/**
+ * Two fields side by side, with their messages at full width. A narrow row or large system text
+ * stacks them, each with its own message.
+ */
 export default function FieldRow({ children }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [isNarrow, setIsNarrow] = useState(windowWidth - 2 * SPACING.lg < MIN_SIDE_BY_SIDE_WIDTH);
   const [messagesByLabel, setMessagesByLabel] = useState({});
   const setRowMessage = useCallback(
     (label, message) => setMessagesByLabel((messages) => ({ ...messages, [label]: message })),
     [],
   );
 
-  if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) return <Stack>{children}</Stack>;
+  const isStacked = isNarrow || fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
-    <Stack gap="xs">
-      <Inline align="flex-end" wraps>
-        <FieldRowContext value={setRowMessage}>{children}</FieldRowContext>
-      </Inline>
+    <Stack
+      gap="xs"
+      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_SIDE_BY_SIDE_WIDTH)}
+    >
+      <Stack style={isStacked ? null : styles.row}>
+        <FieldRowContext value={isStacked ? null : setRowMessage}>{children}</FieldRowContext>
+      </Stack>
       {Object.entries(messagesByLabel).map(([label, message]) => (
         <FieldMessage key={label} {...message} />
       ))}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end" },
+});

@@ -31,7 +31,6 @@ export default function NumberField({ unit, isSigned, ...fieldProps }) {
       variant="figureInput"
       inputMode="decimal"
       autoCorrect={false}
-
       accessibilityHint={unit}
       trailing={trailing}
       {...fieldProps}

@@ -21,7 +21,12 @@ export const tankSchema = z
       requiredMessage: "Enter the tank's capacity.",
     }),
     mode: z.enum(["sounding", "ullage"]).default("sounding"),
-    referenceHeightCm: createNumberSchema({ ...LEVEL_RANGE, excludesMin: true, isOptional: true }),
+    referenceHeightCm: createNumberSchema({
+      ...LEVEL_RANGE,
+      excludesMin: true,
+      isOptional: true,
+      rejectsThousands: true,
+    }),
     openingQuantityM3: createNumberSchema({ ...VOLUME_RANGE, isOptional: true }),
   })
   .refine((tank) => tank.mode !== "ullage" || tank.referenceHeightCm !== null, {

@@ -18,6 +18,7 @@ const LONG_VALUE_LENGTH = 9;
  * which leaves room for the fields on a small phone.
  */
 export default function ResultPanel({ label, value, unit, caption, details = [], aside }) {
+  const styles = useStyles();
   const isCompact = useKeyboardState((state) => state.isVisible);
   const valueVariant = isCompact || value.length > LONG_VALUE_LENGTH ? "figureLarge" : "result";
   return (
@@ -30,7 +31,11 @@ export default function ResultPanel({ label, value, unit, caption, details = [],
           <AppText variant={valueVariant} color="resultText">
             {value}
             {unit ? (
-              <AppText variant="rowTitle" color="resultText">{`${NO_BREAK_SPACE}${unit}`}</AppText>
+              <AppText
+                variant="rowTitle"
+                color="resultText"
+                style={styles.unit}
+              >{`${NO_BREAK_SPACE}${unit}`}</AppText>
             ) : null}
           </AppText>
           {caption ? (
@@ -72,6 +77,7 @@ function ResultDetails({ details }) {
 }
 
 const useStyles = createStyleHook((colors) => ({
+  unit: { letterSpacing: 0 },
   surface: {
     gap: 10,
     padding: SPACING.lg,

@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
+
 import EmptyState from "@/src/components/EmptyState";
 
 import { useAddVessel } from "./useAddVessel";
 
 /** The empty state of a screen that needs a vessel. `message` says what the vessel is needed for. */
 export default function NoVesselState({ message }) {
+  const navigation = useNavigation();
   const addVessel = useAddVessel();
   return (
     <EmptyState
@@ -11,6 +14,10 @@ export default function NoVesselState({ message }) {
       title="Start with your vessel"
       message={message}
       action={{ label: "Add your vessel", onPress: addVessel }}
+      secondaryAction={{
+        label: "Restore or import",
+        onPress: () => navigation.navigate("Restore"),
+      }}
     />
   );
 }

@@ -35,8 +35,6 @@ const SECTION_LAYOUTS = {
   machinery: { renderContent: renderMachinery },
   tanks: {
     lead: "Observed volumes: the last measurement of each tank, with the operations recorded since.",
-    // iOS repeats no table heading, so a second page would not tell capacity from quantity.
-    isUnbroken: true,
     renderContent: renderTanks,
   },
   certificates: {

@@ -1,6 +1,7 @@
 import { describeIoppRefusal, evaluateTransfer } from "@/src/calculators/fuelQuantity/transfer";
 import { UserFacingError } from "@/src/lib/errors";
 
+import { BALANCE_BEFORE } from "./balanceBefore";
 import { writeTankEvents } from "./tankEvents";
 import { selectTanks } from "./tankRows";
 
@@ -41,23 +42,15 @@ export async function selectTanksBeforeTransfer(reader, { vesselId, calculationI
   );
   if (!event) return tanks;
 
-  const position = [event.sortMinute, event.batchIndex];
   const rows = await reader.selectRows(
-    `SELECT tanks.id, round(measurement.volumeM3 + (
-       SELECT total(volumeM3) FROM tankEvents
-       WHERE tankId = tanks.id AND (sortMinute, batchIndex) < (?, ?)
-         AND (sortMinute, batchIndex, eventIndex)
-           > (measurement.sortMinute, measurement.batchIndex, measurement.eventIndex)
-     ), 6) + 0.0 AS balanceM3
-     FROM tanks LEFT JOIN tankEvents AS measurement ON measurement.rowid = (
-       SELECT rowid FROM tankEvents
-       WHERE tankId = tanks.id AND isMeasurement AND (sortMinute, batchIndex) < (?, ?)
-       ORDER BY sortMinute DESC, batchIndex DESC, eventIndex DESC LIMIT 1
+    `WITH position AS (
+       SELECT id AS tankId, ? AS sortMinute, ? AS batchIndex, '' AS orbEntryId
+       FROM tanks WHERE vesselId = ?
      )
-     WHERE vesselId = ?`,
-    [...position, ...position, vesselId],
+     SELECT tankId, ${BALANCE_BEFORE} AS balanceM3 FROM position`,
+    [event.sortMinute, event.batchIndex, vesselId],
   );
-  const balancesById = new Map(rows.map((row) => [row.id, row.balanceM3]));
+  const balancesById = new Map(rows.map((row) => [row.tankId, row.balanceM3]));
   return tanks.map((tank) => ({ ...tank, balanceM3: balancesById.get(tank.id) }));
 }
 

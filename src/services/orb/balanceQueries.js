@@ -1,20 +1,7 @@
 import { getWallTime } from "@/src/lib/timeZones";
 
+import { BALANCE_BEFORE, IS_EARLIER, LATEST_ONLY } from "../balanceBefore";
 import { getBatchIndex } from "../tankEvents";
-
-// These fragments need a row named `position`, with the tankId, sortMinute, batchIndex and
-// orbEntryId of an entry's events. They ignore that entry's own events.
-const IS_EARLIER = `tankId = position.tankId AND orbEntryId IS NOT position.orbEntryId
-  AND (sortMinute, batchIndex) < (position.sortMinute, position.batchIndex)`;
-const LATEST_ONLY = "ORDER BY sortMinute DESC, batchIndex DESC, eventIndex DESC LIMIT 1";
-const BALANCE_BEFORE = `(
-  SELECT round(measurement.volumeM3 + (
-    SELECT total(volumeM3) FROM tankEvents WHERE ${IS_EARLIER}
-      AND (sortMinute, batchIndex, eventIndex)
-        > (measurement.sortMinute, measurement.batchIndex, measurement.eventIndex)
-  ), 6) + 0.0
-  FROM tankEvents AS measurement WHERE ${IS_EARLIER} AND isMeasurement ${LATEST_ONLY}
-)`;
 
 /**
  * A column for a query on orbEntries: a JSON object of the balance that each of the entry's tanks

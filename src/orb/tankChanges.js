@@ -33,7 +33,7 @@ export function calculateSoundedQuantityM3({ beforeM3, afterM3, sign }) {
   if (quantityM3 > 0) return quantityM3;
   throw new UserFacingError(`afterM3 ${afterM3} and beforeM3 ${beforeM3} contradict sign ${sign}`, {
     code: "invalidInput",
-    userMessage: `The tank held ${formatVolume(beforeM3)} before, so it must hold ${sign < 0 ? "less" : "more"} now. Check the reading and the Before figure.`,
+    userMessage: `The tank held ${formatVolume(beforeM3)} before, so it must hold ${sign < 0 ? "less" : "more"} now. Check the reading, or enter its sounding from before first.`,
   });
 }
 
@@ -50,6 +50,7 @@ export function buildTankChange({ field, value }, tank, input) {
     tankId: tank.id,
     name: tank.name,
     capacityM3: tank.capacityM3,
+    ioppSection: tank.ioppSection,
     printsRetained: Boolean(field.printsRetained),
     ...amounts,
     ...calculateContents(amounts),

@@ -1,6 +1,13 @@
 import { expect, it } from "vitest";
 
-import { createOrbVessel, parseMarchTime, saveEntry } from "@/tests/support/orbWorkspace";
+import {
+  buildEvaporation,
+  createOrbVessel,
+  parseMarchTime,
+  saveEntry,
+} from "@/tests/support/orbWorkspace";
+
+const PERIOD = { startDay: "2027-03-02", endDay: "2027-03-04" };
 
 async function buildHtml(remarksByTime) {
   const workspace = await createOrbVessel();
@@ -11,8 +18,7 @@ async function buildHtml(remarksByTime) {
       text,
     });
   }
-  const period = { startDay: "2027-03-02", endDay: "2027-03-04" };
-  return (await workspace.services.orbBook.getReport(workspace.vesselId, period)).html;
+  return (await workspace.services.orbBook.getReport(workspace.vesselId, PERIOD)).html;
 }
 
 it("lists the entries of the period, both ends included, oldest first", async () => {
@@ -28,4 +34,14 @@ it("lists the entries of the period, both ends included, oldest first", async ()
 
 it("escapes markup in an entry's text", async () => {
   expect(await buildHtml({ "03 12:00": "<b>15 ppm</b>" })).toContain("&lt;b&gt;15 ppm&lt;/b&gt;");
+});
+
+it("marks an entry whose retained quantity no longer follows from the earlier records", async () => {
+  const { tanks, ...workspace } = await createOrbVessel({ sludge: 5 });
+  await saveEntry(workspace, buildEvaporation(tanks.sludge, 1, "03 12:00"));
+  await saveEntry(workspace, buildEvaporation(tanks.sludge, 1, "01 12:00"));
+
+  const { html } = await workspace.services.orbBook.getReport(workspace.vesselId, PERIOD);
+
+  expect(html).toContain("Draft, figures changed");
 });

@@ -2,30 +2,31 @@ import { calculateContents } from "../tankChanges";
 import { formatVolume } from "../wording";
 
 /**
- * Describes each retained quantity of a saved entry that no longer follows from the events before
- * it. `currentBalances` holds the balance before the entry, by tank id.
+ * Describes each way in which a saved entry disagrees with the current records. The entry's
+ * `currentBalances` holds the balance before it, by tank id.
  */
-export function describeDifferences({ tankChanges, currentBalances }) {
+export function describeDifferences({ status, tankChanges, currentBalances }, tanks) {
   return tankChanges
-    .filter((change) => change.printsRetained)
-    .flatMap((change) => {
-      const { afterM3 } = calculateContents({
-        ...change,
-        balanceM3: currentBalances[change.tankId] ?? null,
-      });
-      if (afterM3 === change.afterM3) return [];
-      const currentText =
-        afterM3 === null ? "has no sounding before it" : `gives ${formatVolume(afterM3)}`;
-      return `The entry says ${formatVolume(change.afterM3)} retained in ${change.name}, but the tank's history now ${currentText}.`;
-    });
+    .flatMap((change) => [
+      describeRetainedDifference(change, currentBalances[change.tankId] ?? null),
+      status === "Draft" && describeTankEdit(change, tanks),
+    ])
+    .filter(Boolean);
 }
 
-/** Describes each tank of a draft whose name or capacity was edited after the draft was saved. */
-export function describeTankEdits({ status, tankChanges }, tanks) {
-  if (status !== "Draft") return [];
-  return tankChanges.flatMap((change) => {
-    const { name, capacityM3 } = tanks.find((tank) => tank.id === change.tankId);
-    if (name === change.name && capacityM3 === change.capacityM3) return [];
-    return `${change.name} is now registered as ${name}, capacity ${formatVolume(capacityM3)}.`;
-  });
+function describeRetainedDifference(change, balanceM3) {
+  const { afterM3 } = calculateContents({ ...change, balanceM3 });
+  if (!change.printsRetained || afterM3 === change.afterM3) return null;
+  const currentText =
+    afterM3 === null ? "has no sounding before it" : `gives ${formatVolume(afterM3)}`;
+  return `The entry says ${formatVolume(change.afterM3)} retained in ${change.name}, but the tank's history now ${currentText}.`;
+}
+
+function describeTankEdit(change, tanks) {
+  const { name, capacityM3, ioppSection } = tanks.find((tank) => tank.id === change.tankId);
+  if (ioppSection !== change.ioppSection) {
+    return `The IOPP section of ${name} has changed, so this may be the wrong code.`;
+  }
+  if (name === change.name && capacityM3 === change.capacityM3) return null;
+  return `${change.name} is now registered as ${name}, capacity ${formatVolume(capacityM3)}.`;
 }

@@ -5,7 +5,7 @@ import { getToday, getWallTime } from "@/src/lib/timeZones";
 import { findWarnings } from "@/src/orb/checks";
 import { listOpenFollowUps } from "@/src/orb/checks/equipment";
 import { getInventoryDueDay } from "@/src/orb/checks/inventory";
-import { describeDifferences, describeTankEdits } from "@/src/orb/checks/recheck";
+import { describeDifferences } from "@/src/orb/checks/recheck";
 import { getBookTimeZone, orbSettingsSchema } from "@/src/orb/settingsSchema";
 import { buildOrbReport } from "@/src/reports/buildOrbReport";
 
@@ -50,28 +50,36 @@ export function createOrbBookService({ database, clock, createId }) {
     });
   }
 
+  /** Runs `sql`, which selects what describeDifferences needs, and adds each entry's `differences`. */
+  function selectRecheckedEntries(vesselId, sql, parameters) {
+    return database.runExclusive(async (reader) => {
+      const tanks = await reader.selectRows("SELECT * FROM tanks WHERE vesselId = ?", [vesselId]);
+      const entries = await selectEntries(reader, sql, parameters);
+      return entries.map((entry) => ({ ...entry, differences: describeDifferences(entry, tanks) }));
+    });
+  }
+
   /** Returns a page of summaries, latest first. */
-  async function listEntries(vesselId, { limit, offset }) {
-    const entries = await selectEntries(
-      database,
+  function listEntries(vesselId, { limit, offset }) {
+    return selectRecheckedEntries(
+      vesselId,
       `SELECT id, date, code, operation, summary, status, tankChanges, ${CURRENT_BALANCES_COLUMN}
        FROM orbEntries WHERE vesselId = ?
        ORDER BY date DESC, bookedAt DESC, rowid DESC LIMIT ? OFFSET ?`,
       [vesselId, limit, offset],
     );
-    return entries.map((entry) => ({ ...entry, differences: describeDifferences(entry) }));
   }
 
   /** Builds the PDF report of the entries from `startDay` to `endDay`, in book order. */
   async function getReport(vesselId, { startDay, endDay }) {
     const vessel = await database.selectRow("SELECT * FROM vessels WHERE id = ?", [vesselId]);
-    const entries = await selectEntries(
-      database,
-      `SELECT items, status FROM orbEntries WHERE vesselId = ? AND date BETWEEN ? AND ?
-       ORDER BY bookedAt, rowid`,
+    requireRecord(vessel, "vessels", vesselId);
+    const entries = await selectRecheckedEntries(
+      vesselId,
+      `SELECT items, status, tankChanges, ${CURRENT_BALANCES_COLUMN}
+       FROM orbEntries WHERE vesselId = ? AND date BETWEEN ? AND ? ORDER BY bookedAt, rowid`,
       [vesselId, startDay, endDay],
     );
-    requireRecord(vessel, "vessels", vesselId);
     return buildOrbReport({ vessel, entries, startDay, endDay, today: getToday(clock) });
   }
 
@@ -89,7 +97,7 @@ export function createOrbBookService({ database, clock, createId }) {
       return {
         ...entry,
         warnings: findWarnings(entry, { ...context, tanks }),
-        differences: [...describeDifferences(entry), ...describeTankEdits(entry, tanks)],
+        differences: describeDifferences(entry, tanks),
         nextDraftId: await selectNextDraftId(reader, vesselId),
       };
     });

@@ -156,6 +156,19 @@ describe("rechecking", () => {
     ]);
   });
 
+  it.each([
+    [{ name: "Renamed" }, /is now registered as Renamed/],
+    [{ ioppSection: "3.3" }, /may be the wrong code/],
+  ])("marks a listed draft when its tank changes to %o", async (changes, expectedPattern) => {
+    const { workspace, tank, tanks, orbBook } = await createDraft();
+
+    await tanks.updateTank(tank.tankId, { ...(await tanks.getTank(tank.tankId)), ...changes });
+
+    expect(await orbBook.listEntries(workspace.vesselId, PAGE)).toMatchObject([
+      { differences: [expect.stringMatching(expectedPattern)] },
+    ]);
+  });
+
   it("keeps the printed tank name of a transcribed entry when the tank is renamed", async () => {
     const { tank, entry, tanks, orbEntries, orbBook } = await createDraft();
     await orbEntries.markTranscribed(entry.id);

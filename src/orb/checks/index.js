@@ -4,7 +4,13 @@ import { OPERATIONS } from "../operations";
 import { formatInterval } from "../wording";
 import { checkDischarge, checkPairedEntry } from "./equipment";
 import { checkInventory } from "./inventory";
-import { checkDecrease, checkRange, checkRate, checkSoundingTime } from "./quantities";
+import {
+  checkDecrease,
+  checkImbalance,
+  checkRange,
+  checkRate,
+  checkSoundingTime,
+} from "./quantities";
 
 /**
  * Returns the `{ checkId, title, message }` warnings for `entry`. Saving it needs the user's
@@ -17,7 +23,10 @@ export function findWarnings(entry, context) {
     checkRate(entry, settings),
     ...entry.tankChanges.flatMap((change) => {
       const tank = tanks.find(({ id }) => id === change.tankId);
-      return [checkDecrease(change, tank), checkSoundingTime(change, tank, entry)];
+      return [
+        checkDecrease(change, tank) ?? checkImbalance(change),
+        checkSoundingTime(change, tank, entry),
+      ];
     }),
     checkDischarge(entry, stateEntries),
     checkOverlap(entry, concurrentEntries),

@@ -68,10 +68,7 @@ export function checkRate({ operation, input, startedAt, stoppedAt }, settings) 
  */
 export function checkDecrease(change, { ioppSection, bookM3 }) {
   if (!ioppSection) return null;
-  const toleranceM3 = Math.max(
-    MIN_TOLERANCE_M3,
-    roundQuantity(change.capacityM3 * TOLERANCE_FRACTION),
-  );
+  const toleranceM3 = getToleranceM3(change);
   const decrease = [
     { expectedM3: bookM3, actualM3: change.beforeM3, basisText: "its previous entry left" },
     { expectedM3: change.balanceM3, actualM3: change.beforeM3, basisText: "its balance was" },
@@ -92,6 +89,31 @@ export function checkDecrease(change, { ioppSection, bookM3 }) {
   };
 }
 
+/**
+ * A sounded retained content replaces the calculated one, so checkRange cannot see a wrong quantity.
+ * This compares the quantity with the sounding before it or, without one, with the tank's limits.
+ */
+export function checkImbalance(change) {
+  const { name, capacityM3, deltaM3, soundedBeforeM3, soundedAfterM3 } = change;
+  if (deltaM3 === 0 || soundedAfterM3 === null) return null;
+  const impliedBeforeM3 = soundedAfterM3 - deltaM3;
+  const excessM3 = Math.max(
+    (soundedBeforeM3 ?? 0) - impliedBeforeM3,
+    impliedBeforeM3 - (soundedBeforeM3 ?? capacityM3),
+  );
+  if (roundQuantity(excessM3) <= getToleranceM3(change)) return null;
+
+  const limitText =
+    soundedBeforeM3 === null
+      ? `it holds 0 to ${formatVolume(capacityM3)}`
+      : `it was sounded at ${formatVolume(soundedBeforeM3)}`;
+  return {
+    checkId: "transferImbalance",
+    title: "The quantity does not match the sounding.",
+    message: `${name} would have held ${formatVolume(impliedBeforeM3)} before, but ${limitText}.`,
+  };
+}
+
 /** A sounding taken after the start already includes part of the quantity. */
 export function checkSoundingTime(change, { soundedAt }, { startedAt, input }) {
   const isCalculated = change.soundedBeforeM3 === null && change.soundedAfterM3 === null;
@@ -102,4 +124,8 @@ export function checkSoundingTime(change, { soundedAt }, { startedAt, input }) {
     title: "Part of the quantity may count twice.",
     message: `${change.name} was sounded at ${formatTime(soundedAt, input)}, while this was running. Enter its content before or after.`,
   };
+}
+
+function getToleranceM3({ capacityM3 }) {
+  return Math.max(MIN_TOLERANCE_M3, roundQuantity(capacityM3 * TOLERANCE_FRACTION));
 }

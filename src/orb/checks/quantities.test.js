@@ -91,6 +91,22 @@ describe("unexplainedDecrease", () => {
   });
 });
 
+describe("transferImbalance, for a 12.4 m³ tank with 3 m³ sounded afterwards", () => {
+  it.each([
+    ["accepts the difference of the two soundings", 5, 2, []],
+    ["warns of more than the difference of the two soundings", 5, 2.2, ["transferImbalance"]],
+    ["accepts a quantity that could have accumulated", null, 9.4, []],
+    ["warns of a quantity that the tank could not have held", null, 20, ["transferImbalance"]],
+  ])("%s", async (_title, beforeM3, quantityM3, expectedIds) => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    const source = { ...tanks.sludge, beforeM3, retainedM3: 3 };
+
+    expect(await listCheckIds(workspace, buildEvaporation(source, quantityM3))).toEqual(
+      expectedIds,
+    );
+  });
+});
+
 it.each([
   ["05 13:00", []],
   ["05 14:00", ["soundedDuringOperation"]],

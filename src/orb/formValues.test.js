@@ -66,6 +66,17 @@ it("lists every operation in exactly one group", () => {
   expect(listedIds.sort()).toEqual(Object.keys(OPERATIONS).sort());
 });
 
+it.each([
+  ["incineration", "sludgeIncineration"],
+  ["sludge collection", "manualSludgeCollection"],
+  ["bilge water discharge", "bilgeDischargeOverboard"],
+  ["12.1", "sludgeDisposalAshore"],
+])("finds the operation for %s", (query, expectedId) => {
+  const operations = searchOperationGroups(query).flatMap((group) => group.operations);
+
+  expect(operations.map(({ id }) => id)).toEqual([expectedId]);
+});
+
 it("pre-fills the tank that the operation used last time", async () => {
   const { tanks, ...workspace } = await createOrbVessel({ sludge: 5, wasteOil: 1 });
   await saveEntry(workspace, buildEvaporation(tanks.wasteOil, 0.1));
@@ -87,6 +98,27 @@ it("pre-fills a repair from the open failure", async () => {
   });
 
   expect(input).toMatchObject(failure);
+});
+
+it("repeats a failure's local time in its repair after a change of time zone", async () => {
+  const workspace = await createOrbVessel();
+  const { adapters, services, vesselId } = workspace;
+  await services.orbBook.saveSettings(vesselId, { timeBasis: "LT" });
+  const failedAt = { day: "2027-03-08", time: "23:20" };
+  await saveEntry(workspace, {
+    operation: "filteringEquipmentFailure",
+    timeBasis: "LT",
+    timeZone: "Asia/Dubai",
+    failedAt,
+    reason: "Cell defective",
+  });
+  adapters.clock.setTimeZone("Asia/Kolkata");
+
+  const { input, ...context } = await services.orbForm.getInitialInput(vesselId, {
+    operation: "filteringEquipmentRestoration",
+  });
+
+  expect(buildFormValues(input, context).failedAt).toEqual(failedAt);
 });
 
 it("does not offer a sounding to the inventory when an operation followed it", async () => {

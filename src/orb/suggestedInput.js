@@ -1,10 +1,13 @@
+import { getInstant, getWallTime } from "@/src/lib/timeZones";
+
 /**
  * The values that a new entry of `operation` starts with. It never suggests a measurement.
  * `previousInput` is from the latest entry of this operation, and `continuedInput` from the entry
  * that it continues; either can be undefined.
  */
-export function suggestInput(operation, { now, tanks, previousInput, continuedInput }) {
-  const input = { operation: operation.id, [operation.timeName]: now };
+export function suggestInput(operation, context) {
+  const { now, timeBasis, timeZone, tanks, previousInput, continuedInput } = context;
+  const input = { operation: operation.id, timeBasis, timeZone, [operation.timeName]: now };
   const usedTankIds = [];
   for (const field of operation.fields) {
     const previousValue = previousInput?.[field.name];
@@ -17,9 +20,8 @@ export function suggestInput(operation, { now, tanks, previousInput, continuedIn
       usedTankIds.push(tankId);
       input[field.name] = { tankId };
     }
-  }
-  if (continuedInput) {
-    for (const name of operation.continues.fieldNames) input[name] = continuedInput[name];
+    if (continuedInput && operation.continues.fieldNames.includes(field.name))
+      input[field.name] = getContinuedValue(field, continuedInput, input);
   }
   return input;
 }
@@ -33,6 +35,13 @@ export function findMissingScope(operation, tanks) {
     (scope) =>
       tanks.filter(scope.includesTank).length < scopes.filter((other) => other === scope).length,
   );
+}
+
+/** A repeated local time must print as it did before, although the ship has since changed zone. */
+function getContinuedValue({ type, name }, continuedInput, { timeBasis, timeZone }) {
+  const value = continuedInput[name];
+  if (type !== "time" || continuedInput.timeBasis !== timeBasis) return value;
+  return getInstant(getWallTime(value, continuedInput.timeZone), timeZone).toISOString();
 }
 
 /** The tank used last time; otherwise the fullest as a source and the first as a destination. */

@@ -23,11 +23,10 @@ export function checkDischarge({ operation, startedAt, stoppedAt }, stateEntries
   }
 
   const earlierEntries = stateEntries.filter((entry) => isBeforeStop(entry.occurredAt));
-  const failure = findLatestEntry(earlierEntries, FAILURE_OPERATIONS);
   const valveEntry = findLatestEntry(earlierEntries, VALVE_OPERATIONS);
-  const hasFailed =
-    (failure && !failure.input.restoredAt) ||
-    stateEntries.some(({ input }) => input.restoredAt > startedAt && isBeforeStop(input.failedAt));
+  const hasFailed = listFailures(stateEntries).some(
+    ({ failedAt, restoredAt }) => isBeforeStop(failedAt) && (!restoredAt || restoredAt > startedAt),
+  );
   const isSealed =
     valveEntry && (valveEntry.operation === "valveSealing" || valveEntry.occurredAt > startedAt);
   if (!hasFailed && !isSealed) return null;
@@ -62,6 +61,18 @@ export function listOpenFollowUps(stateEntries) {
     .map((operations) => findLatestEntry(stateEntries, operations))
     .map((entry) => entry && checkPairedEntry(entry, stateEntries))
     .filter(Boolean);
+}
+
+/** Returns `{ failedAt, restoredAt }` for each failure. The entry after an open one continues it. */
+function listFailures(stateEntries) {
+  const failures = [];
+  for (const { operation, input } of stateEntries) {
+    if (!FAILURE_OPERATIONS.includes(operation)) continue;
+    const lastFailure = failures.at(-1);
+    if (lastFailure && !lastFailure.restoredAt) lastFailure.restoredAt = input.restoredAt;
+    else failures.push({ failedAt: input.failedAt, restoredAt: input.restoredAt });
+  }
+  return failures;
 }
 
 function findFollowUp({ operation, input, date, occurredAt }, stateEntries) {

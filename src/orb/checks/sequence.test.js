@@ -66,6 +66,10 @@ describe("dischargeDuringFailure, for a discharge from 13:00 to 16:00 on 5 March
     ["a repaired failure", [buildFailure("04 08:00"), buildRepair("05 13:00")]],
     ["a failure that ended the discharge", [buildFailure("05 16:00")]],
     [
+      "a later failure whose repair repeats an earlier time",
+      [buildFailure("05 16:00"), buildRepair("06 14:00")],
+    ],
+    [
       "an unsealed valve",
       [buildValveEntry("valveSealing", "04 08:00"), buildValveEntry("valveUnsealing", "05 12:00")],
     ],

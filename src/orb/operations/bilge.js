@@ -18,6 +18,7 @@ const SOURCE = defineSource(BILGE_TANKS);
 
 export const bilgeWellsToHoldingTank = definePumping({
   title: "Bilge wells to holding tank",
+  keywords: "water transfer",
   methodItemNumber: "15.3",
   fields: [defineDestination(BILGE_TANKS), QUANTITY],
   describeMethod: describeDestination,
@@ -25,6 +26,7 @@ export const bilgeWellsToHoldingTank = definePumping({
 
 export const bilgeTankTransfer = definePumping({
   title: "Bilge tank transfer",
+  keywords: "water",
   methodItemNumber: "15.3",
   fields: [SOURCE, defineDestination(BILGE_TANKS), QUANTITY],
   describeMethod: describeDestination,
@@ -46,6 +48,7 @@ export const bilgeToSludgeTank = definePumping({
 
 export const bilgeDischargeOverboard = definePumping({
   title: "Bilge water overboard",
+  keywords: "discharge OWS 15 ppm",
   methodItemNumber: "15.1",
   equipment: "separator",
   fields: [
@@ -63,6 +66,7 @@ export const bilgeDischargeOverboard = definePumping({
 
 export const bilgeDisposalAshore = definePumping({
   title: "Bilge water ashore",
+  keywords: "disposal reception facility barge truck",
   methodItemNumber: "15.2",
   fields: [SOURCE, QUANTITY, RECEIVER, PORT],
   describeMethod: ({ receiverName, port }) => [`To ${receiverName} during port stay (${port})`],

@@ -80,6 +80,7 @@ export const manualModeRestoration = {
 
 export const filteringEquipmentFailure = {
   title: "15 ppm equipment failed",
+  keywords: "failure separator OWS",
   code: "F",
   itemNumbers: "19 to 21",
   timeName: "failedAt",
@@ -98,6 +99,7 @@ export const filteringEquipmentFailure = {
 
 export const filteringEquipmentRestoration = {
   title: "15 ppm equipment repaired",
+  keywords: "separator OWS",
   code: "F",
   itemNumbers: "19 to 21",
   timeName: "restoredAt",
@@ -129,6 +131,7 @@ export const valveUnsealing = {
 
 export const equipmentTest = {
   title: "Equipment test",
+  keywords: "15 ppm alarm separator OWS",
   code: "I",
   fields: [
     defineTime("completedAt", "Test"),

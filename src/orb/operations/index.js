@@ -10,6 +10,7 @@ import * as sludge from "./sludge";
 /**
  * The operations by id. Each has:
  *   title, code, itemNumbers?   how the list names it
+ *   keywords?                   other words that the search matches
  *   fields                      its form, see ../fields.js
  *   timeName                    the time field that dates the entry and orders its tank events
  *   buildBlocks(facts)          its coded blocks; `facts` is the input with each tank resolved
@@ -97,7 +98,9 @@ export function searchOperationGroups(query) {
       .map((id) => OPERATIONS[id])
       .filter((operation) => {
         const searchText = normalizeSearchText(
-          [operation.title, describeCode(operation), operation.equipment].join(" "),
+          [operation.title, describeCode(operation), operation.equipment, operation.keywords].join(
+            " ",
+          ),
         );
         return terms.every((term) => searchText.includes(term));
       }),

@@ -18,6 +18,7 @@ const RUNNING_TIME = { type: "duration", name: "durationMinutes", label: "Runnin
 
 export const manualSludgeCollection = {
   title: "Sludge collected by hand",
+  keywords: "manual collection",
   code: "C",
   itemNumbers: "11.1 to 11.4",
   fields: [
@@ -44,6 +45,7 @@ export const manualSludgeCollection = {
 
 export const sludgeDisposalAshore = defineDisposal({
   title: "Sludge disposal ashore",
+  keywords: "reception facility barge truck",
   itemNumbers: "12.1",
   fields: [QUANTITY, RECEIVER, PORT],
   describeMethod: ({ receiverName, port }) => [`to ${receiverName} during port stay (${port})`],
@@ -67,16 +69,19 @@ export const sludgeWaterDrain = defineDisposal({
 
 export const sludgeIncineration = defineBurning("incinerator", {
   title: "Sludge incinerated",
+  keywords: "incineration burning",
   itemNumbers: "12.3",
 });
 
 export const sludgeBoilerBurning = defineBurning("boiler", {
   title: "Sludge burned in boiler",
+  keywords: "burning",
   itemNumbers: "12.4",
 });
 
 export const sludgeWaterEvaporation = defineDisposal({
   title: "Water evaporated",
+  keywords: "sludge evaporation",
   itemNumbers: "12.4",
   fields: [QUANTITY],
   subject: "water evaporated",
@@ -85,6 +90,7 @@ export const sludgeWaterEvaporation = defineDisposal({
 
 export const sludgeFuelRegeneration = defineDisposal({
   title: "Fuel regenerated from sludge",
+  keywords: "regeneration",
   itemNumbers: "12.4",
   fields: [
     QUANTITY,

@@ -35,16 +35,14 @@ export function createOrbFormService({ database, clock }) {
       operation.continues &&
       (await selectLatestEntry(reader, vesselId, operation.continues.operation));
     const isAlreadyContinued = previousEntry?.occurredAt > continuedEntry?.occurredAt;
-    const input = {
-      ...suggestInput(operation, {
-        now,
-        tanks,
-        previousInput: previousEntry?.input,
-        continuedInput: isAlreadyContinued ? undefined : continuedEntry?.input,
-      }),
+    const input = suggestInput(operation, {
+      now,
       timeBasis: settings.timeBasis,
       timeZone: getBookTimeZone(settings, clock.getTimeZone()),
-    };
+      tanks,
+      previousInput: previousEntry?.input,
+      continuedInput: isAlreadyContinued ? undefined : continuedEntry?.input,
+    });
     return { input, tanks };
   }
 

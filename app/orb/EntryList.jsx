@@ -12,7 +12,7 @@ import { OPERATIONS } from "@/src/orb/operations";
 import CodeTile from "./CodeTile";
 import { useEntryActions } from "./useEntryActions";
 
-/** The entries by date, latest first. */
+/** The entries by date, latest first. Without `onAdd` it has no empty state. */
 export default function EntryList({ entriesQuery, header, onAdd }) {
   const navigation = useNavigation();
   const { openEntryActions } = useEntryActions();
@@ -46,12 +46,14 @@ export default function EntryList({ entriesQuery, header, onAdd }) {
           sections={buildDaySections(entries)}
           renderRow={renderEntry}
           emptyState={
-            <EmptyState
-              icon="book-outline"
-              title="No entries yet"
-              message="Draft an entry here, check it, then copy it into the Oil Record Book."
-              action={{ label: "Draft an entry", onPress: onAdd }}
-            />
+            onAdd ? (
+              <EmptyState
+                icon="book-outline"
+                title="No entries yet"
+                message="Draft an entry here, check it, then copy it into the Oil Record Book."
+                action={{ label: "Draft an entry", onPress: onAdd }}
+              />
+            ) : null
           }
           onEndReached={entriesQuery.loadNextPage}
         />

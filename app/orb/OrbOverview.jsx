@@ -4,6 +4,7 @@ import GroupCaption from "@/src/components/GroupCaption";
 import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
 import StatusChip from "@/src/components/StatusChip";
+import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { formatDay } from "@/src/lib/dates";
 import { formatQuantity } from "@/src/lib/numbers";
 import { formatCount, joinDetails } from "@/src/lib/text";
@@ -17,6 +18,7 @@ import WarningList from "./WarningList";
 export default function OrbOverview({ overview }) {
   const { ioppTanks, inventory, followUps, draftCount, nextDraftId, settings } = overview;
   const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
   const getWarningAction = useWarningAction();
   return (
     <>
@@ -52,6 +54,14 @@ export default function OrbOverview({ overview }) {
                 onPress={() => navigation.navigate("TankDetail", { tankId: tank.id })}
               />
             ))}
+            {overview.firstEntryDay ? null : (
+              <ListRow
+                icon="add"
+                title="Add another IOPP tank"
+                subtitle="Every tank in Supplement 3.1 and 3.3"
+                onPress={guardWrite(() => navigation.navigate("TankForm", { content: "sludge" }))}
+              />
+            )}
           </RowGroup>
         </>
       ) : null}

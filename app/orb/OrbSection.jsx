@@ -61,7 +61,7 @@ function VesselOrbSection({ tabProps, vesselId, isUnlocked }) {
           <EntryList
             entriesQuery={entriesQuery}
             header={<OrbOverview overview={overview} />}
-            onAdd={addAction.onPress}
+            onAdd={overview.ioppTanks.length > 0 ? addAction.onPress : null}
           />
         )}
       </QueryContent>

@@ -2,8 +2,8 @@ import { useWatch } from "react-hook-form";
 
 import Banner from "@/src/components/Banner";
 import CheckField from "@/src/components/fields/CheckField";
+import FieldRow from "@/src/components/fields/FieldRow";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
-import SectionHeading from "@/src/components/SectionHeading";
 import { useTanksBefore } from "@/src/hooks/useOrb";
 import { createTimeSchema } from "@/src/orb/entrySchema";
 import { MISSED_ENTRY_FIELDS, OFFICER_FIELDS } from "@/src/orb/fields";
@@ -42,13 +42,12 @@ export default function EntryFields({ form, operation, vesselId, entryId, initia
         .map((field) => (
           <TankContentFields key={field.name} {...fieldProps} field={field} />
         ))}
-      <SectionHeading title="Signature" />
-      {OFFICER_FIELDS.map(renderField)}
+      <FieldRow>{OFFICER_FIELDS.map(renderField)}</FieldRow>
       <CheckField
         control={form.control}
         name="isMissed"
         label="This is a missed entry"
-        hint="The book already has later entries. A code I line explains the late record."
+        hint="The book already has later entries."
       />
       {MISSED_ENTRY_FIELDS.map(renderField)}
     </>

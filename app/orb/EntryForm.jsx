@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
 import Button from "@/src/components/Button";
@@ -14,6 +14,8 @@ import EntryFields from "./EntryFields";
 import EntryReview from "./EntryReview";
 import StepBar, { describeStep } from "./StepBar";
 
+const MemoizedEntryFields = memo(EntryFields);
+
 /** The details step and the review step of a new draft, or of the draft `entryId`. */
 export default function EntryForm({ defaultValues, ...fieldProps }) {
   const { vesselId, entryId, operation } = fieldProps;
@@ -23,6 +25,12 @@ export default function EntryForm({ defaultValues, ...fieldProps }) {
   const [preview, setPreview] = useState(null);
   const closeReview = useCallback(() => setPreview(null), []);
   const form = useRecordForm({ schema: entrySchema, defaultValues, onSubmit: openReview });
+  // `form` changes with its dirty state, which would render every field on the first keystroke.
+  const { control, getValues, setValue, clearErrors } = form;
+  const formMethods = useMemo(
+    () => ({ control, getValues, setValue, clearErrors }),
+    [control, getValues, setValue, clearErrors],
+  );
 
   async function openReview(input) {
     setPreview(await previewEntry(vesselId, input, entryId));
@@ -34,11 +42,20 @@ export default function EntryForm({ defaultValues, ...fieldProps }) {
       await form.submitForm();
     } catch (error) {
       if (!(error instanceof InvalidEntryError)) throw error;
-      Object.entries(error.fieldErrors).forEach(([name, message], index) =>
-        form.setError(name, { message }, { shouldFocus: index === 0 }),
-      );
-      showToast("Check the fields marked in red.", { tone: "danger" });
+      showEntryErrors(error.fieldErrors);
     }
+  }
+
+  /** These errors span fields, so a change to any field clears them until the next review. */
+  function showEntryErrors(fieldErrors) {
+    Object.entries(fieldErrors).forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
+    const subscription = form.watch(() => {
+      subscription.unsubscribe();
+      clearErrors(Object.keys(fieldErrors));
+    });
+    showToast("Check the fields marked in red.", { tone: "danger" });
   }
 
   async function saveDraft(options) {
@@ -73,7 +90,7 @@ export default function EntryForm({ defaultValues, ...fieldProps }) {
       toolbar={<StepBar step="Details" />}
       footer={<Button label="Review entry" onPress={submitDetails} />}
     >
-      <EntryFields {...fieldProps} form={form} />
+      <MemoizedEntryFields {...fieldProps} form={formMethods} />
     </FormScreen>
   );
 }

@@ -29,9 +29,9 @@ const headerSchema = z.object({
 });
 
 const SCHEMA_FACTORIES = {
-  text: ({ isOptional, isMultiline }) =>
+  text: ({ isOptional, isMultiline, requiredMessage = "The entry needs this." }) =>
     createTextSchema({
-      requiredMessage: isOptional ? undefined : "The entry needs this.",
+      requiredMessage: isOptional ? undefined : requiredMessage,
       maxLength: isMultiline ? LONG_TEXT_MAX_LENGTH : undefined,
     }),
   number: createNumberSchema,

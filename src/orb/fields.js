@@ -63,8 +63,15 @@ export const SLOP_TANK = defineText("slopTankName", "Slop tank", {
 });
 
 export const OFFICER_FIELDS = [
-  defineText("officerName", "Officer in charge", { autoCapitalize: "words" }),
-  defineText("officerRank", "Rank", { autoCapitalize: "words", isLast: true }),
+  defineText("officerName", "Officer in charge", {
+    autoCapitalize: "words",
+    requiredMessage: "Enter the name of the officer who signs.",
+  }),
+  defineText("officerRank", "Rank", {
+    autoCapitalize: "words",
+    requiredMessage: "Enter the officer's rank.",
+    isLast: true,
+  }),
 ];
 
 export const MISSED_ENTRY_FIELDS = [

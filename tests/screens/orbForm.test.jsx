@@ -64,8 +64,27 @@ it("pre-fills the balance at the time that is typed", async () => {
   await startOrbEntry("Water evaporated");
 
   await fillFields({ "Completion time": "0830", Quantity: "0.2" });
+  await pressButton(/Enter soundings instead/);
 
   expect(screen.getByLabelText("Sludge Tank 21P retained")).toHaveProp("placeholder", "4.80");
+});
+
+it("asks only for the contents of the tank that has no sounding", async () => {
+  await openForm("Sludge transfer", { sludge: 5 });
+
+  expect(screen.getByLabelText("Waste Oil Tank 22S before")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Sludge Tank 21P before")).toBeNull();
+});
+
+it("clears the error of one field when another field corrects it", async () => {
+  await openForm("Water evaporated");
+  await fillFields({ Quantity: "0.2" });
+  await pressButton("Review entry");
+  expect(screen.getByText(/Enter its content before or after/)).toBeOnTheScreen();
+
+  await fillFields({ "Sludge Tank 21P before": "5" });
+
+  expect(screen.queryByText(/Enter its content before or after/)).toBeNull();
 });
 
 it("shows a future time as an error under its field until it is corrected", async () => {

@@ -77,7 +77,7 @@ function BunkerTankCard({ form, field, tanks, index, onRemove }) {
         aria-label={`${rowLabel} now containing`}
         unit="t"
         tank={tanks.find(({ id }) => id === tankId)}
-        prompt="Sounding after the operation"
+        prompt="Sounding after the operation. It gives tonnes at the density and temperature now in the form."
         onSounding={applySounding}
       />
       {onRemove ? (

@@ -4,7 +4,7 @@ import { useAppStore } from "@/src/contexts/WorkspaceContext";
 import { formatDay } from "@/src/lib/dates";
 import { formatCount, joinDetails } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
-import { formatVolume } from "@/src/orb/wording";
+import { formatTime, formatVolume } from "@/src/orb/wording";
 
 import SoundableField, { setQuantity } from "./SoundableField";
 
@@ -12,10 +12,12 @@ import SoundableField, { setQuantity } from "./SoundableField";
 export default function InventoryFields({ form, field, operation, tanks, occurredAt }) {
   const timeZone = useAppStore((state) => state.timeZone);
   const inventoryDay = occurredAt && getWallTime(occurredAt, timeZone).day;
-  const rows = form.getValues(field.name).map(({ tankId }, index) => {
+  const values = form.getValues();
+  const timeOptions = { ...values, blockDay: values[operation.timeName].day };
+  const rows = values[field.name].map(({ tankId }, index) => {
     const tank = tanks.find(({ id }) => id === tankId);
-    const sounding = tank.soundedAt && getWallTime(tank.soundedAt, timeZone);
-    const soundingTime = sounding && sounding.day === inventoryDay ? sounding.time : null;
+    const isSounded = tank.soundedAt && getWallTime(tank.soundedAt, timeZone).day === inventoryDay;
+    const soundingTime = isSounded ? formatTime(tank.soundedAt, timeOptions) : null;
     return { name: `${field.name}.${index}.retainedM3`, tank, soundingTime };
   });
   const soundedRows = rows.filter((row) => row.soundingTime);
@@ -28,7 +30,7 @@ export default function InventoryFields({ form, field, operation, tanks, occurre
         .map(({ tank }) => tank.soundedAt)
         .sort()
         .at(-1);
-      form.setValue(operation.timeName, getWallTime(lastSoundedAt, form.getValues("timeZone")));
+      form.setValue(operation.timeName, getWallTime(lastSoundedAt, values.timeZone));
     }
     showToast(`Filled in ${soundedRows.length} of ${formatCount(rows.length, "tank")}.`);
   }

@@ -10,12 +10,7 @@ export default function TimeField({ form, field: { name, label, hint } }) {
   const { field: timeField } = useController({ control, name: `${name}.time` });
   return (
     <FieldRow>
-      <DateField
-        control={control}
-        name={`${name}.day`}
-        label={`${label} date`}
-        onSelect={() => form.clearErrors(`${name}.time`)}
-      />
+      <DateField control={control} name={`${name}.day`} label={`${label} date`} />
       <NumberField
         control={control}
         name={`${name}.time`}

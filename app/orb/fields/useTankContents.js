@@ -14,7 +14,7 @@ export function useTankContents({ control }, { name, sign, quantityName }, tanks
     soundedBeforeM3: parseVolume(value.beforeM3),
     soundedAfterM3: parseVolume(value.retainedM3),
   });
-  return { tank, ...contents };
+  return { tank, hasText: Boolean(value.beforeM3 || value.retainedM3), ...contents };
 }
 
 function parseVolume(text) {

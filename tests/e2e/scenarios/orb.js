@@ -1,4 +1,4 @@
-import { fillFields, openTab, pressButton, pressOption } from "../pageActions";
+import { fillFields, openTab, pressButton, pressControl, pressOption } from "../pageActions";
 
 const HOUR_MS = 3_600_000;
 
@@ -83,6 +83,7 @@ export const SCENARIOS = [
         "Start time": "1300",
       });
       await captureScreen("orb-form");
+      await pressButton(page, /Enter soundings instead/);
       await scrollToText(page, /^Retained$/);
       await captureScreen("orb-form-contents");
       await pressButton(page, "Sounding for Bilge Holding Tank 30C retained");
@@ -97,6 +98,26 @@ export const SCENARIOS = [
       await captureScreen("orb-confirmation");
       await pressButton(page, "Save anyway");
       await page.getByText("3 drafts to transcribe").waitFor();
+    },
+  },
+  {
+    name: "ORB corrections",
+    async visitScreens(page, captureScreen) {
+      await openOrb(page);
+      await pressButton(page, "New ORB entry");
+      await pressButton(page, "Sludge transfer");
+      await fillFields(page, { Quantity: "1.5" });
+      await captureScreen("orb-transfer");
+      await fillFields(page, { Quantity: "15" });
+      await pressButton(page, "Review entry");
+      await pressButton(page, "Save as draft");
+      await pressButton(page, "Save anyway");
+      await pressButton(page, /Draft, below 0/);
+      await captureScreen("orb-entry-below-zero");
+      await pressButton(page, /Correct the draft/);
+      await pressControl(page, "checkbox", "This is a missed entry");
+      await scrollToText(page, "Why it was missed");
+      await captureScreen("orb-missed-entry");
     },
   },
   {

@@ -52,10 +52,11 @@ export default function SetupSteps({ counts, tanks }) {
       <SectionHeading title="Set up this vessel" />
       <AppText color="secondaryText">Take these in any order. Each one works on its own.</AppText>
       <RowGroup>
-        {steps.map(({ isDone, chip = DONE_CHIP, ...rowProps }) => (
+        {steps.map(({ isDone, subtitle, chip = DONE_CHIP, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
             {...rowProps}
+            subtitle={isDone ? null : subtitle}
             trailing={isDone ? <StatusChip {...chip} /> : undefined}
           />
         ))}

@@ -30,7 +30,7 @@ export default function BackupMenu() {
           onPress={() => navigation.navigate("Backup")}
         />
         <ListRow
-          icon="refresh-outline"
+          icon="time-outline"
           title="Restore a backup"
           subtitle="Replaces the records on this phone"
           onPress={() => navigation.navigate("Restore", { expectedKind: "backup" })}

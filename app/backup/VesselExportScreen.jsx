@@ -62,7 +62,7 @@ function VesselFileOptions({ vesselId, summary }) {
             {summary.categories.map((category) => (
               <CheckRow
                 key={category.value}
-                title={category.pluralLabel}
+                title={category.label}
                 subtitle={describeCategory(category)}
                 isChecked={!exclusions[category.value]}
                 onChange={(isChecked) =>

@@ -45,10 +45,13 @@ function createConnection(filePath, onStatement) {
   // expo-sqlite opens with foreign keys off, and better-sqlite3 with them on.
   database.pragma("foreign_keys = OFF");
   database.pragma("synchronous = OFF");
+  // expo-sqlite keeps the default page cache of 2 MB, and better-sqlite3 raises it to 16 MB.
+  database.pragma("cache_size = -2000");
 
-  function prepareStatement(sql, parameters = []) {
+  // Like expo-sqlite, it releases the bound values as soon as the statement has run.
+  function executeStatement(methodName, sql, parameters = []) {
     onStatement(sql);
-    return database.prepare(sql).bind(parameters.map(normalizeParameter));
+    return database.prepare(sql)[methodName](parameters.map(normalizeParameter));
   }
 
   return {
@@ -57,11 +60,11 @@ function createConnection(filePath, onStatement) {
       database.exec(sql);
     },
     async runAsync(sql, parameters) {
-      const { changes, lastInsertRowid } = prepareStatement(sql, parameters).run();
+      const { changes, lastInsertRowid } = executeStatement("run", sql, parameters);
       return { changes, lastInsertRowId: lastInsertRowid };
     },
-    getAllAsync: async (sql, parameters) => prepareStatement(sql, parameters).all(),
-    getFirstAsync: async (sql, parameters) => prepareStatement(sql, parameters).get() ?? null,
+    getAllAsync: async (sql, parameters) => executeStatement("all", sql, parameters),
+    getFirstAsync: async (sql, parameters) => executeStatement("get", sql, parameters) ?? null,
     isInTransactionAsync: async () => database.inTransaction,
     async closeAsync() {
       database.close();

@@ -100,6 +100,8 @@ describe("an edited file with a valid checksum", () => {
     `UPDATE tankEvents SET reading = '{"mode":"sounding","trimM":{}}'`,
     "UPDATE calculations SET kind = 'unknown'",
     "UPDATE calculations SET inputs = 'null'",
+    "UPDATE calculations SET inputs = json_set(inputs, '$.title', 5)",
+    "UPDATE calculations SET kind = 'bunker', inputs = '{}'",
     "UPDATE soundingRounds SET draft = '{}', savedAt = NULL",
     "UPDATE soundingRounds SET draft = ' null', savedAt = NULL",
     "UPDATE bunkerSurveys SET inputs = json_remove(inputs, '$.setup')",

@@ -1,10 +1,6 @@
 import { z } from "zod";
 
-import { getCalculator } from "@/src/calculators";
-import { getTool } from "@/src/calculators/tools";
-import { READING_MODES } from "@/src/calibration/tankReading";
-import { VCF_METHODS } from "@/src/lib/vcfMethods";
-
+import { calculationSchema } from "./calculations";
 import { orbEntrySchema } from "./orbEntries";
 import { soundingTableSchema } from "./soundingTables";
 import { bunkerSurveySchema, soundingRoundSchema } from "./surveys";
@@ -20,19 +16,6 @@ const SETTING_SCHEMAS = new Map([
   ["lastBackup", z.object({ createdAt: instantSchema, includesDocuments: z.boolean() })],
   ["recentToolIds", idsSchema],
 ]);
-
-const BUNKER_FIELDS = [
-  { name: "mode", options: READING_MODES },
-  { name: "vcfMethod", options: VCF_METHODS },
-];
-
-const calculationSchema = z
-  .object({
-    kind: z.string().refine(getTool),
-    inputs: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
-    outputs: z.looseObject({}),
-  })
-  .refine(hasKnownOptions);
 
 /**
  * The rules for a whole row, by table name, with its JSON columns parsed. They state what the screens
@@ -51,11 +34,4 @@ export const ROW_SCHEMAS = {
 
 function isValidSetting({ name, value }) {
   return SETTING_SCHEMAS.get(name)?.nullable().safeParse(value).success ?? true;
-}
-
-function hasKnownOptions({ kind, inputs }) {
-  const fields = getCalculator(kind)?.fields ?? BUNKER_FIELDS;
-  return fields
-    .filter(({ name, options }) => options && name in inputs)
-    .every(({ name, options }) => options.some((option) => option.value === inputs[name]));
 }

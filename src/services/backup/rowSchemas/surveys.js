@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { TANK_CONTENTS } from "@/src/lib/tankContents";
-import { VCF_METHODS } from "@/src/lib/vcfMethods";
 import { MASS_BASES } from "@/src/surveys/surveyInputs";
 
 import {
@@ -12,11 +11,11 @@ import {
   readingModeSchema,
   readingSchema,
   timeZoneSchema,
+  vcfMethodSchema,
 } from "./values";
 
 const optionalTextSchema = z.string().nullish();
 const massBasisSchema = createOptionSchema(MASS_BASES);
-const vcfMethodSchema = createOptionSchema(VCF_METHODS);
 const trimAndHeelShape = buildShape(["trimM", "heelDeg"], z.string());
 
 const roundReadingSchema = z.object({

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/src/contexts/ThemeContext";
+import { NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { getToneColors, RADIUS, SPACING } from "@/src/theme";
 
 import AppText from "./AppText";
@@ -31,7 +32,12 @@ export default function Banner({
       <AppText variant="secondary" color="primaryText" style={styles.text}>
         {title ? <AppText variant="label" color="primaryText">{`${title} `}</AppText> : null}
         {message}
-        {action ? <AppText variant="label" color="accent">{` ${action.label}`}</AppText> : null}
+        {action ? (
+          <AppText
+            variant="label"
+            color="accent"
+          >{` ${action.label.replaceAll(" ", NO_BREAK_SPACE)}`}</AppText>
+        ) : null}
       </AppText>
     </>
   );

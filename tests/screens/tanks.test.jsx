@@ -96,3 +96,16 @@ it("filters the list by content group", async () => {
   expect(screen.getByText("Sump")).toBeOnTheScreen();
   expect(screen.queryByText("No.1 FO Tank")).toBeNull();
 });
+
+it("offers no retry for a tank that was deleted", async () => {
+  const workspace = await createTestVessel();
+  const tank = await createTestTank(workspace);
+  await renderApp(workspace);
+  await pressButton("Tanks");
+  await workspace.services.tanks.deleteTank(tank.id);
+
+  await pressButton("No.1 FO Tank");
+
+  expect(screen.getByText("Could not load this")).toBeOnTheScreen();
+  expect(screen.queryByText("Try again")).toBeNull();
+});

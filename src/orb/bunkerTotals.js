@@ -22,7 +22,8 @@ export function getObservedDensityTPerM3({ density15TPerM3, temperatureC }, scop
 /** Returns a row's `gauging` for a sounded volume. `values` holds the density and the temperature. */
 export function convertSoundingToGauging(volumeM3, values, scope) {
   const densityTPerM3 = getObservedDensityTPerM3(values, scope);
-  if (densityTPerM3 !== null) return { volumeM3, totalT: roundQuantity(volumeM3 * densityTPerM3) };
+  if (densityTPerM3 !== null)
+    return { volumeM3, totalT: roundQuantity(volumeM3 * densityTPerM3), usesEntryDensity: true };
   throw new UserFacingError(
     `No VCF for density15TPerM3 ${values.density15TPerM3} at temperatureC ${values.temperatureC}`,
     {

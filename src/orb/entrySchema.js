@@ -64,7 +64,11 @@ const SCHEMA_FACTORIES = {
       quantityT: createQuantitySchema({ ...MASS_RANGE, min: 0.001 }),
       totalT: createQuantitySchema(MASS_RANGE),
       gauging: z
-        .object({ totalT: z.number(), volumeM3: z.number().min(0) })
+        .object({
+          totalT: z.number(),
+          volumeM3: z.number().min(0),
+          usesEntryDensity: z.boolean().optional(),
+        })
         .nullable()
         .default(null),
     }),

@@ -124,20 +124,35 @@ it("gives an inventory the time of its soundings when they cover every tank", as
   expect(screen.getByLabelText("Inventory time")).toHaveDisplayValue("08:05");
 });
 
-it("sets a bunker tank's balance to the volume that was sounded for its total", async () => {
-  const workspace = await createOrbVessel();
-  await saveEntry(workspace, buildBunkering(workspace.tanks));
-  await openOrb(workspace);
-  await longPressButton("Fuel bunkering");
-  await pressButton("Edit draft");
+describe("a bunker tank's total that is sounded at 320 m³", () => {
+  async function soundBunkerTank() {
+    const workspace = await createOrbVessel();
+    await saveEntry(workspace, buildBunkering(workspace.tanks));
+    await openOrb(workspace);
+    await longPressButton("Fuel bunkering");
+    await pressButton("Edit draft");
+    await pressButton("Sounding for Tank 2 now containing");
+    await fillFields({ Sounding: "50" });
+    await pressButton(/^Use 320\.000/);
+    return workspace;
+  }
 
-  await pressButton("Sounding for Tank 2 now containing");
-  await fillFields({ Sounding: "50" });
-  await pressButton(/^Use 320\.000/);
-  expect(screen.getByLabelText("Tank 2 now containing")).toHaveDisplayValue("316.80");
-  await saveOrbDraft();
+  it("sets the balance to that volume", async () => {
+    const workspace = await soundBunkerTank();
 
-  expect(await getBalanceM3(workspace, workspace.tanks.fuel1S)).toBe(320);
+    await saveOrbDraft();
+
+    expect(await getBalanceM3(workspace, workspace.tanks.fuel1S)).toBe(320);
+  });
+
+  it("follows a corrected density, unlike a typed total", async () => {
+    await soundBunkerTank();
+
+    await fillFields({ "Density at 15 °C": "0.9511" });
+
+    expect(screen.getByLabelText("Tank 2 now containing")).toHaveDisplayValue("304.00");
+    expect(screen.getByLabelText("Tank 1 now containing")).toHaveDisplayValue("362.50");
+  });
 });
 
 it("turns an out-of-order operation into a missed entry", async () => {

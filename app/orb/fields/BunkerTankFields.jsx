@@ -5,7 +5,9 @@ import Card from "@/src/components/Card";
 import NumberField from "@/src/components/fields/NumberField";
 import SelectField from "@/src/components/fields/SelectField";
 import TextButton from "@/src/components/TextButton";
-import { convertSoundingToGauging } from "@/src/orb/bunkerTotals";
+import { useChangeEffect } from "@/src/hooks/useChangeEffect";
+import { parseDecimal } from "@/src/lib/numbers";
+import { convertSoundingToGauging, getObservedDensityTPerM3 } from "@/src/orb/bunkerTotals";
 import { formatBunkerRow } from "@/src/orb/formValues";
 
 import SoundableField, { setQuantity } from "./SoundableField";
@@ -54,6 +56,14 @@ function BunkerTankCard({ form, field, tanks, index, onRemove }) {
     setQuantity(form, `${path}.totalT`, gauging.totalT);
   }
 
+  // A total that was sounded here follows the density and temperature, until it is typed over.
+  useChangeEffect(useWatch({ control, name: ["density15TPerM3", "temperatureC"] }), () => {
+    const { gauging, totalT } = form.getValues(path);
+    const isSounded = gauging?.usesEntryDensity && parseDecimal(totalT) === gauging.totalT;
+    if (isSounded && getObservedDensityTPerM3(form.getValues(), field.scope) !== null)
+      applySounding(gauging.volumeM3);
+  });
+
   return (
     <Card>
       <SelectField
@@ -77,7 +87,7 @@ function BunkerTankCard({ form, field, tanks, index, onRemove }) {
         aria-label={`${rowLabel} now containing`}
         unit="t"
         tank={tanks.find(({ id }) => id === tankId)}
-        prompt="Sounding after the operation. It gives tonnes at the density and temperature now in the form."
+        prompt="Sounding after the operation"
         onSounding={applySounding}
       />
       {onRemove ? (

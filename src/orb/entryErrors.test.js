@@ -17,7 +17,7 @@ const INVALID_INPUTS = [
   [
     "a missing officer",
     ({ sludge }) => ({ ...buildEvaporation(sludge, 1), officerName: " " }),
-    "officerName: The entry needs this.",
+    "officerName: Enter the name of the officer who signs.",
   ],
   ["a blank quantity", ({ sludge }) => buildEvaporation(sludge, ""), "Enter the quantity."],
   ["a quantity of 0", ({ sludge }) => buildEvaporation(sludge, 0), "Enter 0.001 to"],

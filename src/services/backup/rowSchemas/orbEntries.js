@@ -4,7 +4,7 @@ import { entrySchema } from "@/src/orb/entrySchema";
 import { OPERATIONS } from "@/src/orb/operations";
 import { listTankReferences } from "@/src/orb/tankChanges";
 
-import { idsSchema, optionalNumberSchema } from "./values";
+import { buildShape, idsSchema, optionalNumberSchema } from "./values";
 
 const orbBlockSchema = z.object({
   day: z.iso.date(),
@@ -12,14 +12,15 @@ const orbBlockSchema = z.object({
   items: z.array(z.object({ itemNumber: z.string(), lines: z.array(z.string()) })).min(1),
 });
 
-const orbTankChangeSchema = z
-  .object({
-    tankId: z.string(),
-    name: z.string(),
-    printsRetained: z.boolean(),
-    deltaM3: z.number(),
-  })
-  .catchall(optionalNumberSchema);
+const orbTankChangeSchema = z.object({
+  tankId: z.string(),
+  name: z.string(),
+  ioppSection: z.string().nullish(),
+  printsRetained: z.boolean(),
+  ...buildShape(["capacityM3", "deltaM3"], z.number()),
+  ...buildShape(["balanceM3", "beforeM3", "calculatedM3", "afterM3"], optionalNumberSchema),
+  ...buildShape(["soundedBeforeM3", "soundedAfterM3"], optionalNumberSchema),
+});
 
 export const orbEntrySchema = z
   .object({

@@ -66,9 +66,18 @@ const conditionsSchema = z.object({
   ...buildShape(["trimM", "heelDeg"], z.number().nullable()),
 });
 
-const figuresSchema = z
-  .object({ reading: readingSchema, vcfMethod: vcfMethodSchema.optional(), massT: z.number() })
-  .catchall(optionalNumberSchema);
+const figuresSchema = z.object({
+  reading: readingSchema,
+  ...buildShape(["observedVolumeM3", "freeWaterM3", "oilVolumeM3"], z.number()),
+  ...buildShape(["standardVolumeM3", "massT"], z.number()),
+  freeWaterCm: optionalNumberSchema,
+  // An empty tank has no volume correction.
+  vcfMethod: vcfMethodSchema.optional(),
+  ...buildShape(
+    ["temperatureC", "density15TPerM3", "vcf", "weightFactorTPerM3"],
+    optionalNumberSchema,
+  ),
+});
 
 const resultTankSchema = z.object({
   id: z.string(),

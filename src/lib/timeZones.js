@@ -1,10 +1,18 @@
 // Hermes keeps the launch time zone in Date until a restart, and a ship changes zone at sea.
-// Conversions between instants and wall time therefore take an explicit IANA `timeZone`.
+// Conversions between instants and wall time therefore take an explicit `timeZone`.
+
+// A phone that takes its zone from a ship's network can report "GMT+0800", which Intl rejects.
+const FIXED_OFFSET_PATTERN = /^GMT([+-]\d\d):?(\d\d)$/;
 
 const formattersByTimeZone = new Map();
 
 /** Returns the `{ day, time }` ("YYYY-MM-DD", "HH:mm") of `instant`, a Date or an ISO string. */
 export function getWallTime(instant, timeZone) {
+  const [, offsetHours, offsetMinutes] = timeZone.match(FIXED_OFFSET_PATTERN) ?? [];
+  if (offsetHours) {
+    const offsetMs = -Date.parse(`1970-01-01T00:00:00${offsetHours}:${offsetMinutes}`);
+    return getWallTime(new Date(instant).getTime() + offsetMs, "UTC");
+  }
   const parts = getFormatter(timeZone).formatToParts(new Date(instant));
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),

@@ -6,6 +6,8 @@ it.each([
   ["Pacific/Pago_Pago", { day: "2027-03-11", time: "00:00" }],
   ["Asia/Kolkata", { day: "2027-03-11", time: "16:30" }],
   ["Pacific/Tongatapu", { day: "2027-03-12", time: "00:00" }],
+  ["GMT+0800", { day: "2027-03-11", time: "19:00" }],
+  ["GMT-03:30", { day: "2027-03-11", time: "07:30" }],
 ])("gives the wall time in %s", (timeZone, expected) => {
   expect(getWallTime("2027-03-11T11:00:00Z", timeZone)).toEqual(expected);
 });

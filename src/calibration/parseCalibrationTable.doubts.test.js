@@ -57,3 +57,15 @@ it.each([
 it("reads a table whose title gives a trim of 0", () => {
   expect(parseCalibrationTable("Trim: 0.00 m\ncm,m3\n0,2\n100,42").errors).toEqual([]);
 });
+
+it("names a row of column numbers under the headings", () => {
+  expect(parseCalibrationTable("cm,m3\n1,2\n0,0\n100,42").errors).toMatchObject([
+    { message: "Line 2: This row looks like column numbers." },
+  ]);
+});
+
+it.each(['Sounding"', "Sounding '", "Sounding ″"])("refuses the imperial heading %s", (heading) => {
+  expect(parseCalibrationTable(`${heading},m3\n0,0\n100,42`).errors).toMatchObject([
+    { message: expect.stringContaining("the unit is not metric") },
+  ]);
+});

@@ -15,7 +15,7 @@ export const HEADING_PATTERNS = {
   unused:
     /%|percent|^(fill|no\.?|#|row)$|\b[lvt]\.?c\.?g|\bcg[xyz]\b|inertia|moment|\b(fsm|imom|m4)\b|remark|\b(base|baseline|b\.?l)\b/,
   unsupportedUnit:
-    /\b(ft3?|feet|inch|inches|usg|gal|gallons?|bbls?|barrels?)\b|\((in|["'′]+)\)|\bin$/,
+    /\b(ft3?|feet|inch|inches|usg|gal|gallons?|bbls?|barrels?)\b|\((in|["'′]+)\)|\bin$|^[^"'′″]+["'′″]+$/,
 };
 
 /** Positive is by the stern and to starboard, as stored. */

@@ -9,6 +9,9 @@ import { buildLineError } from "./readGrid";
  * from empty to full. One error that names the cause replaces the line errors that it explains.
  */
 export function findTableErrors({ sourceRows, sortedRows, blocks }) {
+  if (startsWithColumnNumbers(sourceRows)) {
+    return [buildLineError(sourceRows[0].record, "This row looks like column numbers.")];
+  }
   const [block] = blocks;
   const orderErrors = findOrderErrors(sortedRows, block);
   const layoutError =
@@ -19,6 +22,12 @@ export function findTableErrors({ sourceRows, sortedRows, blocks }) {
   if (contentErrors.length > 0) return contentErrors;
   const lineErrors = [...findNegativeVolumeErrors(sortedRows[0], block), ...orderErrors];
   return lineErrors.length > 0 ? lineErrors : findTrimOrderErrors(sortedRows, blocks);
+}
+
+/** Printed tables often number their columns "1, 2, 3" above the first row of figures. */
+function startsWithColumnNumbers([firstRow, secondRow]) {
+  const isSequence = firstRow.record.cells.every((cell, index) => cell === String(index + 1));
+  return isSequence && secondRow.readingCm < firstRow.readingCm;
 }
 
 /** In any later row, a negative volume is also a decrease. */

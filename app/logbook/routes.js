@@ -1,5 +1,3 @@
-import { MACHINERY_ROUTES } from "../machinery/routes";
-import { NOTE_ROUTES } from "../notes/routes";
 import LogEntryFormScreen from "./LogEntryFormScreen";
 import LogSearchScreen from "./LogSearchScreen";
 import OutstandingListScreen from "./OutstandingListScreen";
@@ -8,6 +6,4 @@ export const LOGBOOK_ROUTES = {
   LogEntryForm: LogEntryFormScreen,
   LogSearch: LogSearchScreen,
   OutstandingList: OutstandingListScreen,
-  ...MACHINERY_ROUTES,
-  ...NOTE_ROUTES,
 };

@@ -1,6 +1,8 @@
 import { BACKUP_ROUTES } from "../backup/routes";
 import { CALCULATION_ROUTES } from "../calculations/routes";
 import { LOGBOOK_ROUTES } from "../logbook/routes";
+import { MACHINERY_ROUTES } from "../machinery/routes";
+import { NOTE_ROUTES } from "../notes/routes";
 import { ORB_ROUTES } from "../orb/routes";
 import { PLAN_ROUTES } from "../plans/routes";
 import { RECORD_ROUTES } from "../records/routes";
@@ -16,6 +18,8 @@ export const STACK_ROUTES = {
   ...BACKUP_ROUTES,
   ...CALCULATION_ROUTES,
   ...LOGBOOK_ROUTES,
+  ...MACHINERY_ROUTES,
+  ...NOTE_ROUTES,
   ...ORB_ROUTES,
   ...PLAN_ROUTES,
   ...RECORD_ROUTES,

@@ -1,12 +1,17 @@
 import { coreAdapters } from "@/src/adapters/coreAdapters";
 
-import { resolveOptions } from "../options";
-import { createBackupStandIns } from "./areas/backup";
-import { createPlanStandIns } from "./areas/plan";
-import { createRecordStandIns } from "./areas/record";
-import { createReportStandIns } from "./areas/report";
-import { createTableImportStandIns } from "./areas/tableImport";
+import { createSimulatedNotifications } from "../createSimulatedNotifications";
+import { createFakeBilling } from "../fakeBilling";
+import { getStoreSettings, resolveOptions } from "../options";
 import BrowserCalendar from "./BrowserCalendar";
+import { browserFileChunks } from "./browserFileChunks";
+import { browserFiles } from "./browserFiles";
+import { browserFileViewer } from "./browserFileViewer";
+import BrowserHtmlPreview from "./BrowserHtmlPreview";
+import { browserPickers } from "./browserPickers";
+import { browserPrint } from "./browserPrint";
+import { browserSharing } from "./browserSharing";
+import { browserSqlite } from "./browserSqlite";
 
 /** Reads the dev options from the URL, and replaces the adapters that a browser cannot run. */
 export async function loadDevEnvironment() {
@@ -17,15 +22,23 @@ export async function loadDevEnvironment() {
 
   const adapters = {
     ...coreAdapters,
-    haptics: { playLongPress() {} },
-    system: { ...coreAdapters.system, subscribeToBackButton: subscribeToEscapeKey },
+    billing: createFakeBilling(getStoreSettings(options)),
     datePicker: { Calendar: BrowserCalendar },
+    fileChunks: browserFileChunks,
+    files: browserFiles,
+    fileViewer: browserFileViewer,
+    haptics: { playLongPress() {} },
+    HtmlPreview: BrowserHtmlPreview,
+    notifications: createSimulatedNotifications({
+      clock: coreAdapters.clock,
+      permission: options.notifications,
+    }),
+    pickers: browserPickers,
+    print: browserPrint,
+    sharing: browserSharing,
+    sqlite: browserSqlite,
+    system: { ...coreAdapters.system, subscribeToBackButton: subscribeToEscapeKey },
   };
-  Object.assign(adapters, createRecordStandIns({ adapters, options }));
-  Object.assign(adapters, createReportStandIns({ adapters, options }));
-  Object.assign(adapters, createPlanStandIns({ adapters, options }));
-  Object.assign(adapters, createTableImportStandIns({ adapters, options }));
-  Object.assign(adapters, createBackupStandIns({ adapters, options }));
   return { adapters, options };
 }
 

@@ -3,9 +3,9 @@ import { DevSettings } from "react-native";
 
 import { createDeviceAdapters } from "@/src/adapters/createDeviceAdapters";
 
-import { DEV_OPTIONS, resolveOptions } from "../options";
-import { createPlanStandIns } from "./areas/plan";
-import { createRecordStandIns } from "./areas/record";
+import { createSimulatedNotifications } from "../createSimulatedNotifications";
+import { createFakeBilling } from "../fakeBilling";
+import { DEV_OPTIONS, getStoreSettings, resolveOptions } from "../options";
 
 const STORAGE_KEY = "devOptions";
 
@@ -17,8 +17,11 @@ export async function loadDevEnvironment() {
   addMenuItems(nextOptions);
 
   const adapters = createDeviceAdapters();
-  Object.assign(adapters, createPlanStandIns({ adapters, options }));
-  Object.assign(adapters, createRecordStandIns({ adapters, options }));
+  adapters.billing = createFakeBilling(getStoreSettings(options));
+  if (options.notifications === "denied") {
+    const { clock } = adapters;
+    adapters.notifications = createSimulatedNotifications({ clock, permission: "denied" });
+  }
   return { adapters, options };
 }
 

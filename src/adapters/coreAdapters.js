@@ -5,13 +5,17 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { AppState, BackHandler } from "react-native";
 
+import { clipboard } from "./clipboard";
 import { clock } from "./clock";
+import { computeSha256 } from "./computeSha256";
 import { sqlite } from "./sqlite";
 
 /** Each `subscribe` function returns a subscription with a `remove` method. */
 export const coreAdapters = {
   sqlite,
+  clipboard,
   clock,
+  computeSha256,
   createId: randomUUID,
   appVersion: Constants.expoConfig.version,
   haptics: { playLongPress: () => impactAsync(ImpactFeedbackStyle.Medium) },

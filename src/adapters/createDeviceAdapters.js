@@ -1,17 +1,32 @@
-import { createBackupAdapters } from "./areas/backup";
-import { createPlanAdapters } from "./areas/plan";
-import { createRecordAdapters } from "./areas/record";
-import { createReportAdapters } from "./areas/report";
-import { createTableImportAdapters } from "./areas/tableImport";
+import Constants from "expo-constants";
+
+import { createStoreBilling } from "./billing/createStoreBilling";
 import { coreAdapters } from "./coreAdapters";
 import { datePicker } from "./datePicker";
+import { fileChunks } from "./fileChunks";
+import { files } from "./files";
+import { fileViewer } from "./fileViewer";
+import HtmlPreview from "./HtmlPreview";
+import { createNotifications } from "./notifications";
+import { pickers } from "./pickers";
+import { print } from "./print";
+import { sharing } from "./sharing";
 
 export function createDeviceAdapters() {
-  const adapters = { ...coreAdapters, datePicker };
-  Object.assign(adapters, createRecordAdapters({ adapters }));
-  Object.assign(adapters, createReportAdapters({ adapters }));
-  Object.assign(adapters, createPlanAdapters({ adapters }));
-  Object.assign(adapters, createTableImportAdapters({ adapters }));
-  Object.assign(adapters, createBackupAdapters({ adapters }));
-  return adapters;
+  return {
+    ...coreAdapters,
+    billing: createStoreBilling({
+      clock: coreAdapters.clock,
+      androidPackageName: Constants.expoConfig.android?.package,
+    }),
+    datePicker,
+    fileChunks,
+    files,
+    fileViewer,
+    HtmlPreview,
+    notifications: createNotifications(),
+    pickers,
+    print,
+    sharing,
+  };
 }

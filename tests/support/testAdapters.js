@@ -1,28 +1,41 @@
 import { randomUUID } from "node:crypto";
 
-import { createBackupStandIns } from "./areas/backup";
-import { createPlanStandIns } from "./areas/plan";
-import { createRecordStandIns } from "./areas/record";
-import { createReportStandIns } from "./areas/report";
-import { createTableImportStandIns } from "./areas/tableImport";
+import { createSimulatedNotifications } from "@/dev/createSimulatedNotifications";
+import { createFakeBilling } from "@/dev/fakeBilling";
+
+import { createTestClipboard } from "./testClipboard";
 import { createTestDatePicker } from "./testDatePicker";
 import { createTestClock, createTestSystem } from "./testDevice";
+import { computeSha256, createTestFileChunks } from "./testFileChunks";
+import { createTestFiles } from "./testFiles";
+import { createTestFileViewer } from "./testFileViewer";
+import { createTestPickers } from "./testPickers";
+import { createTestPrint, TestHtmlPreview } from "./testPrint";
+import { createTestSharing } from "./testSharing";
 import { createTestSqlite } from "./testSqlite";
 
 export function createTestAdapters() {
-  const adapters = {
-    sqlite: createTestSqlite(),
-    clock: createTestClock(),
-    createId: randomUUID,
+  const clock = createTestClock();
+  const files = createTestFiles();
+  return {
     appVersion: "1.0.0",
-    haptics: { playLongPress() {} },
-    system: createTestSystem(),
+    // Offline until a test calls `billing.setMode("grants")`, so the cached entitlement stays as set.
+    billing: createFakeBilling({ mode: "offline" }),
+    clipboard: createTestClipboard(),
+    clock,
+    computeSha256,
+    createId: randomUUID,
     datePicker: createTestDatePicker(),
+    fileChunks: createTestFileChunks(files),
+    files,
+    fileViewer: createTestFileViewer(),
+    haptics: { playLongPress() {} },
+    HtmlPreview: TestHtmlPreview,
+    notifications: createSimulatedNotifications({ clock, platform: process.env.EXPO_OS }),
+    pickers: createTestPickers(files),
+    print: createTestPrint(files),
+    sharing: createTestSharing(),
+    sqlite: createTestSqlite(),
+    system: createTestSystem(),
   };
-  Object.assign(adapters, createRecordStandIns({ adapters }));
-  Object.assign(adapters, createReportStandIns({ adapters }));
-  Object.assign(adapters, createPlanStandIns({ adapters }));
-  Object.assign(adapters, createTableImportStandIns({ adapters }));
-  Object.assign(adapters, createBackupStandIns({ adapters }));
-  return adapters;
 }

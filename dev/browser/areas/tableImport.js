@@ -1,5 +1,0 @@
-import { clipboard } from "@/src/adapters/clipboard";
-
-export function createTableImportStandIns() {
-  return { clipboard };
-}

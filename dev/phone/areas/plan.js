@@ -1,6 +1,0 @@
-import { createFakeBilling } from "../../fakeBilling";
-import { getStoreSettings } from "../../options";
-
-export function createPlanStandIns({ options }) {
-  return { billing: createFakeBilling(getStoreSettings(options)) };
-}

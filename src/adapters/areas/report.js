@@ -1,6 +1,0 @@
-import HtmlPreview from "../HtmlPreview";
-import { print } from "../print";
-
-export function createReportAdapters() {
-  return { print, HtmlPreview };
-}

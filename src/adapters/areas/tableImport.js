@@ -1,5 +1,0 @@
-import { clipboard } from "../clipboard";
-
-export function createTableImportAdapters() {
-  return { clipboard };
-}

@@ -1,5 +1,0 @@
-import { createTableImportService } from "../tableImportService";
-
-export function createTableImportServices(dependencies) {
-  return { tableImport: createTableImportService(dependencies) };
-}

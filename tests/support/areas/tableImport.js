@@ -1,5 +1,0 @@
-import { createTestClipboard } from "../testClipboard";
-
-export function createTableImportStandIns() {
-  return { clipboard: createTestClipboard() };
-}

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
 import { createNumberSchema } from "@/src/lib/schemas";
-
-import { findThousandsError } from "./thousandsSeparator";
+import { findThousandsError } from "@/src/lib/thousandsSeparator";
 
 /**
  * Adds the zod `schema` to a calculator definition; docs/calculations.md lists its properties. The

@@ -4,6 +4,7 @@ import { formatNumber, formatQuantity } from "@/src/lib/numbers";
 import { OutOfRangeError } from "@/src/lib/range";
 import { createNumberSchema, getFieldErrors } from "@/src/lib/schemas";
 import { LEVEL_RANGE, VOLUME_RANGE } from "@/src/lib/tankSchema";
+import { findThousandsError } from "@/src/lib/thousandsSeparator";
 
 import { calculateVolumeParts, convertUllageToLevelCm, getLevelRange } from "./tankVolume";
 
@@ -19,7 +20,11 @@ const volumeReadingSchema = z.object({
   observedVolumeM3: createNumberSchema({ ...VOLUME_RANGE, requiredMessage: "Enter the volume." }),
 });
 const levelReadingSchema = z.object({
-  readingCm: createNumberSchema({ ...LEVEL_RANGE, requiredMessage: "Enter the reading." }),
+  readingCm: createNumberSchema({
+    ...LEVEL_RANGE,
+    rejectsThousands: true,
+    requiredMessage: "Enter the reading.",
+  }),
   trimM: createNumberSchema({
     ...TRIM_RANGE,
     requiredMessage: "Enter the trim, or 0 for even keel.",
@@ -38,11 +43,7 @@ const levelReadingSchema = z.object({
  */
 export function evaluateTankReading(tank, input) {
   const { mode } = input;
-  if (mode === "volume") {
-    const { data, error } = volumeReadingSchema.safeParse(input);
-    if (error) return { errors: getFieldErrors(error) };
-    return { reading: { mode, ...data }, volumeM3: data.observedVolumeM3 };
-  }
+  if (mode === "volume") return evaluateVolumeReading(tank, input);
 
   const setupMessage = describeMissingSetup(tank, mode);
   if (setupMessage) return { errors: { readingCm: setupMessage } };
@@ -99,6 +100,17 @@ export function describeTrim(trimM) {
 export function describeHeel(heelDeg) {
   if (heelDeg === 0) return "upright";
   return `${formatNumber(Math.abs(heelDeg))}° ${heelDeg > 0 ? "starboard" : "port"}`;
+}
+
+/** `tank` can be null. "1,180" m³ is ambiguous only if the tank can hold 1180 m³. */
+function evaluateVolumeReading(tank, input) {
+  const max = tank?.capacityM3 ?? VOLUME_RANGE.max;
+  const errorMessage = findThousandsError(input.observedVolumeM3, { ...VOLUME_RANGE, max });
+  if (errorMessage) return { errors: { observedVolumeM3: errorMessage } };
+
+  const { data, error } = volumeReadingSchema.safeParse(input);
+  if (error) return { errors: getFieldErrors(error) };
+  return { reading: { mode: "volume", ...data }, volumeM3: data.observedVolumeM3 };
 }
 
 function evaluateLevelReading(tank, reading) {

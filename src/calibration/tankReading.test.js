@@ -54,3 +54,23 @@ it("states the table's trims for a trim outside them", () => {
     "This trim is outside the tank's table (1\u00A0m by head to 2\u00A0m by stern).",
   );
 });
+
+it('rejects a sounding of "1,180" cm as ambiguous', () => {
+  const { errors } = evaluateTankReading(TANK, { mode: "sounding", readingCm: "1,180" });
+
+  expect(errors.readingCm).toMatch("could mean 1180 or 1.18");
+});
+
+it('rejects a volume of "1,180" m³ in a tank that holds 1180 m³', () => {
+  const input = { mode: "volume", observedVolumeM3: "1,180" };
+
+  const { errors } = evaluateTankReading({ capacityM3: 1500 }, input);
+
+  expect(errors.observedVolumeM3).toMatch("could mean 1180 or 1.18");
+});
+
+it('parses a volume of "1,180" m³ as a decimal in a smaller tank', () => {
+  const input = { mode: "volume", observedVolumeM3: "1,180" };
+
+  expect(evaluateTankReading({ capacityM3: 40 }, input).volumeM3).toBe(1.18);
+});

@@ -2,13 +2,13 @@ import { z } from "zod";
 
 import { UserFacingError } from "./errors";
 import { formatNumber, formatQuantity, parseDecimal } from "./numbers";
+import { findThousandsError } from "./thousandsSeparator";
 
 // Prevents zod from generating code at run time, which Hermes supports only in part.
 z.config({ jitless: true });
 
 export const NAME_MAX_LENGTH = 200;
 export const LONG_TEXT_MAX_LENGTH = 20_000;
-const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /**
  * Builds a field schema from `parseValue(input)`, which returns `{ value }` or `{ errorMessage }`.
@@ -40,7 +40,7 @@ export function createTextSchema({ requiredMessage, maxLength = NAME_MAX_LENGTH 
 
 /**
  * A number from `min` to `max`. `excludesMin` rejects `min` itself, and `isOptional` turns blank
- * into null. `rejectsThousands` is for tonnage, hours, kW and rpm, where "45,000" is ambiguous.
+ * into null. `rejectsThousands` rejects an ambiguous "45,000" (see findThousandsError).
  */
 export function createNumberSchema(options) {
   const { min, max, excludesMin, isOptional, rejectsThousands, requiredMessage } = options;
@@ -50,9 +50,8 @@ export function createNumberSchema(options) {
       return isOptional ? { value } : { errorMessage: requiredMessage ?? "Enter a number." };
     }
     if (Number.isNaN(value)) return { errorMessage: "Use digits and one decimal point or comma." };
-    if (rejectsThousands && typeof input === "string" && THOUSANDS_PATTERN.test(input.trim())) {
-      return { errorMessage: describeAmbiguousNumber(input.trim(), value) };
-    }
+    const thousandsError = rejectsThousands && findThousandsError(input, options);
+    if (thousandsError) return { errorMessage: thousandsError };
     if (value < min || value > max || (excludesMin && value === min)) {
       return { errorMessage: describeRange(options) };
     }
@@ -84,11 +83,6 @@ export function parseInput(schema, input) {
 /** Returns the messages of a zod `error`, keyed by field name. */
 export function getFieldErrors(error) {
   return Object.fromEntries(error.issues.map((issue) => [issue.path.join("."), issue.message]));
-}
-
-function describeAmbiguousNumber(text, value) {
-  const digits = text.replace(/[.,]/, "");
-  return `${text} could mean ${digits} or ${formatNumber(value)}. Leave out a thousands separator, or add a 0 after decimals.`;
 }
 
 function describeRange({ min, max, unit, excludesMin }) {

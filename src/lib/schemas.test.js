@@ -24,6 +24,12 @@ it("names both readings of an ambiguous thousands separator", () => {
   expect(getErrorMessage(hoursSchema, "45,000")).toMatch(/^45,000 could mean 45000 or 45\./);
 });
 
+it("accepts three decimals when the grouped value is above the maximum", () => {
+  const schema = createNumberSchema({ min: 0, max: 10_000, unit: "cm", rejectsThousands: true });
+
+  expect(schema.parse("123,456")).toBe(123.456);
+});
+
 it("accepts decimal running hours", () => {
   expect(hoursSchema.parse("45000,5")).toBe(45000.5);
 });

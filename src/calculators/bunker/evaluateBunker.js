@@ -9,10 +9,7 @@ import {
 } from "@/src/lib/bunkerMass";
 import { createNumberSchema, getFieldErrors } from "@/src/lib/schemas";
 import { getTankContent } from "@/src/lib/tankContents";
-import { VOLUME_RANGE } from "@/src/lib/tankSchema";
 import { evaluateVcf, MANUAL_VCF_METHOD } from "@/src/lib/vcfMethods";
-
-import { findThousandsError } from "../thousandsSeparator";
 
 const densitySchema = createNumberSchema({
   ...DENSITY_15_RANGE,
@@ -76,10 +73,5 @@ export function evaluateCorrection(tank, values) {
 
 function evaluateGauging(tank, values) {
   if (!tank && values.mode !== "volume") return { errors: { tankId: "Choose a tank." } };
-  if (values.mode === "volume") {
-    const max = tank?.capacityM3 ?? VOLUME_RANGE.max;
-    const errorMessage = findThousandsError(values.observedVolumeM3, { ...VOLUME_RANGE, max });
-    if (errorMessage) return { errors: { observedVolumeM3: errorMessage } };
-  }
   return evaluateTankReading(tank, values);
 }

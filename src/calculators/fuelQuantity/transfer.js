@@ -2,8 +2,7 @@ import { formatNumber, formatQuantity, roundToDecimals } from "@/src/lib/numbers
 import { createNumberSchema } from "@/src/lib/schemas";
 import { getBalanceStatus } from "@/src/lib/tankBalance";
 import { getTankContent } from "@/src/lib/tankContents";
-
-import { findThousandsError } from "../thousandsSeparator";
+import { findThousandsError } from "@/src/lib/thousandsSeparator";
 
 export const TRANSFER_KIND = "transfer";
 

@@ -2,9 +2,9 @@ import { createRef, useCallback, useMemo, useState } from "react";
 
 import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
+import Card from "@/src/components/Card";
 import FormScreen from "@/src/components/FormScreen";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
-import RowGroup from "@/src/components/RowGroup";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { formatCount } from "@/src/lib/text";
@@ -68,7 +68,7 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
         />
       ) : null}
       <TrimHeelFields control={round.control} tanks={tanks} enteredRows={enteredRows} />
-      <RowGroup>
+      <Card hasPadding={false}>
         {rows.map(({ tank, reading, volumeM3, errors, isStale }, index) => (
           <RoundTankRow
             key={tank.id}
@@ -85,7 +85,7 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
             focusRow={focusRow}
           />
         ))}
-      </RowGroup>
+      </Card>
       <ContentTotals totals={totals} />
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { getDefaultReadingMode, getReadingModeLabel } from "@/src/calibration/tankReading";
 import AppText from "@/src/components/AppText";
@@ -8,15 +8,19 @@ import InputBox from "@/src/components/fields/InputBox";
 import Inline from "@/src/components/Inline";
 import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
+import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
-import { formatChange, formatQuantity } from "@/src/lib/numbers";
+import { formatChange, formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { SPACING } from "@/src/theme";
 
 import ReadingModeKey from "./ReadingModeKey";
 
 const FIELD_WIDTH = 140;
 
-/** Memoized, so a keystroke renders only its own row. Every prop must keep its identity. */
+/**
+ * Memoized with its divider, so a keystroke renders only its own row. Every prop must keep its
+ * identity.
+ */
 export default memo(function RoundTankRow({
   tank,
   index,
@@ -30,13 +34,14 @@ export default memo(function RoundTankRow({
   onFocus,
   focusRow,
 }) {
+  const styles = useStyles();
   const formatInstant = useInstantFormatter();
   const { fontScale } = useWindowDimensions();
   const mode = reading?.mode ?? getDefaultReadingMode(tank);
   const modeLabel = getReadingModeLabel(mode);
   const { previousSounding } = tank;
   return (
-    <Stack gap="sm" style={styles.row}>
+    <Stack gap="sm" style={[styles.row, index > 0 && styles.divided]}>
       <Inline>
         <Stack gap="none" isFlexible>
           <AppText variant="rowTitle">{tank.name}</AppText>
@@ -118,9 +123,13 @@ function VolumeLine({ tank: { previousSounding, capacityM3 }, volumeM3 }) {
 function describePreviousReading(sounding, mode) {
   if (!sounding) return "first reading";
   const { reading, volumeM3 } = sounding;
-  if (reading?.readingCm === undefined) return `last ${formatQuantity(volumeM3, "m³", 3)}`;
+  if (reading?.readingCm === undefined)
+    return `last${NO_BREAK_SPACE}${formatQuantity(volumeM3, "m³", 3)}`;
   const modeText = reading.mode === mode ? "" : `${reading.mode} `;
-  return `last ${modeText}${formatQuantity(reading.readingCm, "cm")}`;
+  return `last${NO_BREAK_SPACE}${modeText}${formatQuantity(reading.readingCm, "cm")}`;
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: SPACING.md } });
+const useStyles = createStyleHook((colors) => ({
+  row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -6,19 +6,21 @@ import { sumSheetFigures } from "./surveyMass";
 
 /**
  * Evaluates the opening or the closing `stage` over `tanks`. Each of `rows` is `{ tank, values,
- * isEntered, errors, figures? }`. `massT` is null until every row has figures.
+ * isEntered, errors, figures? }`. `massT` is null until every row has figures. The closing stage
+ * takes the evaluated opening as `previousStage`, and each tank starts with its VCF method there.
  */
-export function evaluateStage(stage, { tanks, massBasis, now, earliestInstant }) {
+export function evaluateStage(stage, { tanks, massBasis, now, previousStage }) {
   const { trimM, heelDeg, readings } = stage;
-  const rows = tanks.map((tank) => {
-    const values = readings[tank.id] ?? buildBlankReading(tank);
+  const rows = tanks.map((tank, index) => {
+    const vcfMethod = previousStage?.rows[index].values.vcfMethod;
+    const values = readings[tank.id] ?? buildBlankReading(tank, vcfMethod);
     const evaluation = evaluateSurveyTank(tank, { ...values, trimM, heelDeg }, massBasis);
     return { tank, values, isEntered: getGaugeText(values) !== "", ...evaluation };
   });
   const massesT = rows.filter((row) => row.figures).map((row) => row.figures.massT);
   const subtotalT = massesT.length > 0 ? sumSheetFigures(massesT) : null;
   return {
-    ...evaluateTime(stage, { now, earliestInstant }),
+    ...evaluateTime(stage, { now, earliestInstant: previousStage?.takenAt }),
     rows,
     completeCount: massesT.length,
     subtotalT,

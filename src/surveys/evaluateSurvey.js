@@ -12,6 +12,9 @@ import { describeStageError, evaluateStage } from "./evaluateStage";
 import { listDeletedTanks } from "./surveyInputs";
 import { compareWithDeliveryNote, roundSheetFigure } from "./surveyMass";
 
+/** Above the bunker capacity of the largest ships. */
+const MAX_DELIVERY_T = 25_000;
+
 const setupSchema = z.object({
   port: createTextSchema(),
   supplierName: createTextSchema(),
@@ -21,6 +24,8 @@ const deliverySchema = z.object({
   bdnMassT: createNumberSchema({
     ...MASS_RANGE,
     min: 0.001,
+    max: MAX_DELIVERY_T,
+    rejectsThousands: true,
     requiredMessage: "Enter the quantity on the delivery note.",
   }).transform(roundSheetFigure),
   massBasis: createFieldSchema((value) =>
@@ -49,7 +54,7 @@ export function evaluateSurvey({ inputs, tanks, now }) {
 
   const setup = evaluateFields(setupSchema, inputs.setup);
   const opening = evaluateStage(inputs.opening, context);
-  const closing = evaluateStage(inputs.closing, { ...context, earliestInstant: opening.takenAt });
+  const closing = evaluateStage(inputs.closing, { ...context, previousStage: opening });
   const delivery = evaluateFields(deliverySchema, inputs.delivery);
   const problems = [
     { step: "setup", message: describeSetupError({ selectedIds, deletedTanks, setup }) },
@@ -75,7 +80,10 @@ function describeSetupError({ selectedIds, deletedTanks: [deletedTank], setup })
   return Object.values(setup.errors)[0];
 }
 
-/** The received mass is known before the delivery note is, so each field is parsed on its own. */
+/**
+ * The received mass is known before the delivery note is, so each field is parsed on its own. The
+ * note's mass is compared only once its basis is chosen.
+ */
 function compareStages({ opening, closing }, delivery) {
   const [consumedMassT, bdnMassT] = ["consumedMassT", "bdnMassT"].map(
     (name) => deliverySchema.shape[name].safeParse(delivery[name]).data ?? null,
@@ -85,7 +93,7 @@ function compareStages({ opening, closing }, delivery) {
     openingMassT: opening.massT,
     closingMassT: closing.massT,
     consumedMassT,
-    bdnMassT,
+    bdnMassT: delivery.massBasis ? bdnMassT : null,
   };
   return { ...masses, ...compareWithDeliveryNote(masses) };
 }

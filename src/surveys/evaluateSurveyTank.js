@@ -50,7 +50,9 @@ function evaluateFreeWater(tank, { mode, trimM, heelDeg, ...values }, observedVo
     trimM,
     heelDeg,
   });
-  if (water.errors) return { errors: { [fieldName]: Object.values(water.errors)[0] } };
+  const errorMessage = water.errors?.readingCm ?? water.errors?.observedVolumeM3;
+  if (errorMessage) return { errors: { [fieldName]: errorMessage } };
+  if (water.errors) return water;
   if (water.volumeM3 > observedVolumeM3) {
     return { errors: { [fieldName]: "The free water is more than the tank's reading." } };
   }

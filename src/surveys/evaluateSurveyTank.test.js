@@ -15,9 +15,9 @@ const TANK = {
   ],
 };
 
-function evaluateReading(fields) {
+function evaluateReading(fields, tank = TANK) {
   const reading = { readingCm: "200", temperatureC: "15", density15TPerM3: "0.9511", ...fields };
-  return evaluateSurveyTank(TANK, { ...buildBlankReading(TANK), ...reading }, "air");
+  return evaluateSurveyTank(tank, { ...buildBlankReading(tank), ...reading }, "air");
 }
 
 describe("evaluateSurveyTank", () => {
@@ -49,6 +49,14 @@ describe("evaluateSurveyTank", () => {
     const { errors } = evaluateReading({ readingCm: "100", freeWaterCm });
 
     expect(Object.keys(errors)).toEqual(["freeWaterCm"]);
+  });
+
+  it("does not report a missing trim under the water dip", () => {
+    const trimTable = { trimsM: [0], volumesM3: [[2], [12], [52]] };
+
+    const { errors } = evaluateReading({ freeWaterCm: "10", trimM: "" }, { ...TANK, trimTable });
+
+    expect(Object.keys(errors)).toEqual(["trimM"]);
   });
 
   it("needs no density for an empty tank", () => {

@@ -53,7 +53,7 @@ export function listDeletedTanks(inputs, tanks) {
   return inputs.setup.tanks.filter(({ id }) => !tanks.some((tank) => tank.id === id));
 }
 
-export function buildBlankReading(tank) {
+export function buildBlankReading(tank, vcfMethod = getTankContent(tank.content).vcfMethod) {
   return {
     mode: getDefaultReadingMode(tank),
     readingCm: "",
@@ -62,7 +62,7 @@ export function buildBlankReading(tank) {
     freeWaterM3: "",
     temperatureC: "",
     density15TPerM3: "",
-    vcfMethod: getTankContent(tank.content).vcfMethod,
+    vcfMethod,
     manualVcf: "",
   };
 }

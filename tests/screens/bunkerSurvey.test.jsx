@@ -36,6 +36,25 @@ describe("an open survey", () => {
     expect(screen.getByLabelText("Closing time")).toHaveDisplayValue("08:00");
   });
 
+  it("reports a missing opening reading on the closing step", async () => {
+    await startTestSurvey(workspace, { opening: { readings: {} } });
+    await openTestSurvey();
+
+    await pressOption("Closing");
+
+    expect(screen.getByText(/^Opening step incomplete\. No reading for Port/)).toBeOnTheScreen();
+  });
+
+  it("names the missing figure on a collapsed tank", async () => {
+    await startTestSurvey(workspace, { opening: { readings: {} } });
+    await openTestSurvey();
+    await fillFields({ Sounding: "50", Temperature: "15" });
+
+    await pressButton("Next tank");
+
+    expect(screen.getByText(/^Enter the density/)).toBeOnTheScreen();
+  });
+
   it("asks before closing after a failed autosave", async () => {
     await startTestSurvey(workspace);
     await openTestSurvey();

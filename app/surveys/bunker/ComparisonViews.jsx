@@ -6,14 +6,14 @@ import { formatChange, formatNumber } from "@/src/lib/numbers";
 import { getDeliveryStatus } from "@/src/surveys/surveyMass";
 import { listComparisonLines } from "@/src/surveys/surveyResult";
 
-/** `comparison` is null while a stage is incomplete, and has no difference without a delivery note. */
-export function ReceivedPanel({ comparison, massBasis }) {
+/** `comparison` is null while a stage is incomplete. `prompt` shows while it has no difference. */
+export function ReceivedPanel({ comparison, massBasis, prompt }) {
   return (
     <ResultPanel
       label={`Received, in ${massBasis}`}
       value={formatNumber(comparison?.receivedMassT, 3)}
       unit="t"
-      caption={comparison?.bdnMassT ? describeOutcome(comparison) : "Not compared yet"}
+      caption={comparison?.bdnMassT ? describeOutcome(comparison) : prompt}
     />
   );
 }

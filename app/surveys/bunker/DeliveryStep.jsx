@@ -5,13 +5,12 @@ import NumberField from "@/src/components/fields/NumberField";
 import SegmentedField from "@/src/components/fields/SegmentedField";
 import TextField from "@/src/components/fields/TextField";
 import GroupCaption from "@/src/components/GroupCaption";
-import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { MASS_BASES } from "@/src/surveys/surveyInputs";
 import { formatTonnes } from "@/src/surveys/surveyMass";
 
 import { useCalculatorForm } from "../../calculations/useCalculatorForm";
 import { ComparisonCard, ReceivedPanel } from "./ComparisonViews";
-import ProblemBanners from "./ProblemBanners";
+import EarlierStepBanner from "./EarlierStepBanner";
 import StepScreen from "./StepScreen";
 import { useFinishSurvey } from "./useFinishSurvey";
 
@@ -21,17 +20,18 @@ const IMPLAUSIBLE_DIFFERENCE_PERCENT = 5;
 export default function DeliveryStep({ editor }) {
   const { comparison, massBasis, delivery } = editor.evaluation;
   const { errors } = delivery;
-  const { control, values, getFieldProps } = useCalculatorForm(editor.inputs.delivery);
-  useChangeEffect(values, editor.updateStep);
+  const { control, getFieldProps } = useCalculatorForm(editor.inputs.delivery, editor.updateStep);
   const confirmFinish = useFinishSurvey(editor);
+  const needsMassBasis = comparison && !errors.bdnMassT && errors.massBasis;
+  const prompt = needsMassBasis ? "Choose air or vacuum to compare" : "Not compared yet";
 
   return (
     <StepScreen
       editor={editor}
-      panel={<ReceivedPanel comparison={comparison} massBasis={massBasis} />}
+      panel={<ReceivedPanel comparison={comparison} massBasis={massBasis} prompt={prompt} />}
       footer={<Button label="Finish survey" onPress={confirmFinish} />}
     >
-      <ProblemBanners editor={editor} steps={["setup", "opening", "closing"]} />
+      <EarlierStepBanner editor={editor} />
       <NumberField {...getFieldProps("bdnMassT", errors)} label="Delivery note quantity" unit="t" />
       <SegmentedField
         control={control}

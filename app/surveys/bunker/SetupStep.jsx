@@ -6,7 +6,6 @@ import FieldRow from "@/src/components/fields/FieldRow";
 import TextField from "@/src/components/fields/TextField";
 import GroupCaption from "@/src/components/GroupCaption";
 import RowGroup from "@/src/components/RowGroup";
-import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
 import { getTankContent } from "@/src/lib/tankContents";
 import { joinDetails } from "@/src/lib/text";
@@ -17,9 +16,9 @@ import StepScreen from "./StepScreen";
 
 export default function SetupStep({ editor }) {
   const { tanks: selectedTanks, ...details } = editor.inputs.setup;
-  const { errors } = editor.evaluation.setup;
-  const { values, getFieldProps } = useCalculatorForm(details);
-  useChangeEffect(values, editor.updateStep);
+  const { setup, deletedTanks, problems } = editor.evaluation;
+  const { errors } = setup;
+  const { getFieldProps } = useCalculatorForm(details, editor.updateStep);
 
   const footer = (
     <Button
@@ -30,6 +29,7 @@ export default function SetupStep({ editor }) {
   );
   return (
     <StepScreen editor={editor} footer={footer}>
+      {deletedTanks.length > 0 ? <Banner tone="danger" message={problems[0].message} /> : null}
       <TextField {...getFieldProps("port", errors)} label="Port or place" autoCapitalize="words" />
       <FieldRow>
         <TextField
@@ -76,9 +76,6 @@ function TankSelection({ editor: { survey, inputs, evaluation, updateStep } }) {
         Choose every tank that can take this delivery, and any that you transfer to or from
         meanwhile.
       </AppText>
-      {evaluation.deletedTanks.length > 0 ? (
-        <Banner tone="danger" message={evaluation.problems[0].message} />
-      ) : null}
       <RowGroup>
         {evaluation.deletedTanks.map((tank) => renderTank(tank, describeDeletedTank(tank, inputs)))}
         {survey.tanks.map((tank) => renderTank(tank, describeTank(tank)))}

@@ -3,7 +3,6 @@ import { memo, useCallback, useMemo, useState } from "react";
 import Button from "@/src/components/Button";
 import FieldMessage from "@/src/components/fields/FieldMessage";
 import Stack from "@/src/components/Stack";
-import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { formatCount } from "@/src/lib/text";
 import { getGaugeText, getStepLabel } from "@/src/surveys/surveyInputs";
 import { formatTonnes } from "@/src/surveys/surveyMass";
@@ -13,7 +12,7 @@ import TimeField from "../../orb/fields/TimeField";
 import TotalPanel from "../TotalPanel";
 import TrimHeelFields from "../TrimHeelFields";
 import { describeTypedReading } from "./describeTypedReading";
-import ProblemBanners from "./ProblemBanners";
+import EarlierStepBanner from "./EarlierStepBanner";
 import StepScreen from "./StepScreen";
 import SurveyTankCard from "./SurveyTankCard";
 import SurveyTankFields from "./SurveyTankFields";
@@ -35,8 +34,7 @@ export default function StageStep({ editor }) {
   const [autoFocus, setAutoFocus] = useState(false);
   const time = useStageTime(stage, updateStep);
   const timeField = useMemo(() => ({ name: "takenAt", label: getStepLabel(step) }), [step]);
-  const { control, values } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg });
-  useChangeEffect(values, updateStep);
+  const { control } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg }, updateStep);
 
   function updateReading(tankId, reading) {
     updateStep({ readings: { ...stage.readings, [tankId]: reading } });
@@ -57,11 +55,15 @@ export default function StageStep({ editor }) {
     );
   return (
     <StepScreen editor={editor} panel={<StageTotal editor={editor} />} footer={footer}>
-      <ProblemBanners editor={editor} steps={["setup"]} />
+      <EarlierStepBanner editor={editor} />
       <Stack gap="xs">
         <MemoizedTimeField form={time.form} field={timeField} />
         <FieldMessage
-          hint={time.isBlank ? "Filled in when you enter the first reading." : null}
+          hint={
+            time.isBlank
+              ? "Filled in when you enter the first reading."
+              : "Change the time if you sound the tanks again."
+          }
           errorMessage={time.isBlank ? null : timeError}
         />
       </Stack>
@@ -75,7 +77,7 @@ export default function StageStep({ editor }) {
           key={row.tank.id}
           index={index}
           name={row.tank.name}
-          summary={describeTypedReading(row.values)}
+          summary={describeRow(row)}
           massT={row.figures?.massT}
           volumeM3={row.figures?.observedVolumeM3}
           isEntered={row.isEntered}
@@ -93,6 +95,10 @@ export default function StageStep({ editor }) {
       ))}
     </StepScreen>
   );
+}
+
+function describeRow({ values, isEntered, errors, figures }) {
+  return isEntered && !figures ? Object.values(errors)[0] : describeTypedReading(values);
 }
 
 function StageTotal({ editor: { evaluation, step } }) {

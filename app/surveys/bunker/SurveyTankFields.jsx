@@ -6,7 +6,6 @@ import NumberField from "@/src/components/fields/NumberField";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import Stack from "@/src/components/Stack";
 import TextButton from "@/src/components/TextButton";
-import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { formatQuantity } from "@/src/lib/numbers";
 import { formatVcf } from "@/src/lib/vcfMethods";
 
@@ -19,8 +18,7 @@ const COPIED_FIELD_NAMES = ["temperatureC", "density15TPerM3"];
 /** `row` and `previousRow` come from evaluateStage. `onChange` receives the reading's field text. */
 export default function SurveyTankFields({ row, previousRow, autoFocus, onChange }) {
   const { tank, values, isEntered, errors, figures } = row;
-  const form = useCalculatorForm(values);
-  useChangeEffect(form.values, onChange);
+  const form = useCalculatorForm(values, onChange);
   const { mode } = form.values;
   const [waterName, waterUnit] = mode === "volume" ? ["freeWaterM3", "m³"] : ["freeWaterCm", "cm"];
   const canCopy = COPIED_FIELD_NAMES.every((name) => previousRow?.values[name] && !values[name]);

@@ -7,11 +7,13 @@ import { addPageMargins } from "@/src/reports/page";
 import { buildProtestLetter } from "@/src/reports/survey/buildProtestLetter";
 import { buildSurveyReport } from "@/src/reports/survey/buildSurveyReport";
 
+import { buildWorkbook } from "../support/soundingTables";
 import { finishTestSurvey } from "../support/surveyFixtures";
 import { removeTemporaryDirectories } from "../support/testSqlite";
 import { createTestTank, createTestVessel } from "../support/testWorkspace";
-import { fillFields, openApp, pressButton } from "./pageActions";
+import { fillFields, openApp, pressButton, pressOption } from "./pageActions";
 
+const ROUND_TANK_COUNT = 25;
 const SAMPLE_TANK_COUNT = 16;
 const REPORTS = [
   { name: "report", buildReport: buildSurveyReport, pageCount: 2 },
@@ -20,19 +22,43 @@ const REPORTS = [
 
 test.afterAll(removeTemporaryDirectories);
 
-test("a sounding round takes one number and one key per tank", async ({ page }) => {
+async function importTanks(page, tankCount) {
+  const rows = [
+    ["Sounding (cm)", "Volume (m3)"],
+    [0, 0],
+    [200, 40],
+  ];
+  const names = Array.from({ length: tankCount }, (_value, index) => `Deep Tank ${index + 1}`);
+  const buffer = Buffer.from(buildWorkbook(Object.fromEntries(names.map((name) => [name, rows]))));
+  await pressButton(page, "Tanks");
+  await pressButton(page, "Add tanks");
+  await pressButton(page, "Import sounding tables");
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Choose files"),
+  ]);
+  await fileChooser.setFiles({ name: "tanks.xlsx", mimeType: "application/octet-stream", buffer });
+  for (const name of names) {
+    await pressButton(page, `Content of ${name}`);
+    await pressOption(page, "HFO");
+  }
+  await pressButton(page, `Import ${tankCount} tables`);
+}
+
+test("a sounding round of 25 tanks takes one number and one key per tank", async ({ page }) => {
   await openApp(page);
-  await pressButton(page, "Soundings");
+  await importTanks(page, ROUND_TANK_COUNT - SAMPLE_TANK_COUNT);
+  await pressButton(page, "Take soundings");
   await fillFields(page, { Trim: "1.2" });
   await page.getByRole("textbox", { name: "No.1 FO Tank P sounding" }).focus();
 
-  for (let index = 0; index < SAMPLE_TANK_COUNT; index += 1) {
+  for (let index = 0; index < ROUND_TANK_COUNT; index += 1) {
     await page.keyboard.type("85");
     await page.keyboard.press("Enter");
   }
   await pressButton(page, "Save round");
 
-  await expect(page.getByText("Round saved: 16 tanks sounded.")).toBeVisible();
+  await expect(page.getByText("Round saved: 25 tanks sounded.")).toBeVisible();
 });
 
 for (const { name, buildReport, pageCount } of REPORTS) {

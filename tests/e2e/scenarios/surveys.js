@@ -20,6 +20,15 @@ async function capturePreview(page, captureScreen, { buttonName, screenName }) {
   await pressButton(page, "Back");
 }
 
+/** In a browser, expo-sqlite posts each statement to a worker. */
+function failDatabaseStatements(page) {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error("database or disk is full");
+    };
+  });
+}
+
 export const SCENARIOS = [
   {
     name: "survey: sounding round",
@@ -47,6 +56,10 @@ export const SCENARIOS = [
       await page.reload();
       await pressButton(page, "Soundings");
       await captureScreen("round-stale");
+      await failDatabaseStatements(page);
+      await fillFields(page, { "No.1 FO Tank P sounding": "1,180" });
+      await page.getByText("storage is full").waitFor();
+      await captureScreen("round-autosave-error");
     },
   },
   {
@@ -81,6 +94,37 @@ export const SCENARIOS = [
       await captureScreen("survey-result");
       await pressButton(page, "Finish survey");
       await captureScreen("survey-confirmation");
+    },
+  },
+  {
+    name: "survey: deleted tank and failed autosave",
+    async visitScreens(page, captureScreen) {
+      await openSurveyList(page);
+      await pressButton(page, "New survey");
+      await fillFields(page, { "Port or place": "Rotterdam" });
+      await pressControl(page, "checkbox", "No.2 FO Tank P");
+      await pressControl(page, "checkbox", "No.2 FO Tank S");
+      await pressButton(page, "Go to opening readings");
+      await fillFields(page, { Trim: "1.8", Sounding: "88", Temperature: "32" });
+      await pressButton(page, "Next tank");
+      await captureScreen("survey-incomplete-tank");
+      await pressButton(page, "Go to closing readings");
+      await captureScreen("survey-incomplete-opening");
+      await pressButton(page, "Back");
+      await pressButton(page, "Back");
+      await openTab(page, "Vessel");
+      await pressButton(page, "Tanks");
+      await page.getByRole("button", { name: /^No.2 FO Tank P/ }).click({ delay: 900 });
+      await pressButton(page, "Delete tank");
+      await pressButton(page, /^Delete$/);
+      await pressButton(page, "Back");
+      await openSurveyList(page);
+      await pressButton(page, "Rotterdam");
+      await captureScreen("survey-deleted-tank");
+      await failDatabaseStatements(page);
+      await fillFields(page, { Supplier: "Sample Marine Fuels" });
+      await pressOption(page, "Result");
+      await captureScreen("survey-autosave-error");
     },
   },
   {

@@ -10,7 +10,7 @@ import {
   restartApp,
 } from "../support/screenActions";
 import { createSurveyVessel, saveTestRound } from "../support/surveyFixtures";
-import { failStatements } from "../support/testWorkspace";
+import { createTestTank, failStatements } from "../support/testWorkspace";
 import { listBalancesM3 } from "../support/transferFixtures";
 
 /** Opens a round after one in which both tanks read 100 cm, which is 20 m³. */
@@ -31,6 +31,16 @@ describe("the sounding round", () => {
     expect(screen.getAllByText("Sounding · last 100 cm")).toHaveLength(2);
     expect(screen.getByText("18.000 m³")).toBeOnTheScreen();
     expect(screen.getByText("-2.000 since last round")).toBeOnTheScreen();
+  });
+
+  it("states in both totals how many tanks they omit", async () => {
+    const workspace = await createSurveyVessel();
+    await createTestTank(workspace, { name: "Centre" });
+    await renderApp(workspace);
+
+    await pressButton("Soundings");
+
+    expect(screen.getAllByText("0 of 3 read · 1 never sounded")).toHaveLength(2);
   });
 
   it("saves readings that were typed before a restart", async () => {

@@ -33,10 +33,7 @@ export function ContentTotals({ totals }) {
           <ContentTotalRow
             key={total.content}
             title={total.label}
-            subtitle={joinDetails([
-              describeReadCount(total),
-              total.notSoundedCount > 0 && `${total.notSoundedCount} never sounded`,
-            ])}
+            subtitle={describeReadCount(total)}
             totalM3={total.totalM3}
             changeM3={total.changeM3}
           />
@@ -60,6 +57,9 @@ const ContentTotalRow = memo(function ContentTotalRow({ totalM3, changeM3, ...ro
   );
 });
 
-function describeReadCount({ readCount, tanks }) {
-  return `${readCount} of ${tanks.length} read`;
+function describeReadCount({ readCount, tanks, notSoundedCount }) {
+  return joinDetails([
+    `${readCount} of ${tanks.length} read`,
+    notSoundedCount > 0 && `${notSoundedCount} never sounded`,
+  ]);
 }

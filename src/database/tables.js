@@ -6,15 +6,13 @@ const DEFAULT_PAGE_ROW_COUNT = 200;
 /** One sounding table can take several megabytes. */
 const PAGE_ROW_COUNTS = { soundingTables: 1 };
 
-/** Returns each table's `name`, `sql`, `columns` and `foreignKeys`, in the order of creation. */
+/** Returns each table's `name`, `columns` and `foreignKeys`, in the order of creation. */
 export async function listTables(reader) {
   const tables = await reader.selectRows(
-    "SELECT name, sql FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid",
   );
   for (const table of tables) {
-    table.columns = await reader.selectRows("SELECT name, type FROM pragma_table_info(?)", [
-      table.name,
-    ]);
+    table.columns = await reader.selectRows("SELECT name FROM pragma_table_info(?)", [table.name]);
     table.foreignKeys = await reader.selectRows(
       `SELECT "from" AS columnName, "table" AS parentName, on_delete AS onDelete
        FROM pragma_foreign_key_list(?)`,
@@ -39,7 +37,7 @@ export async function countTotalRows(reader, tables) {
 }
 
 /** Awaits `visitPage(rows)` for each page of the matching rows, in insertion order. */
-export async function visitRows(reader, { name, condition = ALL_ROWS }, visitPage) {
+async function visitRows(reader, { name, condition = ALL_ROWS }, visitPage) {
   const pageRowCount = PAGE_ROW_COUNTS[name] ?? DEFAULT_PAGE_ROW_COUNT;
   let remainingCount = await countRows(reader, { name, condition });
   let lastRowId = 0;

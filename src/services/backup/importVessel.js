@@ -4,7 +4,7 @@ import { writeSetting } from "../settingService";
 import { assertVesselSlot } from "../vesselTransaction";
 import { HAS_CHUNKS, selectDocuments } from "./documentChunks";
 import { extractDocuments } from "./extractDocuments";
-import { UUID_SOURCE } from "./rowValidator";
+import { selectRowIds, UUID_SOURCE } from "./recordIds";
 import { listVesselTables } from "./tableSelection";
 
 const UUID_PATTERN = new RegExp(UUID_SOURCE, "g");
@@ -40,12 +40,8 @@ export async function importVessel(dependencies, { source, transaction, tracker 
 /** Returns the id of every row, and the id in every archive file name. */
 async function selectIds(source, tables) {
   const documents = await selectDocuments(source);
-  const idLists = documents.map((document) => document.fileUri.match(UUID_PATTERN));
-  for (const { name, columns } of tables) {
-    if (!columns.some((column) => column.name === "id")) continue;
-    idLists.push((await source.selectRows(`SELECT id FROM ${name}`)).map((row) => row.id));
-  }
-  return idLists.flat();
+  const fileIds = documents.flatMap((document) => document.fileUri.match(UUID_PATTERN));
+  return [...fileIds, ...(await selectRowIds(source, tables))];
 }
 
 /** Covers every text column, because ids also occur inside JSON and in file names. */

@@ -12,7 +12,7 @@ import { createSmallPhone } from "@/tests/support/smallPhone";
 import { createTestCertificate, createTestDocument } from "@/tests/support/testRecords";
 import { createTestWorkspace, setEntitlement } from "@/tests/support/testWorkspace";
 
-import { UUID_SOURCE } from "./rowValidator";
+import { UUID_SOURCE } from "./recordIds";
 
 const UUID_PATTERN = new RegExp(UUID_SOURCE, "g");
 
@@ -116,9 +116,12 @@ describe("importVesselFile", () => {
     expect(await listVesselNames(phone)).toEqual(["MV Own"]);
   });
 
-  it("refuses an edited file that holds a personal record", async () => {
+  it.each([
+    ["a personal record", "UPDATE certificates SET vesselId = NULL"],
+    ["an id that is not a UUID", "UPDATE certificates SET id = rowid"],
+  ])("refuses an edited file that holds %s", async (_title, sql) => {
     const bytes = await exportVessel(await createSmallPhone("MV Shared"));
-    const content = await editFile(bytes, "UPDATE certificates SET vesselId = NULL");
+    const content = await editFile(bytes, sql);
 
     await expect(importBytes(await createTestWorkspace(), content)).rejects.toMatchObject({
       code: "fileDamaged",

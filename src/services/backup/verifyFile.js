@@ -1,6 +1,6 @@
 import { MIGRATIONS } from "@/src/database/migrations";
 import { migrateDatabase } from "@/src/database/openDatabase";
-import { countRows, countTotalRows, listTables, visitRows } from "@/src/database/tables";
+import { countRows } from "@/src/database/tables";
 import { DOCUMENT_MAX_BYTES, formatFileSize } from "@/src/lib/documentFiles";
 import { UserFacingError } from "@/src/lib/errors";
 
@@ -9,9 +9,10 @@ import { selectDocuments } from "./documentChunks";
 import { verifyEnvelope } from "./fileEnvelope";
 import { createFileError } from "./fileErrors";
 import { CHUNK_BYTES, createFileSchema, runWithFileDatabase } from "./fileFormat";
-import { createRowValidator, UUID_SOURCE } from "./rowValidator";
-import { findTable, listBackupTables, listVesselTables } from "./tableSelection";
+import { selectRowIds, UUID_SOURCE } from "./recordIds";
+import { listVesselTables } from "./tableSelection";
 
+const ID_PATTERN = new RegExp(`^${UUID_SOURCE}$`);
 const FILE_URI_PATTERN = new RegExp(`^${ARCHIVE_DIRECTORY}/${UUID_SOURCE}(\\.[a-z\\d]{1,10})?$`);
 const CORRUPTION_PATTERN = /malformed|not a database|unsupported file format/i;
 
@@ -29,14 +30,11 @@ const VIOLATION_QUERIES = {
       byteOffset BETWEEN 0 AND sizeBytes - 1 AND byteOffset % ${CHUNK_BYTES} = 0
       AND length(bytes) = min(${CHUNK_BYTES}, sizeBytes - byteOffset)
     )`,
-  orbTanks: `SELECT 1 FROM orbEntries, json_each(tankIds) WHERE NOT EXISTS (
-    SELECT 1 FROM tanks WHERE tanks.id = json_each.value AND tanks.vesselId = orbEntries.vesselId
-  )`,
 };
 
 /**
- * Checks the whole file at `uri` and migrates it in place. Anyone can compute a valid checksum, so
- * the schema and every row are checked too.
+ * Checks the whole file at `uri` and migrates it in place. It has no rule for a record's values:
+ * the checksum covers them, and such a rule could refuse a backup that the app wrote.
  */
 export async function verifyFile(dependencies, { uri, tracker, migrations = MIGRATIONS }) {
   const { sqlite } = dependencies;
@@ -57,7 +55,7 @@ export async function verifyFile(dependencies, { uri, tracker, migrations = MIGR
       await verifyRecords(file, tracker);
     });
   } catch (error) {
-    const isDamaged = error instanceof RangeError || CORRUPTION_PATTERN.test(error.message);
+    const isDamaged = CORRUPTION_PATTERN.test(error.message);
     throw isDamaged ? createFileError("fileDamaged", error.message) : error;
   }
 }
@@ -69,21 +67,14 @@ async function readSchemaText(reader) {
 }
 
 async function verifyRecords(file, tracker) {
-  const manifestTable = findTable(await listTables(file), "fileManifest");
-  const tables = [manifestTable, ...(await listBackupTables(file))];
-  const addProgress = tracker.startStage("validating", await countTotalRows(file, tables));
+  const rules = Object.entries(VIOLATION_QUERIES);
+  const addProgress = tracker.startStage("validating", rules.length);
   (await selectDocuments(file)).forEach(verifyDocument);
-  for (const [ruleName, sql] of Object.entries(VIOLATION_QUERIES)) {
+  for (const [ruleName, sql] of rules) {
     if (await file.selectRow(sql)) throw createFileError("fileDamaged", `Rule ${ruleName} failed`);
+    addProgress(1);
   }
-  for (const table of tables) {
-    const validateRow = createRowValidator(table);
-    await visitRows(file, table, (rows) => {
-      rows.forEach(validateRow);
-      addProgress(rows.length);
-    });
-  }
-  await verifyOwnership(file);
+  await verifyVesselFile(file);
 }
 
 function verifyDocument({ fileUri, sizeBytes }) {
@@ -98,13 +89,17 @@ function verifyDocument({ fileUri, sizeBytes }) {
   }
 }
 
-/** In a vessel file, every row of the vessel's tables belongs to that vessel. */
-async function verifyOwnership(file) {
+/** Every row of a vessel file belongs to its vessel, with an id that importVessel replaces. */
+async function verifyVesselFile(file) {
   const vessel = await file.selectRow(
     "SELECT vessels.id FROM vessels, fileManifest WHERE kind = 'vessel'",
   );
   if (!vessel) return;
-  for (const table of await listVesselTables(file, vessel.id)) {
+  const tables = await listVesselTables(file, vessel.id);
+  for (const id of await selectRowIds(file, tables)) {
+    if (!ID_PATTERN.test(id)) throw createFileError("fileDamaged", `id ${id} is not a UUID`);
+  }
+  for (const table of tables) {
     if ((await countRows(file, table)) !== (await countRows(file, { name: table.name }))) {
       throw createFileError("fileDamaged", `${table.name} has rows outside vesselId ${vessel.id}`);
     }

@@ -5,6 +5,14 @@ async function openSurveyList(page) {
   await pressButton(page, "Bunker survey");
 }
 
+async function startSurvey(page) {
+  await openSurveyList(page);
+  await pressButton(page, "New survey");
+  await fillFields(page, { "Port or place": "Rotterdam" });
+  await pressControl(page, "checkbox", "No.2 FO Tank P");
+  await pressControl(page, "checkbox", "No.2 FO Tank S");
+}
+
 function fillReading(page, [sounding, temperature, density]) {
   return fillFields(page, {
     Sounding: sounding,
@@ -65,11 +73,7 @@ export const SCENARIOS = [
   {
     name: "survey: bunker survey",
     async visitScreens(page, captureScreen) {
-      await openSurveyList(page);
-      await pressButton(page, "New survey");
-      await fillFields(page, { "Port or place": "Rotterdam" });
-      await pressControl(page, "checkbox", "No.2 FO Tank P");
-      await pressControl(page, "checkbox", "No.2 FO Tank S");
+      await startSurvey(page);
       await captureScreen("survey-setup");
       await pressButton(page, "Go to opening readings");
       await fillFields(page, { Trim: "1.8" });
@@ -99,11 +103,7 @@ export const SCENARIOS = [
   {
     name: "survey: deleted tank and failed autosave",
     async visitScreens(page, captureScreen) {
-      await openSurveyList(page);
-      await pressButton(page, "New survey");
-      await fillFields(page, { "Port or place": "Rotterdam" });
-      await pressControl(page, "checkbox", "No.2 FO Tank P");
-      await pressControl(page, "checkbox", "No.2 FO Tank S");
+      await startSurvey(page);
       await pressButton(page, "Go to opening readings");
       await fillFields(page, { Trim: "1.8", Sounding: "88", Temperature: "32" });
       await pressButton(page, "Next tank");

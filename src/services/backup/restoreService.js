@@ -58,12 +58,23 @@ export function createRestoreService(dependencies, { documents, reminders }) {
       await replaceRecords(context);
       await writeLastBackup(context.transaction, file);
     });
+    await requestReminderPermission();
   }
 
   /** Returns the new vessel's id. */
   async function importVesselFile(file, job) {
     assertFileKind(file, "vessel");
-    return applyFile(file.uri, job, (context) => importVessel(dependencies, context));
+    const vesselId = await applyFile(file.uri, job, (context) =>
+      importVessel(dependencies, context),
+    );
+    await requestReminderPermission();
+    return vesselId;
+  }
+
+  /** A new install schedules nothing until it asks. Never rejects, because it follows the commit. */
+  async function requestReminderPermission() {
+    const problem = await reminders.getReminderProblem().catch(() => null);
+    if (problem === "permissionNeeded") await reminders.requestPermission();
   }
 
   /** Is itself a restore, so the records that it replaces become the next undo file. */

@@ -3,6 +3,8 @@ import { beforeEach, describe, expect, it } from "vitest";
 import {
   editFile,
   exportBackup,
+  exportVessel,
+  importBytes,
   inspectBytes,
   listVesselNames,
   readStoredData,
@@ -47,6 +49,35 @@ it("reschedules the reminders", async () => {
   await restoreBytes(phone, await exportBackup(oldPhone));
 
   expect(await phone.adapters.notifications.listScheduledIds()).toEqual([oldPhone.certificate.id]);
+});
+
+describe("on an install that has never asked for notification permission", () => {
+  let newPhone;
+
+  beforeEach(async () => {
+    newPhone = await createTestWorkspace();
+    newPhone.adapters.notifications.permission = "undetermined";
+  });
+
+  it("schedules the reminders of a backup", async () => {
+    await restoreBytes(newPhone, await exportBackup(oldPhone));
+
+    expect(await newPhone.adapters.notifications.listScheduledIds()).toHaveLength(1);
+  });
+
+  it("schedules the reminders of a vessel file", async () => {
+    await importBytes(newPhone, await exportVessel(oldPhone));
+
+    expect(await newPhone.adapters.notifications.listScheduledIds()).toHaveLength(1);
+  });
+
+  it("does not ask when the file holds no reminder", async () => {
+    await oldPhone.services.certificates.deleteCertificate(oldPhone.certificate.id);
+
+    await restoreBytes(newPhone, await exportBackup(oldPhone));
+
+    expect(newPhone.adapters.notifications.permission).toBe("undetermined");
+  });
 });
 
 it("takes no entitlement from a file", async () => {

@@ -5,6 +5,7 @@ import { joinDetails } from "@/src/lib/text";
 import FilePanel from "./FilePanel";
 import MissingFilesBanner from "./MissingFilesBanner";
 import ReplacementFlow from "./ReplacementFlow";
+import UndoFileWarning from "./UndoFileWarning";
 
 export default function BackupReview({ file, ...screenProps }) {
   const { restoreBackup } = useRestoreActions();
@@ -22,6 +23,7 @@ export default function BackupReview({ file, ...screenProps }) {
       replaceRecords={(job) => restoreBackup(file, job)}
     >
       <FilePanel label="Backup" vessels={file.summary.vessels} caption={caption} />
+      <UndoFileWarning />
       <MissingFilesBanner fileCount={file.missingFileCount} />
     </ReplacementFlow>
   );

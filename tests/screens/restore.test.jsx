@@ -84,6 +84,15 @@ it("brings back the replaced records", async () => {
   expectOverviewOf("MV Own");
 });
 
+it("warns that a second restore deletes the records that the first replaced", async () => {
+  const content = await exportBackup(otherPhone);
+  await restoreBytes(phone, content);
+
+  await openFile(content);
+
+  expect(screen.getByText(/last restore replaced .* will be deleted for good/)).toBeOnTheScreen();
+});
+
 it("says why a file is refused", async () => {
   await openFile("%PDF-1.7");
 

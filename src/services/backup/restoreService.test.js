@@ -163,6 +163,16 @@ describe("undoRestore", () => {
     expect(await listUndoFiles(phone)).toHaveLength(1);
   });
 
+  it("keeps the undo file when the next restore replaces no record", async () => {
+    const expectedData = await readStoredData(phone);
+    await restoreBytes(phone, await exportBackup(await createTestWorkspace()));
+    await restoreBytes(phone, await exportBackup(oldPhone));
+
+    await phone.services.restores.undoRestore();
+
+    expect(await readStoredData(phone)).toEqual(expectedData);
+  });
+
   it("frees the storage when the user deletes the undo file", async () => {
     await restoreBytes(phone, await exportBackup(oldPhone));
 

@@ -22,11 +22,13 @@ export function createUndoStore(dependencies) {
     return files.getDocumentUri(UNDO_DIRECTORY, fileName);
   }
 
-  /** Call it in the restore's `transaction`, before any record changes. */
+  /**
+   * Call it in the restore's `transaction`, before any record changes. A phone without records
+   * keeps its current undo file.
+   */
   async function saveUndoFile(transaction, tracker) {
-    const hasRecords = await hasAnyRecord(transaction);
-    const undoFile = hasRecords ? await writeUndoFile(transaction, tracker) : null;
-    await writeSetting(transaction, UNDO_SETTING, undoFile);
+    if (!(await hasAnyRecord(transaction))) return;
+    await writeSetting(transaction, UNDO_SETTING, await writeUndoFile(transaction, tracker));
   }
 
   async function writeUndoFile(source, tracker) {

@@ -56,6 +56,11 @@ export const SCENARIOS = [
       await page.getByText("Backup restored.").waitFor();
 
       await openTab(page, "Me");
+      await pressButton(page, "Restore a backup");
+      await chooseFile(page, file);
+      await page.getByText("will be deleted for good").waitFor();
+      await captureScreen("backup-second-restore");
+      await pressButton(page, /^Back$/);
       await pressButton(page, "Undo last restore");
       await captureScreen("backup-undo");
       await pressButton(page, "Delete copy");

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import AppText from "@/src/components/AppText";
 import CheckRow from "@/src/components/CheckRow";
 import GroupCaption from "@/src/components/GroupCaption";
 import QueryScreen from "@/src/components/QueryScreen";
@@ -55,6 +56,11 @@ function VesselFileOptions({ vesselId, summary }) {
         vessels={summary.vessels}
         caption="Your profile and your personal certificates and documents are never included."
       />
+      {rowCounts.orbEntries + rowCounts.bunkerSurveys > 0 ? (
+        <AppText variant="secondary">
+          ORB entries and bunker surveys keep the name and rank of their officer.
+        </AppText>
+      ) : null}
       {summary.categories.length > 0 ? (
         <>
           <GroupCaption title="Documents to include" summary={formatFileSize(documentBytes)} />

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   flushUpdates,
+  longPressButton,
   openTab,
   pressButton,
   pressControl,
@@ -9,6 +10,7 @@ import {
 } from "@/tests/support/screenActions";
 import { createSmallPhone } from "@/tests/support/smallPhone";
 import { createTestDocument } from "@/tests/support/testRecords";
+import { setEntitlement } from "@/tests/support/testWorkspace";
 
 let phone;
 
@@ -69,6 +71,21 @@ it.each([
   await renderApp(phone);
 
   expect(screen.queryAllByRole("button", { name: /No backup for/ })).toHaveLength(reminderCount);
+});
+
+it("exports a read-only vessel", async () => {
+  await setEntitlement(phone, { vesselLimit: 3 });
+  await phone.services.vessels.createVessel({ name: "MV Lapsed" });
+  await setEntitlement(phone, { vesselLimit: 1 });
+  await renderApp(phone);
+
+  await pressButton(/Change vessel/);
+  await pressButton("Manage vessels");
+  await longPressButton("MV Lapsed");
+  await pressButton("Export vessel file");
+  await pressButton("Share vessel file");
+
+  expect(readSharedText().includes("MV Lapsed")).toBe(true);
 });
 
 describe("a vessel file", () => {

@@ -35,6 +35,7 @@ describe("a vessel file", () => {
     const secret = { title: "SECRET", content: "SECRET" };
     await setEntitlement(phone, { vesselLimit: 3, purchaseRef: "SECRET" });
     await phone.services.profile.updateProfile({ name: "SECRET" });
+    await phone.services.settings.setSetting("recentToolIds", ["SECRET"]);
     await createTestDocument({ ...phone, vesselId: null }, secret);
     await createTestCertificate({ ...phone, vesselId: null }, secret);
     await createTestDocument(phone, { ...secret, category: "personnel" });

@@ -52,7 +52,7 @@ export function createBackupService(dependencies) {
 
   function createBackup({ includesDocuments = true } = {}, job) {
     const { day, time } = getWallTime(clock.getNow(), clock.getTimeZone());
-    const title = `Bedplate backup ${day} ${time.replace(":", "")}`;
+    const title = `Bedplate backup ${day} ${time.replace(":", "h")}`;
     return createFile(
       { kind: "backup", title, includesDocuments, selectTables: listBackupTables },
       job,

@@ -13,7 +13,7 @@ it("names the file after the phone's date and time", async () => {
   adapters.clock.setTimeZone("Asia/Singapore");
 
   expect((await services.backups.createBackup()).name).toBe(
-    "Bedplate backup 2027-03-11 1800.bedplate",
+    "Bedplate backup 2027-03-11 18h00.bedplate",
   );
 });
 

@@ -67,7 +67,7 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
       <SegmentedField
         control={control}
         name="ioppSection"
-        label="IOPP supplement section"
+        label="IOPP Supplement section"
         hint="It selects the Oil Record Book code for this tank."
         options={IOPP_OPTIONS}
       />

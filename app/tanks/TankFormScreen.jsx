@@ -9,11 +9,11 @@ import SectionHeading from "@/src/components/SectionHeading";
 import { showToast } from "@/src/components/toast";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useSheets } from "@/src/hooks/useSheets";
-import { useTank, useTankMutations } from "@/src/hooks/useTanks";
+import { useTank, useTankMutations, useTanks } from "@/src/hooks/useTanks";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { formatFieldText } from "@/src/lib/numbers";
-import { getDefaultIoppSection, tankSchema } from "@/src/lib/tankSchema";
+import { createUniqueTankSchema, getDefaultIoppSection } from "@/src/lib/tankSchema";
 
 import TankTableSection, { TABLE_REMOVAL_MESSAGE } from "../tableImport/TankTableSection";
 import { useTankTable } from "../tableImport/useTankTable";
@@ -40,8 +40,9 @@ function TankForm({ tank, content }) {
   const guardWrite = useWriteGuard();
   const { openConfirmation } = useSheets();
   const { createTank, updateTank } = useTankMutations();
+  const { data: tanks = [] } = useTanks(vessel.id);
   const form = useRecordForm({
-    schema: tankSchema,
+    schema: createUniqueTankSchema(tanks, tank?.id),
     defaultValues: buildFormValues(tank, content),
     onSubmit: submitTank,
   });

@@ -1,6 +1,6 @@
 import { formatFieldText, parseDecimal } from "@/src/lib/numbers";
 import { getFieldErrors } from "@/src/lib/schemas";
-import { getDefaultIoppSection, tankSchema } from "@/src/lib/tankSchema";
+import { createUniqueTankSchema, getDefaultIoppSection } from "@/src/lib/tankSchema";
 import { normalizeSearchText } from "@/src/lib/text";
 
 import { getStoredParts, isTableComplete, resolveTable } from "./resolveTable";
@@ -40,7 +40,7 @@ export function evaluateDraft(draft, { tanks, signs }) {
     referenceHeightCm: formatFieldText(tank?.referenceHeightCm ?? table.referenceHeightCm),
     ...draft.fields,
   };
-  const { data, error } = tankSchema.safeParse(values);
+  const { data, error } = createUniqueTankSchema(tanks, draft.tankId).safeParse(values);
   const isComplete = !error && isTableComplete(table);
   return {
     tank,

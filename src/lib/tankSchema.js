@@ -34,6 +34,18 @@ export const tankSchema = z
     message: "Ullage needs the reference height.",
   });
 
+/**
+ * Returns tankSchema with a name that none of `tanks`, except `tankId`, has. Rounds, table imports
+ * and the Oil Record Book identify a tank by its name alone.
+ */
+export function createUniqueTankSchema(tanks, tankId) {
+  const otherNames = tanks.filter(({ id }) => id !== tankId).map(({ name }) => name.toLowerCase());
+  return tankSchema.refine(({ name }) => !otherNames.includes(name.toLowerCase()), {
+    path: ["name"],
+    message: "This vessel already has a tank with this name.",
+  });
+}
+
 export function getDefaultIoppSection(content) {
   return getTankContent(content)?.ioppSection ?? null;
 }

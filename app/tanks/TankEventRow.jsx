@@ -23,7 +23,7 @@ const EVENT_ICONS = {
 const DELETABLE_KINDS = ["opening", "sounding"];
 const MARKER_SIZE = 28;
 
-/** One event on a tank's timeline. An ORB event opens its entry. */
+/** One event on a tank's timeline. It opens the ORB entry, survey or transfer that made it. */
 export default function TankEventRow({ event, isFirst, isLast }) {
   const navigation = useNavigation();
   const formatInstant = useInstantFormatter();
@@ -34,9 +34,10 @@ export default function TankEventRow({ event, isFirst, isLast }) {
   const isDeletable = DELETABLE_KINDS.includes(event.kind);
   const formatVolume = event.isMeasurement ? formatQuantity : formatChange;
   const timeText = capitalizeText(formatInstant(event.occurredAt));
+  const sourceRoute = getSourceRoute(event);
 
-  function openOrbEntry() {
-    navigation.navigate("OrbEntryDetail", { entryId: event.orbEntryId });
+  function openSource() {
+    navigation.navigate(sourceRoute.name, sourceRoute.params);
   }
 
   function openEventActions() {
@@ -70,17 +71,22 @@ export default function TankEventRow({ event, isFirst, isLast }) {
           </AppText>
           {isDeletable ? null : (
             <View style={styles.accessory}>
-              {event.orbEntryId ? (
-                <Icon name="chevron-forward" size={18} color="captionText" />
-              ) : null}
+              {sourceRoute ? <Icon name="chevron-forward" size={18} color="captionText" /> : null}
             </View>
           )}
         </>
       }
-      onPress={event.orbEntryId ? openOrbEntry : undefined}
+      onPress={sourceRoute ? openSource : undefined}
       onOpenActions={isDeletable ? openEventActions : undefined}
     />
   );
+}
+
+function getSourceRoute({ orbEntryId, bunkerSurveyId, calculationId }) {
+  if (orbEntryId) return { name: "OrbEntryDetail", params: { entryId: orbEntryId } };
+  if (bunkerSurveyId) return { name: "BunkerSurvey", params: { surveyId: bunkerSurveyId } };
+  if (calculationId) return { name: "TransferCalculator", params: { calculationId } };
+  return null;
 }
 
 /** A measurement has a filled marker, and a change has an outlined one. */

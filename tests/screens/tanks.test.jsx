@@ -7,14 +7,20 @@ import {
   pressOption,
   renderApp,
 } from "../support/screenActions";
+import { createSurveyVessel, finishTestSurvey } from "../support/surveyFixtures";
 import { createTestTank, createTestVessel } from "../support/testWorkspace";
+import { createTransferVessel, recordTestTransfer } from "../support/transferFixtures";
 
 async function openTankDetail(tankFields) {
   const workspace = await createTestVessel();
   await createTestTank(workspace, tankFields);
+  await openTank(workspace, "No.1 FO Tank");
+}
+
+async function openTank(workspace, name) {
   await renderApp(workspace);
   await pressButton("Tanks");
-  await pressButton("No.1 FO Tank");
+  await pressButton(name);
 }
 
 async function recordSounding(soundingText) {
@@ -46,6 +52,37 @@ it("returns to the earlier balance when a sounding is deleted", async () => {
   await pressButton("Delete");
 
   expect(screen.getByText("5.000 m³")).toBeOnTheScreen();
+});
+
+it("opens a recorded transfer from its tank's history", async () => {
+  const workspace = await createTransferVessel();
+  await recordTestTransfer(workspace);
+  await openTank(workspace, "Storage");
+
+  await pressButton("To Settling");
+
+  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("5");
+});
+
+it("opens a bunker survey from its tank's history", async () => {
+  const workspace = await createSurveyVessel();
+  await finishTestSurvey(workspace);
+  await openTank(workspace, "Starboard");
+
+  await pressButton("Bunker survey");
+
+  expect(screen.getByRole("button", { name: "Survey PDF" })).toBeOnTheScreen();
+});
+
+it("refuses to give a tank the name of another", async () => {
+  await openTank(await createTransferVessel(), "Storage");
+  await pressButton("Tank actions");
+  await pressButton("Edit tank");
+
+  await fillFields({ "Tank name": "Settling" });
+  await pressButton("Save tank");
+
+  expect(screen.getByText("This vessel already has a tank with this name.")).toBeOnTheScreen();
 });
 
 it("applies a trim by the head as a negative trim", async () => {

@@ -5,11 +5,13 @@ import Inline from "@/src/components/Inline";
 import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
 import StatusChip from "@/src/components/StatusChip";
+import { BALANCE_FLAG_LABELS } from "@/src/lib/tankBalance";
 import { formatFigure, formatVolume } from "@/src/orb/wording";
 
 /** A tank's content before and after an entry. An unknown content is null. */
 export default function TankChange({ change: { name, capacityM3, beforeM3, afterM3 } }) {
   const tone = afterM3 < 0 || afterM3 > capacityM3 ? "danger" : undefined;
+  const flagLabel = afterM3 < 0 ? BALANCE_FLAG_LABELS.belowZero : BALANCE_FLAG_LABELS.aboveCapacity;
   const beforeText = beforeM3 === null ? "" : `${formatFigure(beforeM3)} → `;
   return (
     <Stack accessible gap="sm">
@@ -18,7 +20,7 @@ export default function TankChange({ change: { name, capacityM3, beforeM3, after
           {name}
         </AppText>
         <Inline gap="sm" wraps style={styles.shrinkable}>
-          {tone ? <StatusChip tone={tone} label={afterM3 < 0 ? "Below 0" : "Overfull"} /> : null}
+          {tone ? <StatusChip tone={tone} label={flagLabel} /> : null}
           <AppText variant="figureSmall" color={tone}>
             {afterM3 === null ? "Not sounded" : beforeText + formatVolume(afterM3)}
           </AppText>

@@ -8,12 +8,11 @@ import StatusChip from "@/src/components/StatusChip";
 import Touchable from "@/src/components/Touchable";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
-import { getBalanceStatus } from "@/src/lib/tankBalance";
+import { BALANCE_FLAG_LABELS, getBalanceStatus } from "@/src/lib/tankBalance";
 import { joinDetails } from "@/src/lib/text";
 import { SPACING } from "@/src/theme";
 
 const STATUS_TONES = { belowZero: "danger", aboveCapacity: "danger", high: "warning" };
-const FLAG_LABELS = { belowZero: "Below 0", aboveCapacity: "Overfull" };
 const EVENT_LABELS = {
   opening: "Entered",
   sounding: "Sounded",
@@ -43,7 +42,7 @@ export default function TankRow({ tank, onPress, onLongPress }) {
           {tone ? (
             <StatusChip
               tone={tone}
-              label={FLAG_LABELS[status] ?? formatQuantity(fraction * 100, "%", 0)}
+              label={BALANCE_FLAG_LABELS[status] ?? formatQuantity(fraction * 100, "%", 0)}
             />
           ) : null}
           <AppText variant="figureBold" color={tone}>

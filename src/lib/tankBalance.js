@@ -3,6 +3,9 @@ import { getTankContent, TANK_CONTENTS } from "./tankContents";
 
 const HIGH_RESIDUE_FRACTION = 0.85;
 
+/** The label of each flagged balance status, on screens and in reports. */
+export const BALANCE_FLAG_LABELS = { belowZero: "Below 0", aboveCapacity: "Overfull" };
+
 /**
  * Returns "notSounded", "belowZero", "aboveCapacity", "high" or "normal". Only a sludge or bilge
  * tank is "high", because a full fuel tank needs no action.
@@ -18,7 +21,7 @@ export function getBalanceStatus({ balanceM3, capacityM3, content }) {
 }
 
 export function isBalanceFlagged(tank) {
-  return ["belowZero", "aboveCapacity"].includes(getBalanceStatus(tank));
+  return getBalanceStatus(tank) in BALANCE_FLAG_LABELS;
 }
 
 /** Totals cover sounded tanks only; `totalM3` is null when the content has none. */

@@ -1,6 +1,10 @@
 import { formatDay } from "@/src/lib/dates";
 import { formatNumber } from "@/src/lib/numbers";
-import { getBalanceStatus, summarizeTanksByContent } from "@/src/lib/tankBalance";
+import {
+  BALANCE_FLAG_LABELS,
+  getBalanceStatus,
+  summarizeTanksByContent,
+} from "@/src/lib/tankBalance";
 import { formatCount } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 
@@ -8,8 +12,8 @@ import { renderStatus, renderText } from "../blocks";
 import { renderTable } from "../table";
 
 const BALANCE_WARNINGS = {
-  belowZero: { label: "Below zero", tone: "danger" },
-  aboveCapacity: { label: "Above capacity", tone: "danger" },
+  belowZero: { label: BALANCE_FLAG_LABELS.belowZero, tone: "danger" },
+  aboveCapacity: { label: BALANCE_FLAG_LABELS.aboveCapacity, tone: "danger" },
   high: { label: "Nearly full", tone: "warning" },
 };
 

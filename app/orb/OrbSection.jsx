@@ -33,8 +33,9 @@ function VesselOrbSection({ tabProps, vesselId, isUnlocked }) {
   const guardWrite = useWriteGuard();
   const overviewQuery = useOrbOverview(vesselId);
   const entriesQuery = useOrbEntries(vesselId);
+  const hasEntries = Boolean(overviewQuery.data?.firstEntryDay);
   // Entries that came with a backup or a vessel file can be exported without the purchase.
-  const pdfAction = overviewQuery.data?.firstEntryDay && {
+  const pdfAction = hasEntries && {
     icon: "share-outline",
     label: "Export ORB entries",
     onPress: () => navigation.navigate("OrbPdf"),
@@ -43,7 +44,7 @@ function VesselOrbSection({ tabProps, vesselId, isUnlocked }) {
   if (!isUnlocked) {
     return (
       <TabScreen {...tabProps} actions={[pdfAction]}>
-        <OrbUpsell />
+        <OrbUpsell hasEntries={hasEntries} />
       </TabScreen>
     );
   }

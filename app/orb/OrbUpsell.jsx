@@ -9,6 +9,7 @@ import { OPERATIONS } from "@/src/orb/operations";
 
 import OrbPurchase from "../plans/OrbPurchase";
 import EntryTable from "./EntryTable";
+import LockedEntriesNotice from "./LockedEntriesNotice";
 
 const EXAMPLE_BLOCKS = OPERATIONS.sludgeIncineration
   .buildBlocks({
@@ -19,9 +20,10 @@ const EXAMPLE_BLOCKS = OPERATIONS.sludgeIncineration
   .map((block) => ({ ...block, day: "2027-03-03" }));
 
 /** What the locked module does, with an example entry and the purchase. */
-export default function OrbUpsell() {
+export default function OrbUpsell({ hasEntries }) {
   return (
     <ScrollBody>
+      {hasEntries ? <LockedEntriesNotice /> : null}
       <Stack gap="xs">
         <AppText variant="heading" role="heading">
           Get the entry right before it is in ink

@@ -121,3 +121,13 @@ it("shares a PDF of a date range from a read-only vessel", async () => {
   expect(html).toContain("burned in incinerator");
   expect(html).not.toContain("water evaporated");
 });
+
+it("says that restored entries exist while the module is locked", async () => {
+  const workspace = await createDrafts();
+  await setEntitlement(workspace, { orbUnlocked: false });
+
+  await openOrb(workspace);
+
+  expect(screen.getByText("This vessel's ORB entries are on this phone.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Restore purchases" })).toBeOnTheScreen();
+});

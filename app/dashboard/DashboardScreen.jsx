@@ -63,6 +63,7 @@ function DashboardCards({ counts, tanks }) {
         </>
       ) : null}
       <SetupSteps counts={counts} tanks={tanks} />
+      {hasRecords ? null : <Shortcuts />}
     </ScrollBody>
   );
 }

@@ -13,6 +13,16 @@ it("shows the set-up steps instead of counts for a new vessel", async () => {
   expect(screen.queryByText("Open tasks")).not.toBeOnTheScreen();
 });
 
+it("opens the handover of a vessel that has only a certificate", async () => {
+  const workspace = await createTestVessel();
+  await createTestCertificate(workspace);
+  await renderApp(workspace);
+
+  await pressButton("Handover");
+
+  expect(screen.getByRole("button", { name: "Preview handover" })).toBeOnTheScreen();
+});
+
 it.each([
   ["2027-03-10", "1 expired"],
   ["2027-04-10", "1 expiring"],

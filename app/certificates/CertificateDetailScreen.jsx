@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import DetailRow from "@/src/components/DetailRow";
 import GroupCaption from "@/src/components/GroupCaption";
@@ -106,6 +107,9 @@ function RenewalControl({ certificate }) {
           certificate.vessel,
         )}
       />
+      <AppText variant="secondary">
+        Once it is renewed, press Edit certificate and enter the new dates.
+      </AppText>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { describeVessel } from "./describeVessel";
 
 const DELETION_MESSAGE =
-  "This deletes its tanks, machinery, work lists, logbook, notes, calculations, documents, certificates and ORB drafts. It cannot be undone. Your personal records stay.";
+  "This deletes its tanks, soundings, bunker surveys, machinery, work lists, logbook, notes, calculations, documents, certificates and ORB entries. It cannot be undone. Your personal records stay.";
 
 /** Returns `openVesselActions(vessel)`. */
 export function useVesselActions() {

@@ -5,9 +5,17 @@ export async function openApp(page, query = "") {
 }
 
 /** A string `name` matches the start of the control's accessible name. */
-export function pressControl(page, role, name) {
+function getControl(page, role, name) {
   const pattern = typeof name === "string" ? new RegExp(`^${escapeRegExp(name)}`) : name;
-  return page.getByRole(role, { name: pattern }).first().click();
+  return page.getByRole(role, { name: pattern }).first();
+}
+
+export function getButton(page, name) {
+  return getControl(page, "button", name);
+}
+
+export function pressControl(page, role, name) {
+  return getControl(page, role, name).click();
 }
 
 export function pressButton(page, name) {
@@ -25,6 +33,12 @@ export function openTab(page, name) {
 export async function selectOption(page, fieldLabel, optionName) {
   await pressButton(page, `${fieldLabel}: `);
   await pressOption(page, optionName);
+}
+
+export async function selectDay(page, fieldLabel, day) {
+  await pressButton(page, `${fieldLabel}: `);
+  await page.getByLabel("Calendar").fill(day);
+  await pressButton(page, /^Use \d/);
 }
 
 export async function fillFields(page, textsByLabel) {

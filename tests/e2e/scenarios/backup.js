@@ -1,19 +1,5 @@
-import { readFile } from "node:fs/promises";
-
+import { chooseFile, downloadFile } from "../fileActions";
 import { openApp, openTab, pressButton } from "../pageActions";
-
-async function downloadFile(page, startDownload) {
-  const downloadPromise = page.waitForEvent("download");
-  await startDownload();
-  const download = await downloadPromise;
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
-}
-
-async function chooseFile(page, file) {
-  const chooserPromise = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose file");
-  await (await chooserPromise).setFiles({ ...file, mimeType: "application/octet-stream" });
-}
 
 /** Holds every read of the browser's files, and returns the function that releases them. */
 async function pauseFileReads(page) {

@@ -1,14 +1,15 @@
 import { buildGaugeImage } from "../../../dev/sample/sampleFiles";
-import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  pressOption,
+  selectDay,
+  selectOption,
+} from "../pageActions";
 
 const LONG_PRESS_MS = 1500;
 const LONG_TITLE = "Auxiliary boiler safety valve setting and accumulation test 2";
-
-async function selectDay(page, fieldLabel, day) {
-  await pressButton(page, `${fieldLabel}: `);
-  await page.getByLabel("Calendar").fill(day);
-  await pressButton(page, /^Use \d/);
-}
 
 async function choosePhoto(page, buffer) {
   const chooserPromise = page.waitForEvent("filechooser");

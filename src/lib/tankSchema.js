@@ -18,6 +18,7 @@ export const tankSchema = z
     capacityM3: createNumberSchema({
       ...VOLUME_RANGE,
       excludesMin: true,
+      rejectsThousands: true,
       requiredMessage: "Enter the tank's capacity.",
     }),
     mode: z.enum(["sounding", "ullage"]).default("sounding"),
@@ -27,7 +28,11 @@ export const tankSchema = z
       isOptional: true,
       rejectsThousands: true,
     }),
-    openingQuantityM3: createNumberSchema({ ...VOLUME_RANGE, isOptional: true }),
+    openingQuantityM3: createNumberSchema({
+      ...VOLUME_RANGE,
+      isOptional: true,
+      rejectsThousands: true,
+    }),
   })
   .refine((tank) => tank.mode !== "ullage" || tank.referenceHeightCm !== null, {
     path: ["referenceHeightCm"],

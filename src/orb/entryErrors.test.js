@@ -93,6 +93,11 @@ const INVALID_INPUTS = [
     "add up to 520.00",
   ],
   [
+    "tonnes that could have a thousands separator",
+    (tanks) => buildBunkering(tanks, { quantityT: "1,250" }),
+    "could mean 1250 or 1.25",
+  ],
+  [
     "a tank total below its added tonnes",
     (tanks) => buildBunkering(tanks, { tanks: [{ ...tanks.fuel1P, quantityT: 520, totalT: 500 }] }),
     "less than was added",

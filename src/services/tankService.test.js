@@ -9,11 +9,14 @@ it("refuses ullage mode without a reference height", async () => {
   });
 });
 
-it("refuses a reference height that could have a thousands separator", async () => {
-  const result = createTestTank(await createTestVessel(), { referenceHeightCm: "1,246" });
+it.each(["referenceHeightCm", "capacityM3", "openingQuantityM3"])(
+  "refuses %s that could have a thousands separator",
+  async (fieldName) => {
+    const result = createTestTank(await createTestVessel(), { [fieldName]: "1,246" });
 
-  await expect(result).rejects.toThrow(/could mean 1246 or 1.246/);
-});
+    await expect(result).rejects.toThrow(/could mean 1246 or 1.246/);
+  },
+);
 
 it("refuses a table with one row", async () => {
   const result = createTestTank(await createTestVessel(), {

@@ -16,6 +16,8 @@ function findChromium() {
   return executablePath;
 }
 
+const launchOptions = { executablePath: findChromium() };
+
 module.exports = defineConfig({
   testDir: "tests/e2e",
   fullyParallel: true,
@@ -27,11 +29,18 @@ module.exports = defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.js" },
     { name: "screenshots", testMatch: "screenshots.js", use: { deviceScaleFactor: 2 } },
+    {
+      name: "benchmarks",
+      testDir: "benchmarks/browser",
+      testMatch: "*.js",
+      // --jitless would also disable the WebAssembly that SQLite needs.
+      use: { launchOptions: { ...launchOptions, args: ["--js-flags=--max-opt=0"] } },
+    },
   ],
   webServer: {
     cwd: "dev",

@@ -10,6 +10,7 @@ import RowGroup from "@/src/components/RowGroup";
 import { showToast } from "@/src/components/toast";
 import { useDocument, useDocumentMutations } from "@/src/hooks/useDocuments";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
+import { useActiveVessel } from "@/src/hooks/useVessels";
 import { describeFile, isPhotoType } from "@/src/lib/documentFiles";
 import { DOCUMENT_CATEGORIES, documentSchema } from "@/src/lib/documentSchema";
 import { removeFileExtension } from "@/src/lib/fileNames";
@@ -29,9 +30,10 @@ function SavedDocumentForm({ documentId }) {
   const { updateDocument } = useDocumentMutations();
   return (
     <QueryScreen query={documentQuery} title="Edit document">
-      {({ title, category }) => (
+      {({ title, category, vessel }) => (
         <DocumentForm
           title="Edit document"
+          vessel={vessel}
           defaultValues={{ title, category }}
           onSave={(values) => updateDocument(documentId, values)}
         />
@@ -41,6 +43,7 @@ function SavedDocumentForm({ documentId }) {
 }
 
 function NewDocumentForm({ vesselId, pickedFile }) {
+  const activeVessel = useActiveVessel();
   const { createDocument } = useDocumentMutations();
   const { uri, name, mime, sizeBytes } = pickedFile;
   usePickedFileCleanup(pickedFile);
@@ -48,6 +51,7 @@ function NewDocumentForm({ vesselId, pickedFile }) {
   return (
     <DocumentForm
       title="New document"
+      vessel={vesselId ? activeVessel : null}
       defaultValues={{
         title: removeFileExtension(name),
         category: isPhotoType(mime) ? "photo" : null,
@@ -66,7 +70,7 @@ function NewDocumentForm({ vesselId, pickedFile }) {
   );
 }
 
-function DocumentForm({ title, defaultValues, onSave, children }) {
+function DocumentForm({ title, vessel, defaultValues, onSave, children }) {
   const navigation = useNavigation();
   const { control, submitForm } = useRecordForm({
     schema: documentSchema,
@@ -79,7 +83,11 @@ function DocumentForm({ title, defaultValues, onSave, children }) {
   });
 
   return (
-    <FormScreen title={title} footer={<Button label="Save document" onPress={submitForm} />}>
+    <FormScreen
+      title={title}
+      subtitle={vessel?.name ?? "Personal document"}
+      footer={<Button label="Save document" onPress={submitForm} />}
+    >
       {children}
       <TextField control={control} name="title" label="Title" isLast />
       <SelectField

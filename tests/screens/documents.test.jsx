@@ -34,6 +34,17 @@ it("archives a picked file under its own name", async () => {
   expect(screen.getByRole("button", { name: "Boiler manual" })).toHaveTextContent(/Manual · PDF/);
 });
 
+it("says that a document added on the Me tab is personal", async () => {
+  const workspace = await createTestVessel();
+  await renderApp(workspace);
+  await openTab("Me");
+  await pressButton("Personal documents");
+
+  await pickFile(workspace, "Add a document", "%PDF");
+
+  expect(screen.getByText("Personal document")).toBeOnTheScreen();
+});
+
 it("refuses a file over 50 MB with its size", async () => {
   const workspace = await createTestVessel();
   await openDocuments(workspace);

@@ -12,7 +12,7 @@ export default function LockedEntriesNotice() {
     <>
       <Banner
         title="This vessel's ORB entries are on this phone."
-        message="Unlock the module to open them. The share button above makes a PDF of them without it."
+        message="Unlock the module to work on them, or share them as a PDF with the button above."
       />
       <StoreErrorBanner error={error} />
       <RowGroup>

@@ -1,4 +1,11 @@
-import { fillFields, openTab, pressButton, pressControl, pressOption } from "../pageActions";
+import {
+  fillFields,
+  openApp,
+  openTab,
+  pressButton,
+  pressControl,
+  pressOption,
+} from "../pageActions";
 
 const HOUR_MS = 3_600_000;
 
@@ -20,6 +27,11 @@ export const SCENARIOS = [
     name: "ORB upsell",
     query: "orb=locked",
     async visitScreens(page, captureScreen) {
+      await openOrb(page);
+      await page.getByText("ORB entries are on this phone.").waitFor();
+      await captureScreen("orb-locked-entries");
+      await openApp(page, "data=empty&orb=locked");
+      await pressButton(page, "Look around first");
       await openOrb(page);
       await captureScreen("orb-upsell");
     },

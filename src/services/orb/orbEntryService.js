@@ -10,11 +10,14 @@ import { InvalidEntryError, UnconfirmedWarningsError } from "@/src/orb/saveError
 import { buildTankEvents, findNegativeRetained } from "@/src/orb/tankChanges";
 import { roundQuantity } from "@/src/orb/wording";
 
+import { writeSetting } from "../settingService";
 import { writeTankEvents } from "../tankEvents";
 import { selectTanks } from "../tankRows";
 import { runRecordTransaction, runVesselTransaction } from "../vesselTransaction";
 import { selectTanksBefore } from "./balanceQueries";
 import { selectCheckContext, serializeEntry } from "./entryRows";
+
+export const LAST_OFFICER_SETTING = "lastOrbOfficer";
 
 /**
  * Writes entries. `values` are those of entrySchema. A save with warnings rejects with an
@@ -39,6 +42,8 @@ export function createOrbEntryService({ database, clock, createId }) {
     const { entry, warnings } = await evaluateEntry(transaction, { vesselId, id, values });
     const previousTanks = await selectTanks(transaction, vesselId);
     await writeRow(serializeEntry(entry));
+    const { officerName: name, officerRank: rank } = entry.input;
+    await writeSetting(transaction, LAST_OFFICER_SETTING, { name, rank });
     await writeTankEvents(transaction, {
       createId,
       events: buildTankEvents(entry, OPERATIONS[entry.operation].title),

@@ -4,8 +4,10 @@ import { getBookTimeZone } from "@/src/orb/settingsSchema";
 import { suggestInput } from "@/src/orb/suggestedInput";
 
 import { selectProfile } from "../profileService";
+import { readSetting } from "../settingService";
 import { selectTanksBefore } from "./balanceQueries";
 import { selectEntries, selectOrbSettings } from "./entryRows";
+import { LAST_OFFICER_SETTING } from "./orbEntryService";
 
 /** The reads that pre-fill the entry form. */
 export function createOrbFormService({ database, clock }) {
@@ -16,7 +18,7 @@ export function createOrbFormService({ database, clock }) {
       const { input, tanks } = entryId
         ? await selectSavedInput(reader, vesselId, entryId)
         : await selectNewInput(reader, vesselId, OPERATIONS[operation], now);
-      const { name, rank } = await selectOfficer(reader, vesselId);
+      const { name, rank } = await selectOfficer(reader);
       const signatories = {
         officerName: name,
         officerRank: rank,
@@ -74,14 +76,8 @@ async function selectLatestEntry(reader, vesselId, operationId) {
   return entry;
 }
 
-/** The user's profile or, while that has no name, the officer of the latest entry. */
-async function selectOfficer(reader, vesselId) {
+/** The latest entry can be a predecessor's, so the fallback is a setting, which no vessel file holds. */
+async function selectOfficer(reader) {
   const profile = await selectProfile(reader);
-  if (profile.name) return profile;
-  const lastOfficer = await reader.selectRow(
-    `SELECT input ->> 'officerName' AS name, input ->> 'officerRank' AS rank
-     FROM orbEntries WHERE vesselId = ? ORDER BY date DESC, bookedAt DESC LIMIT 1`,
-    [vesselId],
-  );
-  return lastOfficer ?? profile;
+  return profile.name ? profile : ((await readSetting(reader, LAST_OFFICER_SETTING)) ?? profile);
 }

@@ -8,9 +8,12 @@ export function useRefreshData() {
   const queryClient = useQueryClient();
   const reloadStoredState = useAppStore((state) => state.reloadStoredState);
   return useCallback(async () => {
-    await reloadStoredState();
-    // Not awaited, so that a screen can close before the query for its deleted record fails.
-    queryClient.invalidateQueries();
+    try {
+      await reloadStoredState();
+    } finally {
+      // Not awaited, so that a screen can close before the query for its deleted record fails.
+      queryClient.invalidateQueries();
+    }
   }, [queryClient, reloadStoredState]);
 }
 
@@ -24,7 +27,8 @@ export function useServiceMutation(serviceName, methodName) {
   return useCallback(
     async (...parameters) => {
       const result = await services[serviceName][methodName](...parameters);
-      await refreshData();
+      // The write is committed. Reporting a failed refresh would invite a second, duplicate save.
+      await Promise.allSettled([refreshData()]);
       return result;
     },
     [services, serviceName, methodName, refreshData],

@@ -143,3 +143,12 @@ it("keeps an entry on its date when the phone changes time zone", async () => {
   expect(getDayOption("Friday 12 March")).toBeChecked();
   expect(getDayOption("Thursday 11 March, has entries")).not.toBeChecked();
 });
+
+it("closes the form of a stored entry although the following refresh fails", async () => {
+  await renderLogbook(workspace);
+  failStatements(workspace, /FROM settings/);
+
+  await addLogEntry("Tested alarms");
+
+  expect(screen.queryByLabelText("Entry")).toBeNull();
+});

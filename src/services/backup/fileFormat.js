@@ -33,7 +33,8 @@ export async function runWithFileDatabase(sqlite, uri, callback) {
   try {
     return await callback(fileDatabase);
   } finally {
-    await fileDatabase.closeConnection();
+    // A failure to close must not make a committed restore look as if it had failed.
+    await Promise.allSettled([fileDatabase.closeConnection()]);
   }
 }
 

@@ -12,8 +12,6 @@ import { DENSITY_15_RANGE } from "@/src/lib/bunkerMass";
 /** Options with more text than this, in total, do not fit side by side on a small phone. */
 const MAX_SEGMENTED_TEXT_LENGTH = 30;
 
-// A keystroke renders only the fields whose text or error changes.
-const MemoizedNumberField = memo(NumberField);
 const MemoizedChoiceField = memo(ChoiceField);
 
 /** Renders the `fields` of a calculator definition. `form` comes from useCalculatorForm. */
@@ -23,7 +21,7 @@ export default function CalculatorFields({ fields, form, errors }) {
 
   function renderNumberField(field) {
     return (
-      <MemoizedNumberField
+      <NumberField
         key={field.name}
         {...getFieldProps(field.name, errors)}
         label={field.label}

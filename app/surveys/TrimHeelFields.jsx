@@ -1,12 +1,9 @@
-import { memo } from "react";
-
 import DirectionalField, {
   HEEL_DIRECTIONS,
   TRIM_DIRECTIONS,
 } from "@/src/components/fields/DirectionalField";
 import FieldRow from "@/src/components/fields/FieldRow";
 
-const MemoizedDirectionalField = memo(DirectionalField);
 const FIELDS = [
   { name: "trimM", label: "Trim", directions: TRIM_DIRECTIONS, tableName: "trimTable" },
   { name: "heelDeg", label: "Heel", directions: HEEL_DIRECTIONS, tableName: "heelTable" },
@@ -22,7 +19,7 @@ export default function TrimHeelFields({ control, tanks, enteredRows }) {
   return (
     <FieldRow>
       {fields.map(({ name, label, directions }) => (
-        <MemoizedDirectionalField
+        <DirectionalField
           key={name}
           control={control}
           name={name}

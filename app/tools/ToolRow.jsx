@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import ListRow from "@/src/components/ListRow";
 import { useRecentTools } from "@/src/hooks/useRecentTools";
 
-export default function ToolRow({ tool }) {
+function ToolRow({ tool }) {
   const navigation = useNavigation();
   const { recordToolUse } = useRecentTools();
 
@@ -16,3 +17,5 @@ export default function ToolRow({ tool }) {
     <ListRow icon={tool.icon} title={tool.title} subtitle={tool.description} onPress={openTool} />
   );
 }
+
+export default memo(ToolRow);

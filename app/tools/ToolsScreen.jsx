@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import DeferredContent from "@/src/components/DeferredContent";
 import SearchInput from "@/src/components/fields/SearchInput";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import { useCalculationCount } from "@/src/hooks/useCalculations";
@@ -34,14 +35,16 @@ export default function ToolsScreen() {
 
   return (
     <TabScreen title="Tools" actions={[searchAction]} toolbar={toolbar}>
-      {segment === "saved" ? (
-        <SavedCalculationList
-          query={query ?? ""}
-          onShowCalculators={() => setSegment("calculators")}
-        />
-      ) : (
-        <ToolIndex query={query ?? ""} />
-      )}
+      <DeferredContent>
+        {segment === "saved" ? (
+          <SavedCalculationList
+            query={query ?? ""}
+            onShowCalculators={() => setSegment("calculators")}
+          />
+        ) : (
+          <ToolIndex query={query ?? ""} />
+        )}
+      </DeferredContent>
     </TabScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text } from "react-native";
 
 import { useColors } from "@/src/contexts/ThemeContext";
@@ -10,10 +11,12 @@ const DEFAULT_COLORS = {
 };
 
 /** `variant` is a key of TEXT_STYLES and `color` is a theme color name. */
-export default function AppText({ variant = "body", color, style, ...textProps }) {
+function AppText({ variant = "body", color, style, ...textProps }) {
   const colors = useColors();
   const colorName = color ?? DEFAULT_COLORS[variant] ?? "primaryText";
   return (
     <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[colorName] }, style]} />
   );
 }
+
+export default memo(AppText);

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { RADIUS } from "@/src/theme";
 
@@ -12,7 +14,7 @@ const ICON_COLORS = {
 };
 
 /** `variant` is "plain", "subtle", "outlined" or "primary". `label` is read by screen readers. */
-export default function IconButton({ icon, label, variant = "plain", onPress, isDisabled }) {
+function IconButton({ icon, label, variant = "plain", onPress, isDisabled }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -25,6 +27,8 @@ export default function IconButton({ icon, label, variant = "plain", onPress, is
     </Touchable>
   );
 }
+
+export default memo(IconButton);
 
 const useStyles = createStyleHook((colors) => ({
   button: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.control },

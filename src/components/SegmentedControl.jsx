@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { createStyleHook } from "@/src/contexts/ThemeContext";
@@ -7,7 +8,7 @@ import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 /** One choice among two to four `options` (`{ value, label }`). */
-export default function SegmentedControl({ label, options, value, onChange }) {
+function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -34,6 +35,8 @@ export default function SegmentedControl({ label, options, value, onChange }) {
     </View>
   );
 }
+
+export default memo(SegmentedControl);
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: "row", backgroundColor: colors.divider, borderRadius: RADIUS.control },

@@ -4,6 +4,8 @@ import { evaluateSurveyTank } from "./evaluateSurveyTank";
 import { buildBlankReading, getGaugeText } from "./surveyInputs";
 import { sumSheetFigures } from "./surveyMass";
 
+const timeSchemasByZone = new Map();
+
 /**
  * Evaluates the opening or the closing `stage` over `tanks`. Each of `rows` is `{ tank, values,
  * isEntered, errors, figures? }`. `massT` is null until every row has figures. The closing stage
@@ -36,8 +38,15 @@ export function describeStageError({ rows, timeError }) {
   return unreadNames.length > 0 ? `No reading for ${unreadNames.join(", ")}.` : timeError;
 }
 
+function getTimeSchema(timeZone) {
+  if (!timeSchemasByZone.has(timeZone)) {
+    timeSchemasByZone.set(timeZone, createTimeSchema({}, { timeZone }));
+  }
+  return timeSchemasByZone.get(timeZone);
+}
+
 function evaluateTime({ takenAt, timeZone }, { now, earliestInstant }) {
-  const { data: instant, error } = createTimeSchema({}, { timeZone }).safeParse(takenAt);
+  const { data: instant, error } = getTimeSchema(timeZone).safeParse(takenAt);
   if (error) return { timeError: error.issues[0].message };
   if (Date.parse(instant) > now) return { timeError: "The time of the readings is in the future." };
   if (earliestInstant && instant < earliestInstant) {

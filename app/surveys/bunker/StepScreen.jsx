@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import FormScreen from "@/src/components/FormScreen";
@@ -11,8 +10,6 @@ import { SURVEY_STEPS } from "@/src/surveys/surveyInputs";
 
 import AutosaveBanner from "../AutosaveBanner";
 import { useSurveyActions } from "./useSurveyActions";
-
-const StepSelector = memo(SegmentedControl);
 
 /** The frame of each step. The step selector is hidden while the keyboard is open; `panel` stays. */
 export default function StepScreen({ editor, panel, footer, children }) {
@@ -35,7 +32,7 @@ export default function StepScreen({ editor, panel, footer, children }) {
       toolbar={
         <>
           {isKeyboardVisible ? null : (
-            <StepSelector label="Step" options={SURVEY_STEPS} value={step} onChange={setStep} />
+            <SegmentedControl label="Step" options={SURVEY_STEPS} value={step} onChange={setStep} />
           )}
           {autosave.error ? <AutosaveBanner autosave={autosave} /> : panel}
         </>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -16,7 +17,7 @@ export const HEEL_DIRECTIONS = { positive: "° to starboard", negative: "° to p
  * A magnitude with a direction key, for trim and heel. The form holds signed text; the user sees
  * the magnitude and one of `directions`.
  */
-export default function DirectionalField({ directions, ...fieldProps }) {
+function DirectionalField({ directions, ...fieldProps }) {
   const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
   const sign = field.value.startsWith("-") ? "-" : "";
   const direction = sign ? directions.negative : directions.positive;
@@ -41,6 +42,8 @@ export default function DirectionalField({ directions, ...fieldProps }) {
     />
   );
 }
+
+export default memo(DirectionalField);
 
 const styles = StyleSheet.create({
   directionKey: {

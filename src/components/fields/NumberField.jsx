@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 
 import { createStyleHook } from "@/src/contexts/ThemeContext";
@@ -12,7 +13,7 @@ import TextField from "./TextField";
  * A TextField with a decimal keypad and a `unit`. The form holds its text, which a number schema
  * parses. `isSigned` adds a ± key, because the iOS keypad has no minus.
  */
-export default function NumberField({ unit, isSigned, ...fieldProps }) {
+function NumberField({ unit, isSigned, ...fieldProps }) {
   const styles = useStyles();
   const trailing = (
     <>
@@ -37,6 +38,8 @@ export default function NumberField({ unit, isSigned, ...fieldProps }) {
     />
   );
 }
+
+export default memo(NumberField);
 
 function SignKey({ control, name, label }) {
   const styles = useStyles();

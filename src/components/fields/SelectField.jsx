@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 
 import { useSheets } from "@/src/hooks/useSheets";
@@ -5,7 +6,7 @@ import { useSheets } from "@/src/hooks/useSheets";
 import PickerBox from "./PickerBox";
 
 /** Picks one of `options` (`{ value, label, detail? }`) in a sheet, then calls `onSelect(value)`. */
-export default function SelectField({
+function SelectField({
   control,
   name,
   label,
@@ -38,3 +39,5 @@ export default function SelectField({
     />
   );
 }
+
+export default memo(SelectField);

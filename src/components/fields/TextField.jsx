@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 
 import FieldFrame from "./FieldFrame";
 import InputBox from "./InputBox";
 
 /** A text input bound to the form field `name`. `errorMessage` overrides the form's own error. */
-export default function TextField({ control, name, label, hint, errorMessage, ...inputProps }) {
+function TextField({ control, name, label, hint, errorMessage, ...inputProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -24,3 +25,5 @@ export default function TextField({ control, name, label, hint, errorMessage, ..
     </FieldFrame>
   );
 }
+
+export default memo(TextField);

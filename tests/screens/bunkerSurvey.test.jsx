@@ -36,6 +36,17 @@ describe("an open survey", () => {
     expect(screen.getByLabelText("Closing time")).toHaveDisplayValue("08:00");
   });
 
+  it("dates a time that is typed before the first reading", async () => {
+    const opening = { readings: {}, takenAt: { day: null, time: "" }, timeZone: null };
+    const { id } = await startTestSurvey(workspace, { opening });
+    await openTestSurvey();
+
+    await fillFields({ "Opening time": "0930", Sounding: "50" });
+
+    const { inputs } = await workspace.services.bunkerSurveys.getSurvey(id);
+    expect(inputs.opening.takenAt).toEqual({ day: "2027-03-11", time: "0930" });
+  });
+
   it("reports a missing opening reading on the closing step", async () => {
     await startTestSurvey(workspace, { opening: { readings: {} } });
     await openTestSurvey();

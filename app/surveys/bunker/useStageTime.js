@@ -5,7 +5,7 @@ import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { getWallTime } from "@/src/lib/timeZones";
 
 /**
- * The form of a stage's `takenAt`. `fillBlankTime()` sets it to now unless it has a value, so
+ * The form of a stage's `takenAt`. `fillBlankTime()` completes it from now until it has a day, so
  * correcting a reading hours later does not move the time of the measurement.
  */
 export function useStageTime(stage, updateStage) {
@@ -19,10 +19,10 @@ export function useStageTime(stage, updateStage) {
   );
 
   function fillBlankTime() {
-    if (!isBlank) return;
+    if (takenAt.day) return;
     const { day, time } = getWallTime(clock.getNow(), stage.timeZone ?? clock.getTimeZone());
     form.setValue("takenAt.day", day);
-    form.setValue("takenAt.time", time);
+    if (isBlank) form.setValue("takenAt.time", time);
   }
 
   return { form, isBlank, fillBlankTime };

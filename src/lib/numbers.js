@@ -56,8 +56,10 @@ export function sumValues(values) {
 
 /** Like formatQuantity, with a plus sign before an increase. */
 export function formatChange(value, unit, decimalCount) {
-  const sign = roundToDecimals(value ?? 0, decimalCount) > 0 ? "+" : "";
-  return sign + formatQuantity(value, unit, decimalCount);
+  // The floating-point error of a subtraction would otherwise decide how a half rounds.
+  const change = value && roundToDecimals(value, 9);
+  const sign = roundToDecimals(change ?? 0, decimalCount) > 0 ? "+" : "";
+  return sign + formatQuantity(change, unit, decimalCount);
 }
 
 export function clampFraction(fraction) {

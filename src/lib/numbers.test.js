@@ -63,3 +63,7 @@ describe("formatNumber", () => {
 it("formats an increase with a plus sign", () => {
   expect(formatChange(2, null, 1)).toBe("+2.0");
 });
+
+it("rounds a half away from zero in the difference of two large volumes", () => {
+  expect(formatChange(394.2034 - 409.2809, null, 3)).toBe("-15.078");
+});

@@ -16,11 +16,14 @@ async function prepareAdapters() {
   return adapters;
 }
 
+// Once per process, because Android can mount the root again while the database is open.
+const adaptersPromise = prepareAdapters();
+
 function DevRoot() {
   const [adapters, setAdapters] = useState(null);
 
   useEffect(() => {
-    prepareAdapters().then(setAdapters);
+    adaptersPromise.then(setAdapters);
   }, []);
 
   return adapters ? <App adapters={adapters} /> : null;

@@ -38,6 +38,17 @@ it("opens the records on a retry after the database failed to open", async () =>
   expect(screen.getByText("MV Test")).toBeOnTheScreen();
 });
 
+it("keeps its database connection when it mounts again in the same process", async () => {
+  const workspace = await createTestVessel();
+  const openConnection = jest.spyOn(workspace.adapters.sqlite, "openConnection");
+  await renderApp(workspace);
+
+  screen.unmount();
+  await renderApp(workspace);
+
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
 it("shows a failed read as an error instead of an empty screen", async () => {
   const workspace = await createTestVessel();
   failStatements(workspace, /FROM tanksWithBalance/);

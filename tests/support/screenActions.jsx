@@ -11,10 +11,10 @@ export async function renderApp({ adapters }) {
   await flushUpdates();
 }
 
-/** Unmounts the app and starts it again on the same stored data. */
-export async function restartApp(workspace) {
+/** Starts the app again on the same stored data, with a new `adapters` object as in a new process. */
+export async function restartApp({ adapters }) {
   screen.unmount();
-  await renderApp(workspace);
+  await renderApp({ adapters: { ...adapters } });
 }
 
 /** Waits until pending queries and the renders that they cause have finished. */

@@ -1,6 +1,6 @@
 import { formatQuantity, parseDecimal } from "@/src/lib/numbers";
 
-export const MIN_ROW_COUNT = 2;
+const MIN_ROW_COUNT = 2;
 export const MAX_ROW_COUNT = 20_000;
 export const MAX_COLUMN_COUNT = 60;
 export const MAX_SOURCE_BYTES = 10 * 1024 * 1024;

@@ -40,7 +40,7 @@ export function calculateUnroundedVcf({ vcfTable, edition, density15TPerM3, temp
 }
 
 /** Returns the table's `{ min, max }` in t/m³ at 15 °C. The 2004 edition states them at 60 °F. */
-export function getDensity15Range({ vcfTable, edition }) {
+function getDensity15Range({ vcfTable, edition }) {
   const { minDensityKgPerM3, maxDensityKgPerM3 } = PETROLEUM_TABLES[edition][vcfTable];
   const [min, max] = [minDensityKgPerM3, maxDensityKgPerM3].map((limit) => {
     if (edition === 1980) return limit / 1000;

@@ -13,7 +13,7 @@ export function renderRemark(text) {
   return html`<p class="remark">${text}</p>`;
 }
 
-export function renderSubheading(text) {
+function renderSubheading(text) {
   return html`<h3>${text}</h3>`;
 }
 

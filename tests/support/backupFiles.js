@@ -11,7 +11,7 @@ import { DEVICE_TABLE_NAMES } from "@/src/services/backup/tableSelection";
 import { createTestAdapters } from "./testAdapters";
 import { createPickedFile } from "./testPickers";
 
-export const ALL_CATEGORIES = ["manual", "certificate", "photo", "personnel", "other"];
+const ALL_CATEGORIES = ["manual", "certificate", "photo", "personnel", "other"];
 
 export async function exportBackup({ adapters, services }, options) {
   return adapters.files.readBytes((await services.backups.createBackup(options)).uri);

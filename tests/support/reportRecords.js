@@ -4,7 +4,7 @@ import { insertLogEntry } from "@/src/services/logEntryRows";
 
 import { TODAY } from "./testDevice";
 
-export const HANDOVER_OPTIONS = {
+const HANDOVER_OPTIONS = {
   startDay: "2027-03-01",
   endDay: TODAY,
   sectionIds: HANDOVER_SECTION_IDS,

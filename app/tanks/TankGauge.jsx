@@ -9,7 +9,9 @@ export default function TankGauge({ fraction }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.outline}>
-      <View style={[styles.liquid, { height: `${clampFraction(fraction) * 100}%` }]} />
+      <View style={styles.interior}>
+        <View style={[styles.liquid, { height: `${clampFraction(fraction) * 100}%` }]} />
+      </View>
     </View>
   );
 }
@@ -18,11 +20,11 @@ const useStyles = createStyleHook((colors) => ({
   outline: {
     width: 52,
     alignSelf: "stretch",
-    justifyContent: "flex-end",
-    padding: 3,
     borderWidth: 1.5,
     borderColor: colors.resultCaption,
     borderRadius: RADIUS.control,
   },
+  // Absolute, because Yoga resolves a percentage in an auto-height parent against the screen height.
+  interior: { position: "absolute", inset: 3, justifyContent: "flex-end" },
   liquid: { backgroundColor: colors.resultAccent, borderRadius: RADIUS.chip },
 }));

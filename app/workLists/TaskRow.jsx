@@ -32,6 +32,8 @@ function TaskRow({ task, onToggle, onOpenActions }) {
     <ListRow
       {...rowProps}
       role="checkbox"
+      // Without a label, Android describes a task in progress only as "mixed".
+      label={`${rowProps.title} ${rowProps.subtitle}`}
       aria-checked={CHECKED_STATES[task.status]}
       leading={<Icon name={icon} size={28} color={tone} />}
       onPress={() => onToggle(task)}

@@ -31,7 +31,8 @@ export default function Touchable({
       {...pressableProps}
       role={role}
       aria-label={label}
-      aria-busy={isPending}
+      // Without a label, Android keeps "busy" as the control's whole description.
+      aria-busy={isPending && Boolean(label)}
       disabled={isDisabled}
       onPress={() => runAction()}
       onLongPress={onLongPress && handleLongPress}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { createStyleHook, useActiveColorScheme, useColors } from "@/src/contexts/ThemeContext";
@@ -37,7 +37,11 @@ export default function InputBox({
   const boxStyle = useBoxStyle({ isFocused, hasError });
   const returnKeyProps = isLast ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
 
-  function handleFocus() {
+  function handleFocus(event) {
+    // iOS applies selectTextOnFocus only to ref.focus(), not to the Next key or autoFocus.
+    if (Platform.OS === "ios" && inputProps.selectTextOnFocus) {
+      event.currentTarget.setSelection(0, inputProps.value.length);
+    }
     setIsFocused(true);
     onFocus?.();
   }

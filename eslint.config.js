@@ -31,6 +31,9 @@ const HERMES_MISSING_GLOBALS = [
   "structuredClone",
   "Iterator",
   "Buffer",
+  "FinalizationRegistry",
+  "SharedArrayBuffer",
+  "Atomics",
 ];
 const HERMES_MISSING_PROPERTIES = [
   { property: "toSorted" },
@@ -41,7 +44,14 @@ const HERMES_MISSING_PROPERTIES = [
   { object: "Intl", property: "PluralRules" },
   { object: "Intl", property: "RelativeTimeFormat" },
   { object: "Intl", property: "Segmenter" },
+  { object: "Intl", property: "DisplayNames" },
+  { object: "Intl", property: "DurationFormat" },
+  { object: "Intl", property: "Locale" },
+  { object: "Intl", property: "supportedValuesOf" },
 ];
+/** Matches an iterator helper, such as `map.values().filter(predicate)`. */
+const ITERATOR_HELPER_SELECTOR =
+  "MemberExpression[property.name!='next'] > CallExpression.object[callee.object.name!='Object'][callee.property.name=/^(keys|values|entries|matchAll)$/]";
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "android/", "ios/", "test-results/"]),
@@ -66,6 +76,10 @@ module.exports = defineConfig([
       "no-restricted-globals": [
         "error",
         ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
       ],
       "no-restricted-properties": [
         "error",

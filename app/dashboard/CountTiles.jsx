@@ -6,6 +6,7 @@ import Card from "@/src/components/Card";
 import Icon from "@/src/components/Icon";
 import Inline from "@/src/components/Inline";
 import Stack from "@/src/components/Stack";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { getBalanceStatus, isBalanceFlagged } from "@/src/lib/tankBalance";
 import { SPACING } from "@/src/theme";
 
@@ -61,8 +62,9 @@ export default function CountTiles({ counts, tanks }) {
 }
 
 function CountTile({ label, icon, count, notes, onPress }) {
+  const flexBasis = useIsNarrowLayout() ? "100%" : "40%";
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <Inline justify="space-between" gap="none">
         <AppText variant="caption" style={styles.label}>
           {label}
@@ -93,6 +95,6 @@ function buildTankNotes(tanks) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: "40%", gap: SPACING.xs, padding: SPACING.md },
+  tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md },
   label: { flexShrink: 1, letterSpacing: 0.6 },
 });

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "@/src/components/Icon";
 import { useColors } from "@/src/contexts/ThemeContext";
-import { TEXT_STYLES } from "@/src/theme";
+import { SPACING, TEXT_STYLES } from "@/src/theme";
 
 import DashboardScreen from "../dashboard/DashboardScreen";
 import MeScreen from "../me/MeScreen";
@@ -33,7 +33,8 @@ export default function MainTabs() {
     tabBarActiveTintColor: colors.primaryText,
     tabBarInactiveTintColor: colors.captionText,
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: { ...TEXT_STYLES.chip, fontWeight: "normal" },
+    // The negative margin lets a large label use the tab's padding.
+    tabBarLabelStyle: { ...TEXT_STYLES.chip, fontWeight: "normal", marginHorizontal: -SPACING.xs },
     tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom, elevation: 0 },
   };
 

@@ -17,6 +17,7 @@ import NoSearchResults from "@/src/components/NoSearchResults";
 import RowGroup from "@/src/components/RowGroup";
 import ScrollBody from "@/src/components/ScrollBody";
 import Stack from "@/src/components/Stack";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { useRecentTools } from "@/src/hooks/useRecentTools";
 import { SPACING } from "@/src/theme";
 
@@ -67,10 +68,11 @@ function ToolGroup({ title, tools }) {
 
 function CategoryTile({ category }) {
   const navigation = useNavigation();
+  const flexBasis = useIsNarrowLayout() ? "100%" : "40%";
   return (
     <Card
       onPress={() => navigation.navigate("ToolCategory", { categoryId: category.id })}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <IconTile icon={category.icon} />
       <Stack gap="none">
@@ -81,4 +83,4 @@ function CategoryTile({ category }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: "40%", padding: SPACING.md } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: SPACING.md } });

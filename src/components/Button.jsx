@@ -12,12 +12,13 @@ export default function Button({ label, icon, variant = "primary", onPress, isDi
   const styles = useStyles();
   const colors = useColors();
   const color = variant === "secondary" ? "primaryText" : "inverseText";
+  const canWrap = label.includes(" ");
   return (
     <Touchable
       label={label}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], canWrap && styles.shrinkable]}
     >
       {({ isPending }) => (
         <>
@@ -41,7 +42,6 @@ export default function Button({ label, icon, variant = "primary", onPress, isDi
 const useStyles = createStyleHook((colors) => ({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -51,6 +51,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
+  shrinkable: { flexShrink: 1 },
   primary: { backgroundColor: colors.primaryText, flexGrow: 2 },
   secondary: {
     backgroundColor: colors.cardBackground,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { SPACING } from "@/src/theme";
 
 import AppText from "./AppText";
@@ -28,9 +29,11 @@ export default function ListRow({
 }) {
   const handlePress = onPress ?? onOpenActions;
   const hasChevron = Boolean(onPress) && !onOpenActions && trailing === undefined;
+  const isNarrow = useIsNarrowLayout();
+  const hasIcon = Boolean(icon) && !(isNarrow && trailing);
   const content = (
     <>
-      {icon ? <IconTile icon={icon} /> : leading}
+      {hasIcon ? <IconTile icon={icon} /> : leading}
       <View style={styles.text}>
         <AppText variant={titleVariant} numberOfLines={titleLineCount}>
           {title}

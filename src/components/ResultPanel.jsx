@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { createStyleHook } from "@/src/contexts/ThemeContext";
@@ -20,7 +20,9 @@ const LONG_VALUE_LENGTH = 9;
 export default function ResultPanel({ label, value, unit, caption, details = [], aside }) {
   const styles = useStyles();
   const isCompact = useKeyboardState((state) => state.isVisible);
-  const valueVariant = isCompact || value.length > LONG_VALUE_LENGTH ? "figureLarge" : "result";
+  const { fontScale } = useWindowDimensions();
+  const isLongValue = value.length * fontScale > LONG_VALUE_LENGTH;
+  const valueVariant = isCompact || isLongValue ? "figureLarge" : "result";
   return (
     <ResultSurface>
       <Inline>

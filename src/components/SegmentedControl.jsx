@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { RADIUS } from "@/src/theme";
@@ -10,6 +10,8 @@ import Touchable from "./Touchable";
 /** One choice among two to four `options` (`{ value, label }`). */
 function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const widthStyle = fontScale > 1 ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -20,7 +22,7 @@ function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, widthStyle, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant="segment"
@@ -41,12 +43,13 @@ export default memo(SegmentedControl);
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: "row", backgroundColor: colors.divider, borderRadius: RADIUS.control },
   segment: {
-    flex: 1,
     justifyContent: "center",
     borderWidth: 3,
     borderColor: colors.divider,
     borderRadius: RADIUS.control + 1,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   selectedSegment: { backgroundColor: colors.cardBackground },
   label: { textAlign: "center" },
 }));

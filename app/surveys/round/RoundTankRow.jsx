@@ -10,6 +10,7 @@ import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { formatChange, formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { SPACING } from "@/src/theme";
 
@@ -37,19 +38,21 @@ export default memo(function RoundTankRow({
   const styles = useStyles();
   const formatInstant = useInstantFormatter();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
+  const Layout = isNarrow ? Stack : Inline;
   const mode = reading?.mode ?? getDefaultReadingMode(tank);
   const modeLabel = getReadingModeLabel(mode);
   const { previousSounding } = tank;
   return (
     <Stack gap="sm" style={[styles.row, index > 0 && styles.divided]}>
-      <Inline>
-        <Stack gap="none" isFlexible>
+      <Layout>
+        <Stack gap="none" isFlexible={!isNarrow}>
           <AppText variant="rowTitle">{tank.name}</AppText>
           <AppText variant="secondary">
             {`${modeLabel} · ${describePreviousReading(previousSounding, mode)}`}
           </AppText>
         </Stack>
-        <View style={{ width: FIELD_WIDTH * Math.max(fontScale, 1), maxWidth: "62%" }}>
+        <View style={isNarrow ? null : { width: FIELD_WIDTH * Math.max(fontScale, 1) }}>
           <InputBox
             ref={inputRef}
             label={`${tank.name} ${modeLabel.toLowerCase()}`}
@@ -72,7 +75,7 @@ export default memo(function RoundTankRow({
             }
           />
         </View>
-      </Inline>
+      </Layout>
       {errorMessage ? (
         <FieldMessage errorMessage={errorMessage} />
       ) : (

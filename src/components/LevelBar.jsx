@@ -9,11 +9,13 @@ export default function LevelBar({ fraction, color = "accent", trackColor = "con
   const percent = clampFraction(fraction) * 100;
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors[trackColor] }]}>
-      <View style={{ width: `${percent}%`, backgroundColor: colors[color] }} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", height: 6, borderRadius: 3, overflow: "hidden" },
+  track: { height: 6, borderRadius: 3, overflow: "hidden" },
+  // Absolute, because Yoga would add the percentage to the width of a content-sized parent.
+  fill: { position: "absolute", top: 0, bottom: 0, left: 0 },
 });

@@ -17,5 +17,8 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   maxWorkers: "100%",
-  testTimeout: 120_000,
+  // Each test file retains its copy of React Native, and a worker with a large heap exits too slowly.
+  workerIdleMemoryLimit: "1GB",
+  // With an empty cache, the first test also waits for Babel to transform React Native.
+  testTimeout: 300_000,
 };

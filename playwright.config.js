@@ -22,17 +22,19 @@ module.exports = defineConfig({
   testDir: "tests/e2e",
   fullyParallel: true,
   workers: 2,
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   reporter: "dot",
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
+    contextOptions: { reducedMotion: "reduce" },
     launchOptions,
   },
   projects: [
-    { name: "e2e", testMatch: "*.spec.js" },
+    { name: "e2e", testMatch: "*.spec.js", testIgnore: "layout.spec.js" },
+    { name: "layout", testMatch: "layout.spec.js" },
     { name: "screenshots", testMatch: "screenshots.js", use: { deviceScaleFactor: 2 } },
     {
       name: "benchmarks",

@@ -13,7 +13,7 @@ import { joinVessel, planAndLogWork, renewCertificate } from "./contract/recordS
 import { chooseFile, downloadFile } from "./fileActions";
 import { getButton, openApp, openTab, pressButton, pressOption } from "./pageActions";
 
-test.use({ timezoneId: "Asia/Singapore", contextOptions: { reducedMotion: "reduce" } });
+test.use({ timezoneId: "Asia/Singapore" });
 
 test("figures carry through a contract and survive a change of phone", async ({
   page,

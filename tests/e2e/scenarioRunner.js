@@ -36,7 +36,7 @@ export async function runScenario(page, scenario, { variants, inspectScreen }) {
 
 async function applyVariant(page, { width, colorScheme }) {
   await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] });
-  await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+  await page.emulateMedia({ colorScheme });
   // React renders the change in the first frame, and the browser paints it by the second.
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),

@@ -17,6 +17,9 @@ jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 // A console warning or error fails the test that caused it.
 const consoleMessages = [];
 

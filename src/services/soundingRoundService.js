@@ -8,7 +8,7 @@ import {
 
 import { buildSoundingEvent } from "./soundingService";
 import { writeTankEvents } from "./tankEvents";
-import { selectTanks, selectTankWithTable } from "./tankRows";
+import { selectTanksWithTables } from "./tankRows";
 import { runVesselTransaction } from "./vesselTransaction";
 
 const LATEST_EVENT = "ORDER BY sortMinute DESC, batchIndex DESC, eventIndex DESC LIMIT 1";
@@ -78,23 +78,23 @@ export function createSoundingRoundService({ database, clock, createId }) {
 }
 
 async function selectRoundTanks(reader, vesselId) {
-  const tanks = await selectTanks(reader, vesselId);
-  return Promise.all(tanks.map((tank) => selectRoundTank(reader, tank.id)));
+  const tanks = await selectTanksWithTables(reader, vesselId);
+  return Promise.all(tanks.map((tank) => selectRoundTank(reader, tank)));
 }
 
 /** Adds `previousSounding`, from any source, and `lastRoundVolumeM3`. Either can be null. */
-async function selectRoundTank(reader, tankId) {
+async function selectRoundTank(reader, tank) {
   const sounding = await reader.selectRow(
     `SELECT volumeM3, reading, occurredAt FROM tankEvents
      WHERE tankId = ? AND kind IN ('sounding', 'survey') ${LATEST_EVENT}`,
-    [tankId],
+    [tank.id],
   );
   const roundEvent = await reader.selectRow(
     `SELECT volumeM3 FROM tankEvents WHERE tankId = ? AND soundingRoundId IS NOT NULL ${LATEST_EVENT}`,
-    [tankId],
+    [tank.id],
   );
   return {
-    ...(await selectTankWithTable(reader, tankId)),
+    ...tank,
     previousSounding: sounding && { ...sounding, reading: JSON.parse(sounding.reading) },
     lastRoundVolumeM3: roundEvent?.volumeM3 ?? null,
   };

@@ -7,6 +7,9 @@ import { tankSchema } from "@/src/lib/tankSchema";
 
 import { writeTankEvents } from "./tankEvents";
 
+const TANKS_WITH_TABLES = `SELECT tank.*, calibration, trimTable, heelTable, isByUllage
+  FROM tanksWithBalance AS tank LEFT JOIN soundingTables ON soundingTables.tankId = tank.id`;
+
 // Statements on tanks that other services compose. `reader` is the database or a transaction.
 
 /** Returns the vessel's tanks in the user's order, with balances and without sounding tables. */
@@ -18,13 +21,19 @@ export function selectTanks(reader, vesselId) {
 
 /** Returns one tank with `calibration` (empty without a table), `trimTable` and `heelTable`. */
 export async function selectTankWithTable(reader, tankId) {
-  const row = await reader.selectRow(
-    `SELECT tank.*, calibration, trimTable, heelTable, isByUllage
-     FROM tanksWithBalance AS tank LEFT JOIN soundingTables ON soundingTables.tankId = tank.id
-     WHERE tank.id = ?`,
-    [tankId],
+  const row = await reader.selectRow(`${TANKS_WITH_TABLES} WHERE tank.id = ?`, [tankId]);
+  return parseTankRow(requireRecord(row, "tanks", tankId));
+}
+
+export async function selectTanksWithTables(reader, vesselId) {
+  const rows = await reader.selectRows(
+    `${TANKS_WITH_TABLES} WHERE vesselId = ? ORDER BY sortIndex`,
+    [vesselId],
   );
-  requireRecord(row, "tanks", tankId);
+  return rows.map(parseTankRow);
+}
+
+function parseTankRow(row) {
   return {
     ...row,
     calibration: JSON.parse(row.calibration) ?? [],

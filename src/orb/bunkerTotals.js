@@ -6,7 +6,7 @@ import { getTankContent } from "@/src/lib/tankContents";
 
 import { formatMass, roundQuantity } from "./wording";
 
-export const MASS_RANGE = { min: 0, max: 100_000, unit: "t", rejectsThousands: true };
+export const MASS_RANGE = { min: 0, max: 100_000, unit: "t" };
 
 /**
  * Returns the mass in air of 1 m³ at the observed temperature, by the default table of the tanks

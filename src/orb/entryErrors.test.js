@@ -20,6 +20,11 @@ const INVALID_INPUTS = [
     "officerName: Enter the name of the officer who signs.",
   ],
   ["a blank quantity", ({ sludge }) => buildEvaporation(sludge, ""), "Enter the quantity."],
+  [
+    "a volume that could have a thousands separator",
+    ({ sludge }) => buildEvaporation(sludge, "1,250"),
+    "could mean 1250 or 1.25",
+  ],
   ["a quantity of 0", ({ sludge }) => buildEvaporation(sludge, 0), "Enter 0.001 to"],
   [
     "a transfer to the source tank",

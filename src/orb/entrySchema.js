@@ -100,9 +100,11 @@ export function createTimeSchema({ isOptional }, { timeZone }) {
 }
 
 function createQuantitySchema(options) {
-  return createNumberSchema({ requiredMessage: "Enter the quantity.", ...options }).transform(
-    roundQuantity,
-  );
+  return createNumberSchema({
+    requiredMessage: "Enter the quantity.",
+    rejectsThousands: true,
+    ...options,
+  }).transform(roundQuantity);
 }
 
 function createRowsSchema(shape) {

@@ -32,6 +32,7 @@ const deliverySchema = z.object({
     value ? { value } : { errorMessage: "Choose whether the delivery note is in air or vacuum." },
   ),
   consumedMassT: createNumberSchema({
+    rejectsThousands: true,
     ...MASS_RANGE,
     requiredMessage: "Enter the fuel consumed meanwhile, or 0.",
   }).transform(roundSheetFigure),

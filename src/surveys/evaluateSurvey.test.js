@@ -22,10 +22,10 @@ function evaluateInputs(overrides) {
 }
 
 describe("evaluateSurvey", () => {
-  it('rejects a delivery note of "1,250" t as ambiguous', () => {
-    const { delivery } = evaluateInputs({ delivery: { bdnMassT: "1,250" } });
+  it.each(["bdnMassT", "consumedMassT"])('rejects a %s of "1,250" as ambiguous', (fieldName) => {
+    const { delivery } = evaluateInputs({ delivery: { [fieldName]: "1,250" } });
 
-    expect(delivery.errors.bdnMassT).toMatch("could mean 1250 or 1.25");
+    expect(delivery.errors[fieldName]).toMatch("could mean 1250 or 1.25");
   });
 
   it.each([

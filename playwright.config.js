@@ -28,6 +28,8 @@ module.exports = defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    // Chromium applies text-size-adjust, the stand-in for large system text, only in this mode.
+    isMobile: true,
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: "reduce" },
     launchOptions,

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 
 import ListRow from "@/src/components/ListRow";
 import Stack from "@/src/components/Stack";
+import { useFontScale } from "@/src/contexts/ThemeContext";
 import { useToday } from "@/src/hooks/useClock";
 import { getCertificateCategory } from "@/src/lib/certificateCategories";
 import { describeExpiry, describeRenewal } from "@/src/lib/certificateStatus";
@@ -16,7 +17,8 @@ const ICON_MIN_WINDOW_WIDTH = 350;
 export default function CertificateRow({ certificate }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { openCertificateActions } = useCertificateActions(certificate);
   const hasIcon = width / fontScale >= ICON_MIN_WINDOW_WIDTH;
 

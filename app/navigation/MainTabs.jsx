@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "@/src/components/Icon";
-import { useColors } from "@/src/contexts/ThemeContext";
+import { useColors, useFontScale } from "@/src/contexts/ThemeContext";
 import { SPACING, TEXT_STYLES } from "@/src/theme";
 
 import DashboardScreen from "../dashboard/DashboardScreen";
@@ -27,7 +26,7 @@ const TABS = [
 export default function MainTabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const labelHeight = TEXT_STYLES.chip.lineHeight * Math.max(1, useWindowDimensions().fontScale);
+  const labelHeight = TEXT_STYLES.chip.lineHeight * Math.max(1, useFontScale());
   const screenOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.primaryText,

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
-import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { listBookRows } from "@/src/orb/wording";
 import { SPACING } from "@/src/theme";
 
@@ -30,7 +30,8 @@ export default function EntryTable({ blocks }) {
 
 function TableRow({ isHeader, dateText, code, itemNumber, lines }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const wrapsDate = width / fontScale < MIN_SINGLE_LINE_DATE_WIDTH;
   const cells = [
     wrapsDate

@@ -9,7 +9,7 @@ import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import QueryScreen from "@/src/components/QueryScreen";
 import StackScreen from "@/src/components/StackScreen";
-import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { useTank } from "@/src/hooks/useTanks";
 import { SPACING } from "@/src/theme";
 
@@ -31,7 +31,8 @@ export default function SoundingTableScreen({ route }) {
 
 function SoundingTable({ tank }) {
   const styles = useStyles();
-  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));

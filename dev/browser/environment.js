@@ -12,6 +12,7 @@ import { browserPickers } from "./browserPickers";
 import { browserPrint } from "./browserPrint";
 import { browserSharing } from "./browserSharing";
 import { browserSqlite } from "./browserSqlite";
+import { browserSystem } from "./browserSystem";
 
 /** Reads the dev options from the URL, and replaces the adapters that a browser cannot run. */
 export async function loadDevEnvironment() {
@@ -37,15 +38,7 @@ export async function loadDevEnvironment() {
     print: browserPrint,
     sharing: browserSharing,
     sqlite: browserSqlite,
-    system: { ...coreAdapters.system, subscribeToBackButton: subscribeToEscapeKey },
+    system: browserSystem,
   };
   return { adapters, options };
-}
-
-function subscribeToEscapeKey(listener) {
-  function handleKeyUp(event) {
-    if (event.key === "Escape") listener();
-  }
-  window.addEventListener("keyup", handleKeyUp);
-  return { remove: () => window.removeEventListener("keyup", handleKeyUp) };
 }

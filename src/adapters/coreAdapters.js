@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { AppState, BackHandler } from "react-native";
+import { AppState, BackHandler, Dimensions, PixelRatio } from "react-native";
 
 import { clipboard } from "./clipboard";
 import { clock } from "./clock";
@@ -20,10 +20,12 @@ export const coreAdapters = {
   appVersion: Constants.expoConfig.version,
   haptics: { playLongPress: () => impactAsync(ImpactFeedbackStyle.Medium) },
   system: {
+    getFontScale: () => PixelRatio.getFontScale(),
     hideSplashScreen,
     setBackgroundColor: setBackgroundColorAsync,
     subscribeToBackButton: (listener) =>
       BackHandler.addEventListener("hardwareBackPress", listener),
+    subscribeToFontScale: (listener) => Dimensions.addEventListener("change", listener),
     subscribeToForeground: (listener) =>
       AppState.addEventListener("change", (state) => {
         if (state === "active") listener();

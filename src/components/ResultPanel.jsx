@@ -1,7 +1,7 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { RADIUS, SPACING } from "@/src/theme";
 
@@ -20,7 +20,7 @@ const LONG_VALUE_LENGTH = 9;
 export default function ResultPanel({ label, value, unit, caption, details = [], aside }) {
   const styles = useStyles();
   const isCompact = useKeyboardState((state) => state.isVisible);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isLongValue = value.length * fontScale > LONG_VALUE_LENGTH;
   const valueVariant = isCompact || isLongValue ? "figureLarge" : "result";
   return (

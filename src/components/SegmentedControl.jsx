@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
-import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { RADIUS } from "@/src/theme";
 
 import AppText from "./AppText";
@@ -10,7 +10,7 @@ import Touchable from "./Touchable";
 /** One choice among two to four `options` (`{ value, label }`). */
 function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const widthStyle = fontScale > 1 ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

@@ -28,15 +28,18 @@ export async function runScenario(page, scenario, { variants, inspectScreen }) {
       .waitFor({ state: "hidden" });
     for (const variant of variants) {
       await applyVariant(page, variant);
-      await inspectScreen(`${variant.width}-${variant.colorScheme}/${screenName}`);
+      await inspectScreen(`${Object.values(variant).join("-")}/${screenName}`);
     }
     await applyVariant(page, DEFAULT_VARIANT);
   });
 }
 
-async function applyVariant(page, { width, colorScheme }) {
+async function applyVariant(page, { width, colorScheme, textPercent = 100 }) {
   await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] });
   await page.emulateMedia({ colorScheme });
+  await page.evaluate((percent) => {
+    document.documentElement.style.textSizeAdjust = `${percent}%`;
+  }, textPercent);
   // React renders the change in the first frame, and the browser paints it by the second.
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),

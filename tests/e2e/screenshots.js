@@ -2,9 +2,13 @@ import { test } from "@playwright/test";
 
 import { loadScenarios, runScenario } from "./scenarioRunner";
 
-const VARIANTS = [390, 320].flatMap((width) =>
-  ["dark", "light"].map((colorScheme) => ({ width, colorScheme })),
-);
+const VARIANTS = [
+  { width: 390, colorScheme: "light" },
+  { width: 390, colorScheme: "dark" },
+  { width: 320, colorScheme: "dark" },
+  { width: 320, colorScheme: "light" },
+  { width: 320, colorScheme: "light", textPercent: 130 },
+];
 
 for (const scenario of loadScenarios()) {
   test(scenario.name, async ({ page }) => {

@@ -20,8 +20,10 @@ export function createTestSystem() {
   const foregroundListeners = new Set();
   const backButtonListeners = new Set();
   return {
+    getFontScale: () => 1,
     hideSplashScreen() {},
     setBackgroundColor() {},
+    subscribeToFontScale: () => ({ remove() {} }),
     subscribeToForeground: (listener) => addListener(foregroundListeners, listener),
     subscribeToBackButton: (listener) => addListener(backButtonListeners, listener),
     emitForeground: () => [...foregroundListeners].forEach((listener) => listener()),

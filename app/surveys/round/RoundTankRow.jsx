@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { getDefaultReadingMode, getReadingModeLabel } from "@/src/calibration/tankReading";
 import AppText from "@/src/components/AppText";
@@ -8,7 +8,7 @@ import InputBox from "@/src/components/fields/InputBox";
 import Inline from "@/src/components/Inline";
 import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
-import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { formatChange, formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbers";
@@ -37,7 +37,7 @@ export default memo(function RoundTankRow({
 }) {
   const styles = useStyles();
   const formatInstant = useInstantFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isNarrow = useIsNarrowLayout();
   const Layout = isNarrow ? Stack : Inline;
   const mode = reading?.mode ?? getDefaultReadingMode(tank);

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useState } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { useFontScale } from "@/src/contexts/ThemeContext";
 import { SPACING } from "@/src/theme";
 
 import Stack from "../Stack";
@@ -16,7 +17,8 @@ export const FieldRowContext = createContext(null);
  * stacks them, each with its own message.
  */
 export default function FieldRow({ children }) {
-  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isNarrow, setIsNarrow] = useState(windowWidth - 2 * SPACING.lg < MIN_SIDE_BY_SIDE_WIDTH);
   const [messagesByLabel, setMessagesByLabel] = useState({});
   const setRowMessage = useCallback(

@@ -1,3 +1,5 @@
+import "./phoneDefaults.css";
+
 import { coreAdapters } from "@/src/adapters/coreAdapters";
 
 import { createSimulatedNotifications } from "../createSimulatedNotifications";

@@ -4,7 +4,7 @@ import path from "node:path";
 import { openApp } from "./pageActions";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
-const VIEWPORT_HEIGHTS = { 320: 640, 390: 844 };
+const VIEWPORT_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
 const DEFAULT_VARIANT = { width: 390, colorScheme: "light" };
 
 /**

@@ -5,6 +5,7 @@ import {
 } from "expo-image-picker";
 import { Platform } from "react-native";
 
+import { findExtension } from "@/src/lib/documentFiles";
 import { getFileExtension, removeFileExtension } from "@/src/lib/fileNames";
 
 /** From this iOS version, the photo library of expo-image-picker 57 can crash (expo/expo#50435). */
@@ -28,7 +29,14 @@ async function pickDocument({ mimeTypes } = {}) {
 
 async function openDocumentPicker(options) {
   const { canceled, assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
-  return canceled ? [] : assets.map(({ uri, name }) => ({ uri, name }));
+  return canceled ? [] : assets.map(parseDocumentAsset);
+}
+
+/** An Android provider can name a file without an extension, such as "Scan 12.03.2027". */
+function parseDocumentAsset({ uri, name, mimeType }) {
+  const hasExtension = /[a-z]/.test(getFileExtension(name));
+  const extension = findExtension(mimeType);
+  return { uri, name: hasExtension || !extension ? name : `${name}.${extension}` };
 }
 
 async function pickPhoto() {
@@ -42,9 +50,13 @@ async function pickPhoto() {
   return parsePhotoResult(result);
 }
 
-/** The picker can convert the photo, so the extension comes from its copy. */
+/**
+ * Only `mimeType` describes the bytes on both platforms: iOS converts a HEIC photo but can keep its
+ * `fileName`, and Android copies it unconverted to a `uri` that ends in ".jpeg".
+ */
 function parsePhotoResult({ canceled, assets }) {
   if (canceled) return null;
-  const [{ uri, fileName }] = assets;
-  return { uri, name: `${removeFileExtension(fileName ?? "Photo")}.${getFileExtension(uri)}` };
+  const [{ uri, fileName, mimeType }] = assets;
+  const extension = findExtension(mimeType) ?? getFileExtension(uri);
+  return { uri, name: `${removeFileExtension(fileName ?? "Photo")}.${extension}` };
 }

@@ -15,6 +15,7 @@ const MIME_TYPES_BY_EXTENSION = {
   bmp: "image/bmp",
   heic: "image/heic",
   heif: "image/heif",
+  avif: "image/avif",
   tif: "image/tiff",
   tiff: "image/tiff",
   txt: "text/plain",
@@ -33,6 +34,12 @@ const MIME_TYPES_BY_EXTENSION = {
 
 export function getMimeType(fileName) {
   return MIME_TYPES_BY_EXTENSION[getFileExtension(fileName)] ?? "application/octet-stream";
+}
+
+/** Returns the usual extension of `mime`, or undefined for an unknown type. */
+export function findExtension(mime) {
+  const extensions = Object.keys(MIME_TYPES_BY_EXTENSION);
+  return extensions.find((extension) => MIME_TYPES_BY_EXTENSION[extension] === mime);
 }
 
 /** True for the image types that both platforms decode; Android has no TIFF decoder. */

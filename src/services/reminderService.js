@@ -2,10 +2,14 @@ import { buildNotification, PENDING_REMINDER_LIMIT, planReminders } from "@/src/
 import { createTaskQueue } from "@/src/lib/taskQueue";
 import { getToday } from "@/src/lib/timeZones";
 
+/** Android's alarms are inexact, and it defers those of a rarely used app by up to a day. */
+const ALARM_MAX_DELAY_MS = 24 * 60 * 60 * 1000;
+
 /** Keeps the operating system's notifications equal to the certificates' reminders. */
 export function createReminderService({ database, clock, notifications }) {
   const enqueueTask = createTaskQueue();
   let hasSchedulingFailed = false;
+  let hasScheduledInProcess = false;
 
   /**
    * Never rejects, because it follows a committed write. getReminderProblem reports a failure, and
@@ -59,6 +63,7 @@ export function createReminderService({ database, clock, notifications }) {
   }
 
   async function applyPlan() {
+    await cancelMissedReminders();
     const { isGranted } = await notifications.getPermission();
     // Without permission nothing reached the user, so no reminder counts as delivered.
     const { delivered, upcoming } = isGranted ? await loadPlan() : { delivered: [], upcoming: [] };
@@ -66,21 +71,38 @@ export function createReminderService({ database, clock, notifications }) {
     const scheduledIds = await notifications.listScheduledIds();
     const storedRows = await database.selectRows("SELECT * FROM deviceReminders");
 
-    // Android's alarms are inexact, so a reminder whose time has passed can still be scheduled.
+    // A reminder whose time has passed can still be scheduled (see ALARM_MAX_DELAY_MS).
     const retainedIds = new Set([...delivered, ...pending].map((reminder) => reminder.id));
     const knownIds = new Set([...scheduledIds, ...storedRows.map((row) => row.certificateId)]);
     for (const certificateId of knownIds) {
       if (!retainedIds.has(certificateId)) await cancelReminder(certificateId);
     }
 
+    // A force stop on Android cancels the alarms but leaves them listed, so each process sets them.
+    const activeIds = hasScheduledInProcess ? scheduledIds : [];
     const timeZone = clock.getTimeZone();
     for (const reminder of pending) {
       const notification = buildNotification(reminder, timeZone);
       const storedRow = storedRows.find((row) => row.certificateId === reminder.id);
       const row = buildReminderRow(notification, reminder.dueDay);
-      if (scheduledIds.includes(reminder.id) && areRowsEqual(row, storedRow)) continue;
+      const isStored = areRowsEqual(row, storedRow);
+      if (isStored && activeIds.includes(reminder.id)) continue;
       await notifications.scheduleNotification(notification);
+      if (isStored) continue;
       await database.runTransaction((transaction) => replaceReminderRow(transaction, row));
+    }
+    hasScheduledInProcess = true;
+  }
+
+  /** A reminder that is still listed long after its time was never shown. This plans it again. */
+  async function cancelMissedReminders() {
+    const scheduledIds = await notifications.listScheduledIds();
+    const overdueRows = await database.selectRows(
+      "SELECT certificateId FROM deviceReminders WHERE deliverAt < ?",
+      [new Date(clock.getNow().getTime() - ALARM_MAX_DELAY_MS).toISOString()],
+    );
+    for (const { certificateId } of overdueRows) {
+      if (scheduledIds.includes(certificateId)) await cancelReminder(certificateId);
     }
   }
 

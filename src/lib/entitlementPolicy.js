@@ -8,9 +8,9 @@ const GRACE_PERIOD_MS = GRACE_PERIOD_DAYS * 24 * 60 * 60 * 1000;
  *
  * A higher entitlement applies at once. A lower vesselLimit counts only when `isConclusive`, because
  * both stores can omit a paid subscription while offline. It then applies after the grace period,
- * or at once when `isRestore`. The ORB purchase is for life, so its absence never locks the module.
+ * or at once when `skipsGracePeriod`. The ORB purchase is for life, so its absence never locks it.
  */
-export function mergeEntitlement(cached, { entitlement, isConclusive, isRestore, now }) {
+export function mergeEntitlement(cached, { entitlement, isConclusive, skipsGracePeriod, now }) {
   const merged = {
     ...cached,
     orbUnlocked: cached.orbUnlocked || entitlement.orbUnlocked,
@@ -21,7 +21,8 @@ export function mergeEntitlement(cached, { entitlement, isConclusive, isRestore,
   if (isLimitBelow(entitlement.vesselLimit, cached.vesselLimit)) {
     if (!isConclusive) return merged;
     const missingSince = cached.missingSince ?? now;
-    if (!isRestore && now < getGracePeriodEnd(missingSince)) return { ...merged, missingSince };
+    const isInGracePeriod = !skipsGracePeriod && now < getGracePeriodEnd(missingSince);
+    if (isInGracePeriod) return { ...merged, missingSince };
   }
 
   return {

@@ -17,7 +17,7 @@ function buildResponse(vesselLimit, overrides) {
     orbUnlocked: false,
     purchaseRef: vesselLimit === 1 ? null : "new",
   };
-  return { entitlement, isConclusive: true, isRestore: false, now: NOW, ...overrides };
+  return { entitlement, isConclusive: true, skipsGracePeriod: false, now: NOW, ...overrides };
 }
 
 it.each([15, -1])(
@@ -63,15 +63,19 @@ it("ends the grace period when the subscription is listed again", () => {
 });
 
 it("lowers vesselLimit at once on a conclusive restore", () => {
-  expect(mergeEntitlement(CACHED, buildResponse(1, { isRestore: true })).vesselLimit).toBe(1);
+  expect(mergeEntitlement(CACHED, buildResponse(1, { skipsGracePeriod: true })).vesselLimit).toBe(
+    1,
+  );
 });
 
 it("changes nothing on an inconclusive restore", () => {
   expect(
-    mergeEntitlement(CACHED, buildResponse(1, { isRestore: true, isConclusive: false })),
+    mergeEntitlement(CACHED, buildResponse(1, { skipsGracePeriod: true, isConclusive: false })),
   ).toEqual(CACHED);
 });
 
 it("keeps the ORB module unlocked when a restore omits it", () => {
-  expect(mergeEntitlement(CACHED, buildResponse(1, { isRestore: true })).orbUnlocked).toBe(true);
+  expect(mergeEntitlement(CACHED, buildResponse(1, { skipsGracePeriod: true })).orbUnlocked).toBe(
+    true,
+  );
 });

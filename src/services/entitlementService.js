@@ -1,5 +1,6 @@
 import { mergeEntitlement } from "@/src/lib/entitlementPolicy";
 import { UserFacingError } from "@/src/lib/errors";
+import { findTier } from "@/src/lib/storeProducts";
 import { formatCount } from "@/src/lib/text";
 import { countReadOnlyVessels } from "@/src/lib/vesselLimit";
 
@@ -25,13 +26,20 @@ export function createEntitlementService({ database, clock, billing }) {
 
   /** `outcome` is "purchased", "scheduled" (a downgrade at renewal), "pending" or "cancelled". */
   async function purchaseProduct(productId) {
-    const { outcome } = await callStore(() => billing.purchase(productId));
+    const { outcome } = await callStore(async () => {
+      const response = await billing.purchase(productId);
+      const isNewSubscription = response.outcome === "purchased" && Boolean(findTier(productId));
+      return { ...response, skipsGracePeriod: isNewSubscription };
+    });
     return { outcome };
   }
 
   /** Returns `outcome` ("restored" or "cancelled") and the store account's `entitlement`. */
   async function restorePurchases() {
-    const { outcome, entitlement } = await callStore(() => billing.restore(), { isRestore: true });
+    const { outcome, entitlement } = await callStore(async () => ({
+      ...(await billing.restore()),
+      skipsGracePeriod: true,
+    }));
     return { outcome, entitlement };
   }
 
@@ -42,7 +50,7 @@ export function createEntitlementService({ database, clock, billing }) {
   }
 
   /** Caches the entitlement of `requestResponse()`, and returns that response with `hasChanged`. */
-  async function callStore(requestResponse, { isRestore = false } = {}) {
+  async function callStore(requestResponse) {
     const cachedAtRequest = await getEntitlement();
     const response = await requestResponse();
     const now = clock.getNow().toISOString();
@@ -51,7 +59,7 @@ export function createEntitlementService({ database, clock, billing }) {
       // Calls overlap, because closing a store dialog is a foreground event. A response can then
       // predate what another call has cached, so it must not lower the entitlement.
       const isConclusive = response.isConclusive && !hasAccessChanged(cachedAtRequest, cached);
-      const merged = mergeEntitlement(cached, { ...response, isConclusive, isRestore, now });
+      const merged = mergeEntitlement(cached, { ...response, isConclusive, now });
       await transaction.updateRow("entitlement", 1, merged);
       return hasAccessChanged(cached, merged);
     });

@@ -67,6 +67,31 @@ it("starts no grace period from a response that predates a purchase", async () =
   });
 });
 
+it("applies a smaller plan that is bought during the grace period", async () => {
+  const { services } = await createSubscribedFleet("lapsed");
+  await services.entitlement.refreshEntitlement();
+
+  await services.entitlement.purchaseProduct(findTierProductId(3));
+
+  expect(await services.entitlement.getEntitlement()).toMatchObject({
+    vesselLimit: 3,
+    missingSince: null,
+  });
+});
+
+it.each([
+  ["a cancelled subscription purchase", "cancels", findTierProductId(3)],
+  ["the ORB purchase", "grants", ORB_PRODUCT_ID],
+])("continues the grace period after %s", async (_title, mode, productId) => {
+  const { adapters, services } = await createSubscribedFleet("lapsed");
+  await services.entitlement.refreshEntitlement();
+  adapters.billing.setMode(mode);
+
+  await services.entitlement.purchaseProduct(productId);
+
+  expect((await services.entitlement.getEntitlement()).vesselLimit).toBe(5);
+});
+
 it("deletes no vessel on a lapse", async () => {
   expect((await createLapsedFleet()).vesselIds).toHaveLength(3);
 });

@@ -6,7 +6,7 @@ import { getTankContent, TANK_CONTENTS } from "./tankContents";
 export const VOLUME_RANGE = { min: 0, max: 100_000, unit: "m³" };
 export const LEVEL_RANGE = { min: 0, max: 10_000, unit: "cm" };
 
-export const tankSchema = z
+const tankSchema = z
   .object({
     name: createTextSchema({ requiredMessage: "Enter the tank's name." }),
     content: z.enum(
@@ -40,12 +40,17 @@ export const tankSchema = z
   });
 
 /**
- * Returns tankSchema with a name that none of `tanks`, except `tankId`, has. Rounds, table imports
- * and the Oil Record Book identify a tank by its name alone.
+ * Returns tankSchema with a name that none of `tanks` has, because rounds, table imports and the Oil
+ * Record Book identify a tank by its name alone. Stored tanks can share a name, so the tank
+ * `tankId` may always keep its own.
  */
 export function createUniqueTankSchema(tanks, tankId) {
-  const otherNames = tanks.filter(({ id }) => id !== tankId).map(({ name }) => name.toLowerCase());
-  return tankSchema.refine(({ name }) => !otherNames.includes(name.toLowerCase()), {
+  function isNameAvailable({ name }) {
+    const matchingTanks = tanks.filter((tank) => tank.name.toLowerCase() === name.toLowerCase());
+    return matchingTanks.length === 0 || matchingTanks.some(({ id }) => id === tankId);
+  }
+
+  return tankSchema.refine(isNameAvailable, {
     path: ["name"],
     message: "This vessel already has a tank with this name.",
   });

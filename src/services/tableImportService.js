@@ -64,9 +64,10 @@ export function createTableImportService({ database, clock, createId, clipboard,
           "SELECT * FROM tanks WHERE id = ? AND vesselId = ?",
           [tankId, vesselId],
         );
-        await updateTankRow(transaction, tankId, {
-          ...requireRecord(tank, "tanks", tankId),
-          ...input,
+        await updateTankRow(transaction, {
+          vesselId,
+          tankId,
+          input: { ...requireRecord(tank, "tanks", tankId), ...input },
         });
       }
     });

@@ -3,7 +3,7 @@ import { convertLevelToUllageCm, convertUllageToLevelCm } from "@/src/calibratio
 import { requireRecord, UserFacingError } from "@/src/lib/errors";
 import { formatQuantity } from "@/src/lib/numbers";
 import { parseInput } from "@/src/lib/schemas";
-import { tankSchema } from "@/src/lib/tankSchema";
+import { createUniqueTankSchema } from "@/src/lib/tankSchema";
 
 import { writeTankEvents } from "./tankEvents";
 
@@ -43,9 +43,16 @@ function parseTankRow(row) {
   };
 }
 
+async function parseTankInput(reader, { vesselId, tankId, input }) {
+  const tanks = await reader.selectRows("SELECT id, name FROM tanks WHERE vesselId = ?", [
+    vesselId,
+  ]);
+  return parseInput(createUniqueTankSchema(tanks, tankId), input);
+}
+
 /** `input` holds the fields of tankSchema and, optionally, the result of getStoredParts. */
 export async function insertTank(transaction, { clock, createId, vesselId, input }) {
-  const { openingQuantityM3, ...fields } = parseInput(tankSchema, input);
+  const { openingQuantityM3, ...fields } = await parseTankInput(transaction, { vesselId, input });
   const { sortIndex } = await transaction.selectRow(
     "SELECT coalesce(max(sortIndex) + 1, 0) AS sortIndex FROM tanks WHERE vesselId = ?",
     [vesselId],
@@ -68,8 +75,12 @@ export async function insertTank(transaction, { clock, createId, vesselId, input
 }
 
 /** The tank keeps its sounding table when `input.calibration` is undefined. */
-export async function updateTankRow(transaction, tankId, input) {
-  const { openingQuantityM3, ...changes } = parseInput(tankSchema, input);
+export async function updateTankRow(transaction, { vesselId, tankId, input }) {
+  const { openingQuantityM3, ...changes } = await parseTankInput(transaction, {
+    vesselId,
+    tankId,
+    input,
+  });
   const table = input.calibration
     ? input
     : rebaseUllageTable(await selectTankWithTable(transaction, tankId), changes.referenceHeightCm);

@@ -12,8 +12,8 @@ export function createTankService({ database, clock, createId }) {
   }
 
   function updateTank(tankId, input) {
-    return runRecordTransaction(database, { tableName: "tanks", id: tankId }, (transaction) =>
-      updateTankRow(transaction, tankId, input),
+    return runRecordTransaction(database, { tableName: "tanks", id: tankId }, (transaction, tank) =>
+      updateTankRow(transaction, { vesselId: tank.vesselId, tankId, input }),
     );
   }
 

@@ -18,6 +18,37 @@ it.each(["referenceHeightCm", "capacityM3", "openingQuantityM3"])(
   },
 );
 
+it("refuses a new tank with the name of another", async () => {
+  const workspace = await createTestVessel();
+  await createTestTank(workspace, { name: "Settling" });
+
+  await expect(createTestTank(workspace, { name: "SETTLING" })).rejects.toMatchObject({
+    userMessage: "This vessel already has a tank with this name.",
+  });
+});
+
+it("refuses to rename a tank to the name of another", async () => {
+  const workspace = await createTestVessel();
+  await createTestTank(workspace, { name: "Settling" });
+  const tank = await createTestTank(workspace, { name: "Service" });
+
+  const result = workspace.services.tanks.updateTank(tank.id, { ...tank, name: "Settling" });
+
+  await expect(result).rejects.toThrow(/already has a tank with this name/);
+});
+
+it("updates a stored tank that shares its name with another", async () => {
+  const workspace = await createTestVessel();
+  const { database, services } = workspace;
+  await createTestTank(workspace, { name: "Service" });
+  const tank = await createTestTank(workspace, { name: "Settling" });
+  await database.runExclusive(({ runScript }) => runScript("UPDATE tanks SET name = 'Settling'"));
+
+  await services.tanks.updateTank(tank.id, { ...tank, capacityM3: 42 });
+
+  expect(await services.tanks.getTank(tank.id)).toMatchObject({ capacityM3: 42 });
+});
+
 it("refuses a table with one row", async () => {
   const result = createTestTank(await createTestVessel(), {
     calibration: [{ levelCm: 0, volumeM3: 0 }],

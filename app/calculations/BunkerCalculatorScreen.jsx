@@ -6,7 +6,6 @@ import { getDefaultReadingMode, READING_MODES } from "@/src/calibration/tankRead
 import ErrorState from "@/src/components/ErrorState";
 import QueryScreen from "@/src/components/QueryScreen";
 import SegmentedControl from "@/src/components/SegmentedControl";
-import { useStableCallback } from "@/src/hooks/useStableCallback";
 import { useTank, useTanks } from "@/src/hooks/useTanks";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
@@ -68,10 +67,10 @@ function BunkerCalculator({ tanks, initialTankId, calculation, onSaved }) {
     onSaved,
   });
 
-  const selectMode = useStableCallback((mode) => {
+  function selectMode(mode) {
     setHasSelectedMode(true);
     setFieldValue("mode", mode);
-  });
+  }
 
   // A tank's defaults do not replace a selected mode, the mode of a typed reading, or the edition.
   function applyTankDefaults(tankId) {

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 
 import Banner from "@/src/components/Banner";
 import SelectField from "@/src/components/fields/SelectField";
@@ -14,16 +15,19 @@ const NO_TANK_OPTION = { value: null, label: "No tank" };
 export default function BunkerTankField({ form, tanks, onSelect }) {
   const { mode, tankId, readingCm } = form.values;
   const isRequired = mode !== "volume";
+  const options = useMemo(() => {
+    const tankOptions = tanks.map(buildTankOption);
+    return isRequired ? tankOptions : [NO_TANK_OPTION, ...tankOptions];
+  }, [tanks, isRequired]);
   if (tanks.length === 0) return isRequired ? <MissingTankBanner /> : null;
 
-  const tankOptions = tanks.map(buildTankOption);
   const isMissing = isRequired && readingCm !== "" && !tanks.some((tank) => tank.id === tankId);
   return (
     <SelectField
       control={form.control}
       name="tankId"
       label="Tank"
-      options={isRequired ? tankOptions : [NO_TANK_OPTION, ...tankOptions]}
+      options={options}
       errorMessage={isMissing ? "Choose the tank that you measured." : undefined}
       onSelect={onSelect}
     />

@@ -2,6 +2,7 @@ import { getCalculator } from "@/src/calculators";
 import { getDefaultValues, getVisibleFields } from "@/src/calculators/defineCalculator";
 import { evaluateCalculator } from "@/src/calculators/evaluateCalculator";
 import Banner from "@/src/components/Banner";
+import DeferredContent from "@/src/components/DeferredContent";
 import DetailRow from "@/src/components/DetailRow";
 import RowGroup from "@/src/components/RowGroup";
 
@@ -54,7 +55,9 @@ function Calculator({ calculator, calculation, onSaved }) {
       notes={notes}
     >
       {sketch ? (
-        <TankSketch calculator={calculator} values={form.values} outputs={result?.outputs} />
+        <DeferredContent>
+          <TankSketch calculator={calculator} values={form.values} outputs={result?.outputs} />
+        </DeferredContent>
       ) : null}
       <CalculatorFields
         fields={getVisibleFields(calculator, form.values)}

@@ -5,10 +5,11 @@ import { RADIUS, SPACING } from "@/src/theme";
 
 import AppText from "./AppText";
 import Icon from "./Icon";
+import { memoizeControl } from "./memoizeControl";
 import Touchable from "./Touchable";
 
 /** `variant` is "primary", "secondary" or "danger". It shows a spinner while `onPress` is pending. */
-export default function Button({ label, icon, variant = "primary", onPress, isDisabled }) {
+function Button({ label, icon, variant = "primary", onPress, isDisabled }) {
   const styles = useStyles();
   const colors = useColors();
   const color = variant === "secondary" ? "primaryText" : "inverseText";
@@ -38,6 +39,8 @@ export default function Button({ label, icon, variant = "primary", onPress, isDi
     </Touchable>
   );
 }
+
+export default memoizeControl(Button, "onPress");
 
 const useStyles = createStyleHook((colors) => ({
   button: {

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-/** Updates `children` in an interruptible render, so search results never delay a keystroke. */
+/** Updates `children` in an interruptible render, so they never delay a keystroke. */
 export default function DeferredContent({ children }) {
   return useDeferredValue(children);
 }

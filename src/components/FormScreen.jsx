@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { createContext, memo, useContext, useState } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import { useStableCallback } from "@/src/hooks/useStableCallback";
 import { SPACING } from "@/src/theme";
 
 import ScrollBody from "./ScrollBody";
@@ -9,20 +10,56 @@ import StackScreen from "./StackScreen";
 /** Room under the focused field for its error message. */
 const MESSAGE_CLEARANCE = 2 * SPACING.xxl;
 
-/** A StackScreen that scrolls the focused field clear of the keyboard and the footer. */
-export default function FormScreen({ children, ...screenProps }) {
+const SlotContext = createContext(null);
+
+/**
+ * A StackScreen that scrolls the focused field clear of the keyboard and the footer. `toolbar`,
+ * `footer` and `children` reach their slots through a context, so a keystroke does not render the
+ * header and the animated keyboard views around them.
+ */
+export default function FormScreen({ toolbar, footer, children, action, ...headerProps }) {
+  const handleAction = useStableCallback(() => action.onPress());
+  return (
+    <SlotContext value={{ toolbar, footer, children }}>
+      <FormFrame
+        {...headerProps}
+        actionIcon={action?.icon}
+        actionLabel={action?.label}
+        onAction={handleAction}
+        hasToolbar={Boolean(toolbar)}
+        hasFooter={Boolean(footer)}
+      />
+    </SlotContext>
+  );
+}
+
+const FormFrame = memo(function FormFrame({
+  actionIcon,
+  actionLabel,
+  onAction,
+  hasToolbar,
+  hasFooter,
+  ...headerProps
+}) {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <StackScreen
-      {...screenProps}
+      {...headerProps}
+      action={actionIcon ? { icon: actionIcon, label: actionLabel, onPress: onAction } : null}
+      toolbar={hasToolbar ? <Slot name="toolbar" /> : null}
+      footer={hasFooter ? <Slot name="footer" /> : null}
       onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       <ScrollBody
         ScrollComponent={KeyboardAwareScrollView}
         bottomOffset={footerHeight + MESSAGE_CLEARANCE}
       >
-        {children}
+        <Slot name="children" />
       </ScrollBody>
     </StackScreen>
   );
+});
+
+function Slot({ name }) {
+  return useContext(SlotContext)[name];
 }

@@ -1,9 +1,8 @@
-import { memo } from "react";
-
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { RADIUS } from "@/src/theme";
 
 import Icon from "./Icon";
+import { memoizeControl } from "./memoizeControl";
 import Touchable from "./Touchable";
 
 const ICON_COLORS = {
@@ -28,7 +27,7 @@ function IconButton({ icon, label, variant = "plain", onPress, isDisabled }) {
   );
 }
 
-export default memo(IconButton);
+export default memoizeControl(IconButton, "onPress");
 
 const useStyles = createStyleHook((colors) => ({
   button: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.control },

@@ -1,10 +1,10 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { RADIUS } from "@/src/theme";
 
 import AppText from "./AppText";
+import { memoizeControl } from "./memoizeControl";
 import Touchable from "./Touchable";
 
 /** One choice among two to four `options` (`{ value, label }`). */
@@ -38,7 +38,7 @@ function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-export default memo(SegmentedControl);
+export default memoizeControl(SegmentedControl, "onChange");
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: "row", backgroundColor: colors.divider, borderRadius: RADIUS.control },

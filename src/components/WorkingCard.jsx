@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/src/theme";
@@ -19,12 +19,7 @@ export default function WorkingCard({ steps, notes = [] }) {
     steps.length > 0 ? notes : ["Fill in the fields to see each step.", ...notes];
   return (
     <RowGroup>
-      <ListRow
-        title={isExpanded ? "Hide working" : "Show working"}
-        aria-expanded={isExpanded}
-        trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+      <ToggleRow isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded ? steps.map((step) => <WorkingStep key={step.label} {...step} />) : null}
       {isExpanded && visibleNotes.length > 0 ? (
         <Stack gap="sm" style={styles.step}>
@@ -38,6 +33,17 @@ export default function WorkingCard({ steps, notes = [] }) {
     </RowGroup>
   );
 }
+
+const ToggleRow = memo(function ToggleRow({ isExpanded, onChange }) {
+  return (
+    <ListRow
+      title={isExpanded ? "Hide working" : "Show working"}
+      aria-expanded={isExpanded}
+      trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />}
+      onPress={() => onChange(!isExpanded)}
+    />
+  );
+});
 
 function WorkingStep({ label, expression, result }) {
   return (

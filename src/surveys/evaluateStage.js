@@ -15,7 +15,10 @@ export function evaluateStage(stage, { tanks, massBasis, now, previousStage }) {
   const { trimM, heelDeg, readings } = stage;
   const rows = tanks.map((tank, index) => {
     const vcfMethod = previousStage?.rows[index].values.vcfMethod;
-    const values = readings[tank.id] ?? buildBlankReading(tank, vcfMethod);
+    const values = readings[tank.id];
+    if (!values) {
+      return { tank, values: buildBlankReading(tank, vcfMethod), isEntered: false, errors: {} };
+    }
     const evaluation = evaluateSurveyTank(tank, { ...values, trimM, heelDeg }, massBasis);
     return { tank, values, isEntered: getGaugeText(values) !== "", ...evaluation };
   });

@@ -3,6 +3,7 @@ import { createRef, useCallback, useMemo, useState } from "react";
 import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
+import DeferredContent from "@/src/components/DeferredContent";
 import FormScreen from "@/src/components/FormScreen";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
@@ -86,7 +87,9 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
           />
         ))}
       </Card>
-      <ContentTotals totals={totals} />
+      <DeferredContent>
+        <ContentTotals totals={totals} />
+      </DeferredContent>
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { memo } from "react";
 import { useController } from "react-hook-form";
 
 import { useSheets } from "@/src/hooks/useSheets";
 
+import { memoizeControl } from "../memoizeControl";
 import PickerBox from "./PickerBox";
 
 /** Picks one of `options` (`{ value, label, detail? }`) in a sheet, then calls `onSelect(value)`. */
@@ -40,4 +40,4 @@ function SelectField({
   );
 }
 
-export default memo(SelectField);
+export default memoizeControl(SelectField, "onSelect");

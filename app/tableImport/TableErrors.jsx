@@ -53,7 +53,7 @@ function ErrorCard({ error, actions }) {
         </AppText>
       ) : null}
       {actions.length > 0 ? (
-        <Inline gap="xl" wraps style={styles.actions}>
+        <Inline gap="none" wraps style={styles.actions}>
           {actions.map((action) => (
             <TextButton key={action.label} {...action} />
           ))}
@@ -66,9 +66,9 @@ function ErrorCard({ error, actions }) {
 function buildActions(error, editing) {
   const { lineNumber, replacement, columnIndex, fixes } = error;
   if (fixes) {
-    return fixes.map(({ label, roles }) => ({
+    return fixes.map(({ label, ...choices }) => ({
       label,
-      onPress: () => editing.changeChoices({ roles }),
+      onPress: () => editing.changeChoices(choices),
     }));
   }
   if (columnIndex !== undefined) {
@@ -103,5 +103,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.danger,
     borderRadius: RADIUS.control,
   },
-  actions: { rowGap: 0, marginBottom: -SPACING.md },
+  actions: { columnGap: SPACING.xl, marginBottom: -SPACING.md },
 }));

@@ -8,7 +8,7 @@ import {
   isTableComplete,
   resolveTable,
 } from "@/src/calibration/resolveTable";
-import { findTableWarnings } from "@/src/calibration/tableRules";
+import { findTableWarnings, suggestsLitres } from "@/src/calibration/tableRules";
 import { createTableSource } from "@/src/calibration/tableSource";
 import { formatFieldText, parseDecimal } from "@/src/lib/numbers";
 
@@ -27,9 +27,16 @@ export function useTankTable({ control, getValues, setValue }, tank) {
     name: ["hasNoTable", "capacityM3", "referenceHeightCm"],
   });
   const heightCm = source?.analysis.isByUllage ? parseDecimal(referenceHeightCm) : null;
+  // The form asks for rows in cm and m³, and the entered capacity confirms their scale.
+  const acceptsAssumedUnits = !suggestsLitres(
+    source?.analysis.rows ?? [],
+    parseDecimal(capacityM3),
+  );
   const table = useMemo(
-    () => source && resolveTable(source.analysis, { ...signs, referenceHeightCm: heightCm }),
-    [source, signs, heightCm],
+    () =>
+      source &&
+      resolveTable(source.analysis, { ...signs, referenceHeightCm: heightCm, acceptsAssumedUnits }),
+    [source, signs, heightCm, acceptsAssumedUnits],
   );
 
   const changeSource = useCallback(

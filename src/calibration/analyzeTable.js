@@ -7,33 +7,50 @@ import { readGrid } from "./parsing/readGrid";
 import { readRows } from "./parsing/readRows";
 import { findTableErrors } from "./parsing/rowChecks";
 import { suggestColumns } from "./parsing/suggestColumns";
+import { findSecondTitleErrors } from "./parsing/titleChecks";
+import { findUnconfirmedUnits } from "./parsing/unitChecks";
 import { describeRowCountError } from "./tableRules";
 
 const MAX_NOTES_LENGTH = 20_000;
-const EMPTY_ANALYSIS = { columns: [], block: [], rows: [], skippedLines: [], unitQuestions: [] };
+const EMPTY_ANALYSIS = {
+  columns: [],
+  block: [],
+  rows: [],
+  skippedLines: [],
+  doubtfulUnits: [],
+  assumedUnits: [],
+};
 
 /**
  * Reads and checks every cell of `text`; resolveTable turns the result into a sounding table.
- * `choices` overrides the suggestions: `{ roles, levelUnit, volumeUnit, hasThousands }`, where
- * `roles` maps a column index to `{ role, value? }`.
+ * `choices` overrides the suggestions: `{ roles, levelUnit, volumeUnit, hasThousands,
+ * acceptedTitles }`, where `roles` maps a column index to `{ role, value? }`.
  *
  * Each of `errors` has a `message`, and what the user needs to resolve it: `lineNumber` and `text`
- * with an optional `replacement`, or a `columnIndex` to map, or `fixes` with new `roles`.
+ * with an optional `replacement`, or a `columnIndex` to map, or `fixes`: a `label` with new choices.
  */
 export function analyzeTable(text, choices = {}) {
   const grid = readGrid(text);
   if (grid.error) return { ...EMPTY_ANALYSIS, errors: [grid.error] };
 
-  const layout = {
+  const { skippedLines } = grid;
+  const skippedText = skippedLines.map(({ cells }) => cells.join(" ")).join("\n");
+  const notes = normalizeHeading(skippedText.slice(0, MAX_NOTES_LENGTH));
+  const layout = mapColumns(grid, { notes, choices });
+  const table = {
     ...EMPTY_ANALYSIS,
-    skippedLines: grid.skippedLines,
-    ...mapColumns(grid, choices),
+    skippedLines,
+    ...layout,
+    ...readCells(grid, layout.columns, choices),
   };
-  const usedColumns = layout.columns.filter(({ role }) => role !== "unused");
-  const roleErrors = findRoleErrors(usedColumns);
-  if (roleErrors.length > 0) return { ...layout, errors: roleErrors };
+  return { ...table, ...findUnconfirmedUnits(table, { notes, choices }) };
+}
 
-  const { hasThousands } = choices;
+function readCells(grid, columns, { hasThousands, acceptedTitles }) {
+  const usedColumns = columns.filter(({ role }) => role !== "unused");
+  const roleErrors = findRoleErrors(usedColumns);
+  if (roleErrors.length > 0) return { errors: roleErrors };
+
   const { groupSeparators, ambiguousCell } = resolveGroupSeparators(
     grid,
     usedColumns,
@@ -41,23 +58,24 @@ export function analyzeTable(text, choices = {}) {
   );
   if (ambiguousCell && hasThousands === undefined) {
     const message = `${ambiguousCell.text} on line ${ambiguousCell.lineNumber} could have decimals or a thousands separator. Choose what it means.`;
-    return { ...layout, ambiguousCell, errors: [{ message }] };
+    return { ambiguousCell, errors: [{ message }] };
   }
-  return { ...layout, ambiguousCell, ...readSortedRows(grid, usedColumns, groupSeparators) };
+  return {
+    ambiguousCell,
+    ...readSortedRows(grid, usedColumns, { groupSeparators, acceptedTitles }),
+  };
 }
 
-function mapColumns(grid, choices) {
-  const skippedText = grid.skippedLines.map(({ cells }) => cells.join(" ")).join("\n");
-  const notes = normalizeHeading(skippedText.slice(0, MAX_NOTES_LENGTH));
+function mapColumns(grid, { notes, choices }) {
   const columns = addDoubts(suggestColumns(grid, notes), notes).map((column) => {
     const { index, heading, sampleCells } = column;
     const chosenRole = choices.roles?.[index];
     return chosenRole ? { index, heading, sampleCells, ...chosenRole, isChosen: true } : column;
   });
-  return assignUnits(grid, columns, { notes, choices });
+  return assignUnits(columns, choices);
 }
 
-function readSortedRows(grid, usedColumns, groupSeparators) {
+function readSortedRows(grid, usedColumns, { groupSeparators, acceptedTitles }) {
   const blocks = splitBlocks(usedColumns);
   const [block] = blocks;
   const isByUllage = findLevelColumn(block).role === "ullage";
@@ -76,5 +94,6 @@ function readSortedRows(grid, usedColumns, groupSeparators) {
   }
   const errors = [...cellErrors, ...findTableErrors({ sourceRows, sortedRows: rows, blocks })];
   errors.sort((first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0));
+  if (errors.length === 0) errors.push(...findSecondTitleErrors(grid, blocks, acceptedTitles));
   return { block, rows, isByUllage, errors };
 }

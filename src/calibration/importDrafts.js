@@ -14,12 +14,13 @@ export const MAX_DRAFT_COUNT = 100;
  * that is null. `fields` holds only what the user entered.
  */
 export function createDraft({ name, text }, tanks) {
-  const matchingTank = tanks.find((tank) => getNameKey(tank.name) === getNameKey(name));
+  const matchingTanks = tanks.filter((tank) => getNameKey(tank.name) === getNameKey(name));
   return {
     sourceName: name,
     source: createTableSource(text),
-    tankId: matchingTank?.id ?? null,
+    tankId: matchingTanks.length === 1 ? matchingTanks[0].id : null,
     fields: {},
+    acceptsAssumedUnits: false,
   };
 }
 
@@ -33,6 +34,7 @@ export function evaluateDraft(draft, { tanks, signs }) {
   const table = resolveTable(draft.source.analysis, {
     ...signs,
     referenceHeightCm: parseDecimal(heightText),
+    acceptsAssumedUnits: draft.acceptsAssumedUnits,
   });
   const values = {
     ...(tank ?? suggestTank(draft, table)),
@@ -52,6 +54,12 @@ export function evaluateDraft(draft, { tanks, signs }) {
       ? { tankId: draft.tankId, input: { ...data, ...getStoredParts(table) } }
       : null,
   };
+}
+
+/** Returns whether accepting cm and m³ would answer every open unit question of `draft`. */
+export function canAcceptAssumedUnits({ source, acceptsAssumedUnits }) {
+  const { assumedUnits, doubtfulUnits } = source.analysis;
+  return !acceptsAssumedUnits && assumedUnits.length > 0 && doubtfulUnits.length === 0;
 }
 
 /** Returns the name of a tank that two of the evaluated drafts would both write, or null. */

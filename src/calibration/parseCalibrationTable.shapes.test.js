@@ -87,6 +87,9 @@ it.each([
 
 it.each([
   ["levels that suggest metres", "0 0\n2.9 40", ["levelUnit"]],
+  ["a sludge tank's levels in mm", "0 0\n1600 12.4", ["levelUnit"]],
+  ["a double bottom's levels in mm", "0 0\n1100 165", ["levelUnit"]],
+  ["levels in mm beside stated litres", "Sounding,Litres\n0,0\n450,300", ["levelUnit"]],
   ["volumes that suggest litres", "0 0\n200 40000", ["volumeUnit"]],
   ["units named only in a title", "All levels are in mm\n0,0\n900,40", ["levelUnit"]],
   ["a unit with a multiplier", "cm,Litres x 1000\n0,0\n90,40", ["volumeUnit"]],
@@ -96,7 +99,15 @@ it.each([
   ["a heading in another language", "Уровень (мм);m3\n0;0\n900;9", ["levelUnit"]],
   ["signed heel columns", "cm,m3,Heel -1,Heel 1\n0,1,-1,1\n90,9,-1,1", ["starboardSign"]],
 ])("asks about %s", (_shape, text, expectedQuestions) => {
-  expect(parseCalibrationTable(text).questions).toEqual(expectedQuestions);
+  const { questions } = parseCalibrationTable(text, { acceptsAssumedUnits: true });
+
+  expect(questions).toEqual(expectedQuestions);
+});
+
+it("asks about litres once 5,540 is known to have a thousands separator", () => {
+  const options = { hasThousands: true, acceptsAssumedUnits: true };
+
+  expect(parseCalibrationTable("0\t2,400\n90\t5,540", options).questions).toEqual(["volumeUnit"]);
 });
 
 it.each([

@@ -8,8 +8,8 @@ const REFERENCE_HEIGHT_TOLERANCE_CM = 0.5;
 
 /**
  * Adds a sounding table's three parts to an `analysis` from analyzeTable; they are empty while
- * there are `errors`. `answers` is `{ referenceHeightCm, sternSign, starboardSign }`, where a sign
- * is 1 or -1 as the text prints that direction.
+ * there are `errors`. `answers` is `{ referenceHeightCm, sternSign, starboardSign,
+ * acceptsAssumedUnits }`, where a sign is 1 or -1 as the text prints that direction.
  *
  * `questions` names the choices and answers that are still open. Until it is empty the table rests
  * on assumptions (cm, m³, positive by the stern and to starboard) and must not be saved.
@@ -18,13 +18,18 @@ export function resolveTable(analysis, answers) {
   const signNames = listSignNames(analysis.columns);
   const heightError = analysis.isByUllage && findHeightError(analysis.rows, answers);
   const errors = heightError ? [heightError, ...analysis.errors] : analysis.errors;
+  const { doubtfulUnits, assumedUnits } = analysis;
+  const unitQuestions = answers.acceptsAssumedUnits
+    ? doubtfulUnits
+    : [...doubtfulUnits, ...assumedUnits];
   return {
     ...analysis,
     ...(errors.length > 0 ? NO_TABLE : buildTable(analysis, answers)),
     referenceHeightCm: findReferenceHeightCm(analysis),
     errors,
     signNames,
-    questions: [...analysis.unitQuestions, ...signNames.filter((name) => !answers[name])],
+    unitQuestions,
+    questions: [...unitQuestions, ...signNames.filter((name) => !answers[name])],
   };
 }
 

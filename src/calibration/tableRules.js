@@ -6,6 +6,8 @@ export const MAX_COLUMN_COUNT = 60;
 export const MAX_SOURCE_BYTES = 10 * 1024 * 1024;
 export const SOURCE_SIZE_MESSAGE = "A sounding table file or paste can be at most 10 MB.";
 const CAPACITY_TOLERANCE = 0.1;
+/** The geometric mean of 1, for volumes in m³, and 1000, for litres. */
+const MAX_VOLUME_TO_CAPACITY_RATIO = 32;
 /** In a shorter table, one row can well be double the row before it. */
 const MIN_ROW_COUNT_FOR_OUTLIER = 5;
 /** Above a full tank, a sounding pipe adds level but hardly any volume. */
@@ -16,6 +18,11 @@ export function describeRowCountError(rowCount) {
   if (rowCount < MIN_ROW_COUNT) return `A sounding table needs at least ${MIN_ROW_COUNT} rows.`;
   if (rowCount > MAX_ROW_COUNT) return `A sounding table can have at most ${MAX_ROW_COUNT} rows.`;
   return null;
+}
+
+/** Returns whether the last of the analyzed `rows` is so far above `capacityM3` that it suggests litres. */
+export function suggestsLitres(rows, capacityM3) {
+  return capacityM3 > 0 && rows.at(-1)?.volumeM3 > MAX_VOLUME_TO_CAPACITY_RATIO * capacityM3;
 }
 
 /** Returns what makes `table` doubtful for a tank, whose two fields are given as form text. */
@@ -33,6 +40,10 @@ export function findTableWarnings(table, fields) {
   if (heightCm > 0 && table.referenceHeightCm && table.referenceHeightCm !== heightCm) {
     warnings.push(
       `The table's reference height is ${formatQuantity(table.referenceHeightCm, "cm")}, but the tank's is ${formatQuantity(heightCm, "cm")}.`,
+    );
+  } else if (heightCm > 0 && levelCm > heightCm) {
+    warnings.push(
+      `The table reaches ${formatQuantity(levelCm, "cm")}, above the reference height of ${formatQuantity(heightCm, "cm")}. Check the height and the level unit.`,
     );
   }
   if (isLastRowOutlier(table.calibration)) {

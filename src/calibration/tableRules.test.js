@@ -22,3 +22,11 @@ it.each([
 it("accepts a last row at the top of a long sounding pipe", () => {
   expect(findLastRowWarnings({ levelCm: 1800, volumeM3: 126 })).toEqual([]);
 });
+
+it("questions a reference height below the table's last level", () => {
+  const fields = { capacityM3: "126", referenceHeightCm: "32" };
+
+  expect(findTableWarnings({ calibration: FIXTURE_CALIBRATION }, fields)).toEqual([
+    expect.stringMatching(/reaches 290\scm, above the reference height of 32\scm/),
+  ]);
+});

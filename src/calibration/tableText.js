@@ -25,12 +25,12 @@ export function formatTableText(tank) {
   return [headings, ...rows].map((cells) => cells.join(" | ")).join("\n");
 }
 
-/** Returns a summary such as "30 rows · 0 to 290 cm · up to 125.94 m³ · 6 trims". */
+/** Returns a summary such as "30 rows · 0 to 290 cm · up to 125.940 m³ · 6 trims". */
 export function describeTable({ calibration, trimTable, heelTable }) {
   const parts = [
     formatCount(calibration.length, "row"),
     describeReadingRange({ calibration }, "sounding"),
-    `up to ${formatQuantity(calibration.at(-1).volumeM3, "m³")}`,
+    `up to ${formatQuantity(calibration.at(-1).volumeM3, "m³", 3)}`,
     trimTable && formatCount(trimTable.trimsM.length, "trim"),
     heelTable && formatCount(heelTable.heelsDeg.length - 1, "heel"),
   ];

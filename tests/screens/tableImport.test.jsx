@@ -30,7 +30,7 @@ async function mapTrimColumn(columnNumber, trimText) {
   await pressButton("Use this column");
 }
 
-it("imports a workbook of 25 tanks in 6 taps from the dashboard, plus each content", async () => {
+it("imports a workbook of 25 tanks without units in 7 taps from the dashboard, plus each content", async () => {
   const rows = [
     ["Sounding", -1, 0, 1],
     [0, 3, 2, 1],
@@ -45,6 +45,7 @@ it("imports a workbook of 25 tanks in 6 taps from the dashboard, plus each conte
     await pressOption("HFO");
   }
   await pressOption("Stern is +");
+  await pressButton(/Use cm and m³/);
   await pressButton("Import 25 tables");
 
   expect(await listSavedTanks(workspace)).toMatchObject(
@@ -52,11 +53,12 @@ it("imports a workbook of 25 tanks in 6 taps from the dashboard, plus each conte
   );
 });
 
-it("imports a table by ullage after the user confirms its role, unit and height", async () => {
+it("imports a table by ullage after the user confirms its role, units and height", async () => {
   const workspace = await openImport([readTableFile("ullage_mm_no_header.csv")]);
 
   await pressButton("Read it as an ullage");
   await pressOption("mm");
+  await pressOption("m³");
   await fillFields({ "Reference height, cm": "320" });
   await importAsHfo();
 
@@ -69,6 +71,7 @@ it("gives FULL rows the last volume when the user accepts it", async () => {
   const workspace = await openImport([readTableFile("full_cells.csv")]);
 
   await pressButton("Use 125.94 m³ for 2 rows");
+  await pressButton(/Use cm and m³/);
   await importAsHfo();
 
   const [{ calibration }] = await listSavedTanks(workspace);
@@ -81,6 +84,7 @@ it("imports trim columns that the user maps", async () => {
   await mapTrimColumn(2, "-1");
   await mapTrimColumn(3, "-0.5");
   await pressOption("Stern is +");
+  await pressButton(/Use cm and m³/);
   await importAsHfo();
 
   const [{ trimTable }] = await listSavedTanks(workspace);
@@ -88,7 +92,7 @@ it("imports trim columns that the user maps", async () => {
 });
 
 it("replaces the table of the tank with the file's name, after a confirmation", async () => {
-  const file = { ...readTableFile("two_columns.csv"), name: "no1_fo_tank.csv" };
+  const file = { ...readTableFile("spreadsheet_paste.tsv"), name: "no1_fo_tank.tsv" };
   const workspace = await openImport([file], { capacityM3: 126 });
 
   await pressButton("Import 1 table");
@@ -101,7 +105,7 @@ it("replaces the table of the tank with the file's name, after a confirmation", 
 });
 
 it("refuses two tables for one tank", async () => {
-  const file = { ...readTableFile("two_columns.csv"), name: "No.1 FO Tank.csv" };
+  const file = { ...readTableFile("spreadsheet_paste.tsv"), name: "No.1 FO Tank.tsv" };
   await openImport([file, file], { capacityM3: 126 });
 
   await pressButton("Import 2 tables");

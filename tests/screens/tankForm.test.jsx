@@ -125,6 +125,19 @@ it.each([
   expect(screen.getByText(/0 to 200 cm/)).toBeOnTheScreen();
 });
 
+it("saves rows far above the capacity only after their units are chosen", async () => {
+  const workspace = await openNewTank({ Capacity: "0.8", Rows: "0 0\n1200 800" });
+  await pressButton("Save tank");
+  expect(screen.getByText(/^The sounding table is not ready/)).toBeOnTheScreen();
+
+  await pressOption("Litres");
+  await pressOption("mm");
+  await pressButton("Save tank");
+
+  const [{ calibration }] = await listSavedTanks(workspace);
+  expect(calibration.at(-1)).toEqual({ levelCm: 120, volumeM3: 0.8 });
+});
+
 it("questions a last volume far from the capacity", async () => {
   const workspace = await openNewTank({ Rows: "0 0\n200 400" });
 

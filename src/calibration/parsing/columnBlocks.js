@@ -18,6 +18,10 @@ export function isLevelColumn({ role }) {
   return role === "sounding" || role === "ullage";
 }
 
+export function isVolumeColumn({ role }) {
+  return role === "volume" || role === "trim";
+}
+
 /** Returns the column that the table is entered with: its sounding, or else its ullage. */
 export function findLevelColumn(columns) {
   return findColumn(columns, "sounding") ?? findColumn(columns, "ullage");

@@ -1,4 +1,9 @@
-import { buildCorrectionError, buildDoubtError, buildUnusableColumnError } from "./columnBlocks";
+import {
+  buildCorrectionError,
+  buildDoubtError,
+  buildUnusableColumnError,
+  isVolumeColumn,
+} from "./columnBlocks";
 
 // As fractions of the even-keel figure: volumes at a trim rise with it, corrections stay far below.
 const MIN_TRIM_RISE_RATIO = 0.25;
@@ -44,7 +49,7 @@ export function findTrimOrderErrors(rows, blocks) {
   const { values, volumeM3 } = rows[Math.floor(rows.length / 2)];
   const volumesM3 = blocks[0]
     .map(({ role, value = 0 }, position) => ({ role, value, position }))
-    .filter(({ role }) => role === "trim" || role === "volume")
+    .filter(isVolumeColumn)
     .sort((first, second) => first.value - second.value)
     .map(({ position }) => values[position]);
   const changesM3 = volumesM3.slice(1).map((volume, index) => volume - volumesM3[index]);

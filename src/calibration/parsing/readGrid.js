@@ -17,7 +17,7 @@ const WORD_PATTERN = /[^\d\s.,]{2}/;
 /** What a spreadsheet or a script writes in place of a number. */
 const ERROR_VALUE_PATTERN = /^(#[a-z].*|nan|inf|n\/a)$/i;
 const NO_ROWS_MESSAGE =
-  "No table rows were found. Each line needs a level and a volume, as numbers without units.";
+  "No table rows were found. Each line must start with a level and a volume, as numbers without units.";
 const COLUMN_COUNT_MESSAGE = `A sounding table can have at most ${MAX_COLUMN_COUNT} columns, with each row on its own line.`;
 const CHANGED_HEADING_REASON =
   "The column headings change here, so this text may hold several tanks or tables.";

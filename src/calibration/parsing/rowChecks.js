@@ -1,6 +1,6 @@
 import { formatQuantity } from "@/src/lib/numbers";
 
-import { findLevelColumn } from "./columnBlocks";
+import { findLevelColumn, isVolumeColumn } from "./columnBlocks";
 import { findContentErrors, findTrimOrderErrors } from "./columnChecks";
 import { buildLineError } from "./readGrid";
 
@@ -40,8 +40,8 @@ function findNegativeVolumeErrors(firstRow, block) {
 }
 
 function findOrderErrors(rows, block) {
-  const volumePositions = block.flatMap(({ role }, position) =>
-    role === "volume" || role === "trim" ? [position] : [],
+  const volumePositions = block.flatMap((column, position) =>
+    isVolumeColumn(column) ? [position] : [],
   );
   return rows.slice(1).flatMap((row, previousIndex) => {
     const previousRow = rows[previousIndex];

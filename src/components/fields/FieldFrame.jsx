@@ -11,9 +11,9 @@ export default function FieldFrame({ label, hint, errorMessage, children }) {
 
   useLayoutEffect(() => {
     if (!setRowMessage || !(hint || errorMessage)) return undefined;
-    setRowMessage(label, { hint, errorMessage });
-    return () => setRowMessage(label, {});
-  }, [setRowMessage, label, hint, errorMessage]);
+    setRowMessage({ hint, errorMessage });
+    return () => setRowMessage(null);
+  }, [setRowMessage, hint, errorMessage]);
 
   return (
     <View style={[styles.frame, setRowMessage && styles.rowCell]}>
@@ -28,5 +28,5 @@ export default function FieldFrame({ label, hint, errorMessage, children }) {
 
 const styles = StyleSheet.create({
   frame: { gap: 6 },
-  rowCell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  rowCell: { flex: 1 },
 });

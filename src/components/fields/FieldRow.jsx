@@ -1,47 +1,52 @@
-import { createContext, useCallback, useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { Children, createContext, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useFontScale } from "@/src/contexts/ThemeContext";
 import { SPACING } from "@/src/theme";
 
-import Stack from "../Stack";
 import FieldMessage from "./FieldMessage";
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
 const MIN_SIDE_BY_SIDE_WIDTH = 312;
 
+/** Holds `setMessage({ hint, errorMessage } | null)` for a field that stands beside another. */
 export const FieldRowContext = createContext(null);
 
 /**
- * Two fields side by side, with their messages at full width. A narrow row or large system text
- * stacks them, each with its own message.
+ * One or two fields side by side. A message starts under its field and can use the whole width. A
+ * narrow row or large system text stacks the fields.
  */
 export default function FieldRow({ children }) {
-  const { width: windowWidth } = useWindowDimensions();
   const fontScale = useFontScale();
-  const [isNarrow, setIsNarrow] = useState(windowWidth - 2 * SPACING.lg < MIN_SIDE_BY_SIDE_WIDTH);
-  const [messagesByLabel, setMessagesByLabel] = useState({});
-  const setRowMessage = useCallback(
-    (label, message) => setMessagesByLabel((messages) => ({ ...messages, [label]: message })),
-    [],
-  );
+  const { width: windowWidth } = useWindowDimensions();
+  const [rowWidth, setRowWidth] = useState(windowWidth - 2 * SPACING.lg);
+  const [leftMessage, setLeftMessage] = useState(null);
+  const [rightMessage, setRightMessage] = useState(null);
 
-  const isStacked = isNarrow || fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const [leftField, ...rightFields] = Children.toArray(children);
+  const isStacked = rowWidth < MIN_SIDE_BY_SIDE_WIDTH || fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
-    <Stack
-      gap="xs"
-      onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_SIDE_BY_SIDE_WIDTH)}
+    <View
+      style={styles.container}
+      onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
     >
-      <Stack style={isStacked ? null : styles.row}>
-        <FieldRowContext value={isStacked ? null : setRowMessage}>{children}</FieldRowContext>
-      </Stack>
-      {Object.entries(messagesByLabel).map(([label, message]) => (
-        <FieldMessage key={label} {...message} />
-      ))}
-    </Stack>
+      <View style={isStacked ? styles.column : styles.row}>
+        <FieldRowContext value={isStacked ? null : setLeftMessage}>{leftField}</FieldRowContext>
+        <FieldRowContext value={isStacked ? null : setRightMessage}>{rightFields}</FieldRowContext>
+      </View>
+      {leftMessage ? <FieldMessage {...leftMessage} /> : null}
+      {rightMessage ? (
+        <View style={[styles.rightMessage, { minWidth: (rowWidth - SPACING.md) / 2 }]}>
+          <FieldMessage {...rightMessage} />
+        </View>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end" },
+  container: { gap: SPACING.xs },
+  column: { gap: SPACING.md },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md },
+  rightMessage: { alignSelf: "flex-end" },
 });

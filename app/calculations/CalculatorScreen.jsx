@@ -66,11 +66,13 @@ function Calculator({ calculator, calculation, onSaved }) {
       />
       {result?.warning ? <Banner tone="warning" message={result.warning} /> : null}
       {tableRows.length > 0 ? (
-        <RowGroup>
-          {tableRows.map((row) => (
-            <DetailRow key={row.label} {...row} isFigure />
-          ))}
-        </RowGroup>
+        <DeferredContent>
+          <RowGroup>
+            {tableRows.map((row) => (
+              <DetailRow key={row.label} {...row} isFigure />
+            ))}
+          </RowGroup>
+        </DeferredContent>
       ) : null}
     </CalculatorFrame>
   );

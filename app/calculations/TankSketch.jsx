@@ -4,7 +4,7 @@ import Svg, { Circle, G, Polygon, Polyline, Text } from "react-native-svg";
 import { buildSketchLayout, SKETCH_SIZE } from "@/src/calculators/tankGeometry/sketchLayout";
 import Card from "@/src/components/Card";
 import { useColors } from "@/src/contexts/ThemeContext";
-import { FONTS } from "@/src/theme";
+import { FONTS, SPACING } from "@/src/theme";
 
 const FONT_SIZE = 12;
 const LINE_HEIGHT = 14;
@@ -104,4 +104,6 @@ function describeDimension({ term, valueText }) {
   return `${term} ${valueText}`.trim();
 }
 
-const styles = StyleSheet.create({ drawing: { height: 176 } });
+const styles = StyleSheet.create({
+  drawing: { height: SKETCH_SIZE.height, marginVertical: SPACING.sm },
+});

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import {
   buildTransferResult,
   describeIoppRefusal,
@@ -42,7 +44,7 @@ export default function TransferCalculator({
     calculation,
     onSaved,
   });
-  const tankOptions = tanks.map(buildTankOption);
+  const tankOptions = useMemo(() => tanks.map(buildTankOption), [tanks]);
 
   // A copy is not recorded, so it starts from the current balances.
   function saveAsNew() {

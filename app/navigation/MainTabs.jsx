@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "@/src/components/Icon";
@@ -26,6 +27,7 @@ const TABS = [
 export default function MainTabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const tabWidth = useWindowDimensions().width / TABS.length;
   const labelHeight = TEXT_STYLES.chip.lineHeight * Math.max(1, useFontScale());
   const screenOptions = {
     headerShown: false,
@@ -33,7 +35,12 @@ export default function MainTabs() {
     tabBarInactiveTintColor: colors.captionText,
     tabBarLabelPosition: "below-icon",
     // The negative margin lets a large label use the tab's padding.
-    tabBarLabelStyle: { ...TEXT_STYLES.chip, fontWeight: "normal", marginHorizontal: -SPACING.xs },
+    tabBarLabelStyle: {
+      ...TEXT_STYLES.chip,
+      fontWeight: "normal",
+      maxWidth: tabWidth,
+      marginHorizontal: -SPACING.xs,
+    },
     tabBarStyle: { height: ICON_AREA_HEIGHT + labelHeight + insets.bottom, elevation: 0 },
   };
 

@@ -4,3 +4,8 @@
   min-width: 0;
   max-width: 100%;
 }
+
+/* Icons are glyphs, which keep their size on a phone with large text. */
+[style*="font-family: ionicons"] {
+  text-size-adjust: 100%;
+}

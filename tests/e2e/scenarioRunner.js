@@ -9,8 +9,9 @@ const DEFAULT_VARIANT = { width: 390, colorScheme: "light" };
 
 /**
  * Each file in scenarios/ exports `SCENARIOS`, a list of `{ name, query?, visitScreens }`.
- * `visitScreens(page, captureScreen)` uses the app and calls `captureScreen(screenName)` at each
- * state. The layout check and the screenshots both run them.
+ * `visitScreens(page, captureScreen)` uses the app and calls `captureScreen(screenName, anchor?)`
+ * at each state; the locator `anchor` is scrolled into view in each variant. The layout check and
+ * the screenshots both run them.
  */
 export function loadScenarios() {
   return readdirSync(SCENARIO_DIRECTORY).flatMap(
@@ -21,13 +22,14 @@ export function loadScenarios() {
 /** Calls `inspectScreen(label)` for each captured state in each of `variants`. */
 export async function runScenario(page, scenario, { variants, inspectScreen }) {
   await openApp(page, scenario.query);
-  await scenario.visitScreens(page, async (screenName) => {
+  await scenario.visitScreens(page, async (screenName, anchor) => {
     await page
       .getByRole("progressbar", { name: "Loading", exact: true })
       .first()
       .waitFor({ state: "hidden" });
     for (const variant of variants) {
       await applyVariant(page, variant);
+      await anchor?.evaluate((element) => element.scrollIntoView({ block: "center" }));
       await inspectScreen(`${Object.values(variant).join("-")}/${screenName}`);
     }
     await applyVariant(page, DEFAULT_VARIANT);

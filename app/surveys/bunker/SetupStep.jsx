@@ -95,7 +95,7 @@ function describeTank({ content, balanceM3, capacityM3 }) {
     getTankContent(content).label,
     balanceM3 === null
       ? "not sounded"
-      : `${formatNumber(balanceM3, 1)} of ${formatQuantity(capacityM3, "m³", 1)}`,
+      : `${formatNumber(balanceM3, 3)} of ${formatQuantity(capacityM3, "m³")}`,
   ]);
 }
 

@@ -27,7 +27,7 @@ export default function StepScreen({ editor, panel, footer, children }) {
   return (
     <FormScreen
       title="Bunker survey"
-      subtitle={joinDetails([inputs.setup.port.trim(), isAutosaved && "Saved as you type"])}
+      subtitle={joinDetails([inputs.setup.port.trim(), isAutosaved && "Autosaved"])}
       action={{ icon: "ellipsis-horizontal", label: "Survey actions", onPress: openActions }}
       toolbar={
         <>

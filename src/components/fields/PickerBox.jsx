@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { SPACING } from "@/src/theme";
 
 import AppText from "../AppText";
@@ -22,6 +23,7 @@ export default function PickerBox({
   onClear,
 }) {
   const boxStyle = useBoxStyle({ hasError: Boolean(errorMessage) });
+  const isNarrow = useIsNarrowLayout();
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <View style={boxStyle}>
@@ -33,7 +35,7 @@ export default function PickerBox({
           <AppText variant="input" color={text ? "primaryText" : "captionText"} style={styles.text}>
             {text ?? placeholder}
           </AppText>
-          {detail ? (
+          {detail && !isNarrow ? (
             <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
               {detail}
             </AppText>

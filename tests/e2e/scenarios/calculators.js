@@ -1,15 +1,10 @@
 import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
 
+const LONG_TITLE = "Main engine performance test at 85 % load after turbo washing";
+
 async function discardCalculator(page) {
   await pressButton(page, "Back");
   await pressButton(page, "Discard");
-}
-
-async function scrollToText(page, text) {
-  await page
-    .getByText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
 }
 
 export const SCENARIOS = [
@@ -45,8 +40,19 @@ export const SCENARIOS = [
       await pressButton(page, "ME performance test");
       await captureScreen("calculator-sfoc");
       await pressButton(page, "Show working");
-      await scrollToText(page, "Hide working");
-      await captureScreen("calculator-working");
+      await captureScreen("calculator-working", page.getByText("Per metric hp"));
+      await pressButton(page, "About this calculation");
+      await captureScreen("calculator-notes");
+      await pressButton(page, "Close");
+      await fillFields(page, { "Title when saved": LONG_TITLE });
+      await pressButton(page, "Back");
+      await captureScreen("calculator-discard");
+      await pressButton(page, "Keep editing");
+      await pressButton(page, "Update");
+      await page.getByText("Calculation updated.").waitFor();
+      await pressButton(page, "Back");
+      await pressButton(page, `More actions for ${LONG_TITLE}`);
+      await captureScreen("tools-saved-actions");
     },
   },
   {
@@ -85,7 +91,7 @@ export const SCENARIOS = [
       await discardCalculator(page);
       await pressButton(page, "Spherical tank");
       await fillFields(page, { "Diameter D": "3", "Liquid level h": "3.2" });
-      await captureScreen("sketch-sphere-error");
+      await captureScreen("sketch-sphere-error", page.getByText("The level cannot be above"));
     },
   },
   {
@@ -93,10 +99,12 @@ export const SCENARIOS = [
     async visitScreens(page, captureScreen) {
       await openTab(page, "Tools");
       await pressButton(page, "Internal transfer");
-      await selectOption(page, "From tank", "MGO Storage Tank");
+      await pressButton(page, "From tank");
+      await captureScreen("transfer-tank-options");
+      await pressOption(page, "MGO Storage Tank");
       await selectOption(page, "To tank", "MGO Service Tank");
       await fillFields(page, { Quantity: "22" });
-      await captureScreen("transfer-warning");
+      await captureScreen("transfer-warning", page.getByText("goes above its capacity"));
       await fillFields(page, { Quantity: "2.5" });
       await pressButton(page, "Save to vessel");
       await page.getByText("Not recorded.").waitFor();

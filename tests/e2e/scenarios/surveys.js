@@ -51,8 +51,7 @@ export const SCENARIOS = [
         "No.2 FO Tank P sounding": "8800",
       });
       await captureScreen("round-readings");
-      await page.getByText("A tank that you leave blank").scrollIntoViewIfNeeded();
-      await captureScreen("round-totals");
+      await captureScreen("round-totals", page.getByText("A tank that you leave blank"));
       await pressButton(page, "Round actions");
       await pressButton(page, "Change tank order");
       await pressButton(page, "Move down");
@@ -91,7 +90,7 @@ export const SCENARIOS = [
       await fillReading(page, ["812", "44", "0.9712"]);
       await pressButton(page, "Next tank");
       await fillReading(page, ["790", "44", "0.9715"]);
-      await captureScreen("survey-closing");
+      await captureScreen("survey-closing", page.getByText("Temperature", { exact: true }));
       await pressButton(page, "Go to result");
       await fillFields(page, { "Delivery note quantity": "565" });
       await pressOption(page, "In air");
@@ -107,7 +106,7 @@ export const SCENARIOS = [
       await pressButton(page, "Go to opening readings");
       await fillFields(page, { Trim: "1.8", Sounding: "88", Temperature: "32" });
       await pressButton(page, "Next tank");
-      await captureScreen("survey-incomplete-tank");
+      await captureScreen("survey-incomplete-tank", page.getByText("Check", { exact: true }));
       await pressButton(page, "Go to closing readings");
       await captureScreen("survey-incomplete-opening");
       await pressButton(page, "Back");
@@ -133,6 +132,7 @@ export const SCENARIOS = [
       await openSurveyList(page);
       await pressButton(page, "Singapore");
       await captureScreen("survey-finished");
+      await captureScreen("survey-finished-tanks", page.getByText("+413.043"));
       await capturePreview(page, captureScreen, {
         buttonName: "Survey PDF",
         screenName: "survey-pdf",

@@ -26,9 +26,9 @@ it("does not match the middle of a word", () => {
 it.each([
   ["ME", "Clean and inspect stuffing box rings"],
   ["M/E air cooler", "Brush water tubes of main engine air cooler"],
-  ["AE", "Test generator overspeed trip"],
+  ["AE", "Test diesel generator overspeed trip"],
   ["d/g relay", "Test diesel generator reverse power relay"],
-  ["T/C", "Exchange generator turbocharger cartridge"],
+  ["T/C", "Exchange diesel generator turbocharger cartridge"],
   ["F.O. purifier", "Open and clean fuel oil purifier bowl"],
   ["purifier lo", "Soak and brush lube oil purifier disc stack"],
   ["FWG", "Wash fresh water generator demister"],
@@ -43,7 +43,7 @@ it.each([
   ["FO", "Send foam concentrate sample for testing"],
   ["LO", "Blow through boiler gauge glasses"],
   ["purifier lo", "Inspect purifier lock ring threads and alignment marks"],
-  ["AE", "Clear air diffusers in the sewage aeration chamber"],
+  ["AE", "Run a settling test on sewage aeration tank sludge"],
   ["DG", "Wash fresh water generator demister"],
   ["SCR", "Replace oil separator element in the screw compressor"],
   ["T/C", "Empty and clean scavenge drain tank"],
@@ -52,7 +52,7 @@ it.each([
 });
 
 it.each([
-  ["meg", "Megger test motors and record insulation resistance"],
+  ["meg", "Megger test isolated motors and record insulation resistance"],
   ["foa", "Send foam concentrate sample for testing"],
   ["loc", "Lock bilge overboard valve and record the seal number"],
 ])("matches %j, which starts with an abbreviation, as the start of a word", (query, text) => {
@@ -74,7 +74,7 @@ it.each([
   ["replace piston rings", "Renew main engine piston rings"],
   ["economiz", "Soot blow exhaust gas economiser"],
   ["ME fuel valves", "Replace main engine fuel injectors with overhauled spares"],
-  ["aux engine overspeed", "Test generator overspeed trip"],
+  ["aux engine overspeed", "Test diesel generator overspeed trip"],
 ])("matches the synonym in %j", (query, expectedText) => {
   expect(searchTexts(query)).toContain(expectedText);
 });
@@ -88,7 +88,7 @@ it("keeps the literal matches of a phrase that has a synonym", () => {
 it.each(["No.2 DG overspeed", "DG no 2 overspeed", "DG#2 overspeed"])(
   "ignores the unit number in %j",
   (query) => {
-    expect(searchTexts(query)).toEqual(["Test generator overspeed trip"]);
+    expect(searchTexts(query)).toEqual(["Test diesel generator overspeed trip"]);
   },
 );
 

@@ -12,6 +12,6 @@ it("shows only the matching jobs, grouped by system", async () => {
     "Main engine: cylinders and running gear · 1",
     "Take main engine crankshaft deflections",
     "Diesel generators · 1",
-    "Record generator crank web deflections with the engine warm",
+    "Record diesel generator crank web deflections and the engine temperature",
   ]);
 });

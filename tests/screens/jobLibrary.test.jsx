@@ -36,7 +36,7 @@ it("keeps the selection across searches and systems", async () => {
   await searchLibrary("FWG demister");
   await pressCheckbox("Wash fresh water generator demister");
   await searchLibrary("DG overspeed");
-  await pressCheckbox("Test generator overspeed trip");
+  await pressCheckbox("Test diesel generator overspeed trip");
   await pressButton("Clear search");
   await pressOption("Selected 3");
 

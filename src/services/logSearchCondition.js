@@ -13,10 +13,21 @@ export function buildLogSearchCondition(query) {
   );
   return {
     sql: conditions.join(" AND ") || "TRUE",
-    parameters: patternGroups.flatMap((patterns) => [...patterns, ...patterns]),
+    parameters: patternGroups.flatMap((patterns) =>
+      [...patterns, ...patterns].flatMap((pattern) => [buildGlobPattern(pattern), pattern]),
+    ),
   };
 }
 
+/**
+ * A pattern starts with a space, so instr compares it at every word. GLOB skips to the pattern's
+ * first letter instead, and rejects most rows faster.
+ */
 function buildGroupCondition(tableAlias, patterns) {
-  return patterns.map(() => `instr(${tableAlias}.searchText, ?) > 0`).join(" OR ");
+  const column = `${tableAlias}.searchText`;
+  return patterns.map(() => `(${column} GLOB ? AND instr(${column}, ?) > 0)`).join(" OR ");
+}
+
+function buildGlobPattern(pattern) {
+  return `*${pattern.trimStart().replace(/[*?[]/g, "[$&]")}*`;
 }

@@ -8,7 +8,11 @@ import {
 } from "./jobVocabulary";
 import { normalizeSearchText, splitSearchTerms } from "./text";
 
-const PUNCTUATION_PATTERN = /[-–.,:;/()'’"“”]+/g;
+const PUNCTUATION_PATTERN = /[-–.,:;/()&'’"“”]+/g;
+/** Matches "unit 4" and a single digit. The library's only number, 15 ppm, has two digits. */
+const CYLINDER_NUMBER_PATTERN = /\bunit ?\d+|\b\d\b/g;
+/** Captures the verb in "cleaning" and "inspection". A shorter stem, as in "spring", is no verb. */
+const VERB_STEM_PATTERN = /^(.{4,})(?:ing|ion)$/;
 /** A shorter term starts too many synonyms: "re" starts "reefer", "renew" and "replace". */
 const MIN_SYNONYM_PREFIX_LENGTH = 5;
 
@@ -29,7 +33,9 @@ const SEARCH_INDEX = LIBRARY_JOBS.map((job) => ({
  */
 export function searchJobs(query) {
   // Library jobs name no unit, so a unit number would match nothing.
-  const literalQuery = normalizeSearchText(query).replace(UNIT_NUMBER_PATTERN, " ");
+  const literalQuery = normalizeSearchText(query)
+    .replace(UNIT_NUMBER_PATTERN, " ")
+    .replace(CYLINDER_NUMBER_PATTERN, " ");
   const synonymQuery = PHRASE_SYNONYMS.reduce(
     (text, [phrase, replacement]) => text.replace(phrase, replacement),
     literalQuery,
@@ -51,14 +57,16 @@ function findJobs(query) {
   return filterJobs([...patternGroups.slice(0, -1), buildWordPatterns(lastTerm)]);
 }
 
+/** Ignores the unit number in a term such as "dg2". */
 function buildAbbreviationPatterns(term) {
-  const letters = term.replace(PUNCTUATION_PATTERN, "");
+  const letters = term.replace(PUNCTUATION_PATTERN, "").replace(/\d+$/, "");
   return ABBREVIATIONS.get(letters)?.map((phrase) => ` ${phrase}`);
 }
 
 function buildWordPatterns(term) {
   const word = term.replace(PUNCTUATION_PATTERN, " ").trim();
-  const patterns = [word, ...findSynonyms(word)].map((phrase) => ` ${phrase}`);
+  const stem = word.replace(VERB_STEM_PATTERN, "$1");
+  const patterns = [stem, ...findSynonyms(word)].map((phrase) => ` ${phrase}`);
   const isPlural = word.length > 3 && word.endsWith("s");
   return isPlural ? [...patterns, ` ${word.slice(0, -1)} `] : patterns;
 }

@@ -12,7 +12,7 @@ it("returns every job for a blank query", () => {
   expect(searchJobs("  ")).toHaveLength(844);
 });
 
-it.each(["stuffing box rings", "RINGS Stuffing", " stuff  ring ", "stüffing, rings."])(
+it.each(["stuffing box rings", "RINGS Stuffing", " stuff  ring ", "stüffing, box & rings."])(
   "requires every word of %j, ignoring order, case, accents and punctuation",
   (query) => {
     expect(searchTexts(query)).toEqual(["Clean and inspect stuffing box rings"]);
@@ -74,6 +74,7 @@ it.each([
   ["replace piston rings", "Renew main engine piston rings"],
   ["economiz", "Soot blow exhaust gas economiser"],
   ["ME fuel valves", "Replace main engine fuel injectors with overhauled spares"],
+  ["exhaust gas boiler soot", "Soot blow exhaust gas economiser"],
   ["aux engine overspeed", "Test diesel generator overspeed trip"],
 ])("matches the synonym in %j", (query, expectedText) => {
   expect(searchTexts(query)).toContain(expectedText);
@@ -85,12 +86,20 @@ it("keeps the literal matches of a phrase that has a synonym", () => {
   );
 });
 
-it.each(["No.2 DG overspeed", "DG no 2 overspeed", "DG#2 overspeed"])(
+it.each(["No.2 DG", "DG no 2", "DG#2", "DG2", "D/G 2", "A/E-2", "DG unit 4"])(
   "ignores the unit number in %j",
-  (query) => {
-    expect(searchTexts(query)).toEqual(["Test diesel generator overspeed trip"]);
+  (unitName) => {
+    expect(searchTexts(`${unitName} overspeed`)).toEqual(["Test diesel generator overspeed trip"]);
   },
 );
+
+it.each([
+  ["stuffing box cleaning", "Clean and inspect stuffing box rings"],
+  ["scavenge inspection", "Inspect pistons and rings through the scavenge ports"],
+  ["bulkhead gland greasing", "Grease shaft bulkhead gland"],
+])("matches the noun in %j to its verb", (query, expectedText) => {
+  expect(searchTexts(query)).toContain(expectedText);
+});
 
 it("matches a plural term to its singular", () => {
   expect(searchTexts("glands")).toContain("Repack leaking pump gland");

@@ -3,10 +3,10 @@
 /** Matches "no.2", "no 2", "nr.2" and "#2", and captures the number. */
 export const UNIT_NUMBER_PATTERN = /(?:\bn[or]\.?|#) ?(\d+)/g;
 
-/** Keys omit the slashes and points of forms such as T/C and F.O. */
+/** Keys omit the slashes and points of T/C and F.O. The first phrase is the literal meaning. */
 export const ABBREVIATIONS = new Map(
   Object.entries({
-    ac: ["air condition", "air handl"],
+    ac: ["air conditioning", "air conditioner", "air handl"],
     acb: ["air circuit breaker"],
     ae: ["diesel generator"],
     ahu: ["air handl"],
@@ -24,20 +24,20 @@ export const ABBREVIATIONS = new Map(
     egcs: ["scrubber"],
     emcy: ["emergency"],
     er: ["engine room"],
-    fo: ["fuel"],
+    fo: ["fuel oil", "fuel"],
     fw: ["fresh water", "jacket water"],
     fwg: ["fresh water generator"],
     ge: ["diesel generator"],
-    hfo: ["fuel"],
+    hfo: ["heavy fuel oil", "fuel"],
     hv: ["high voltage"],
-    hvac: ["air condition", "air handl", "ventilation"],
+    hvac: ["air conditioning", "air conditioner", "air handl", "ventilation"],
     iccp: ["impressed current"],
     ig: ["inert gas"],
     jcw: ["jacket water", "jacket cooling"],
     lo: ["lube oil", "sump oil", "crankcase oil"],
     mdo: ["diesel oil", "gas oil"],
     me: ["main engine"],
-    mgo: ["diesel oil", "gas oil"],
+    mgo: ["gas oil", "diesel oil"],
     mgps: ["marine growth", "anti fouling"],
     msb: ["switchboard"],
     ocm: ["oil content meter", "15 ppm"],
@@ -51,7 +51,7 @@ export const ABBREVIATIONS = new Map(
     ro: ["reverse osmosis"],
     scba: ["breathing apparatus"],
     scr: ["scr "],
-    stp: ["sewage"],
+    stp: ["sewage treatment plant", "sewage"],
     sw: ["sea water", "sea chest", "sea suction"],
     tc: ["turbocharger"],
     ums: ["unmanned machinery"],
@@ -92,20 +92,25 @@ export const SYNONYMS = Object.entries({
   separators: ["purifier"],
   sootblowing: ["soot blow"],
   sterilizer: ["steriliser"],
+  sterntube: ["stern tube"],
   sulfur: ["sulphur"],
   watermaker: ["fresh water generator", "reverse osmosis"],
 });
 
-/** Names of two words, with the library's wording for each. */
+/** Names of several words, with the library's wording for each. */
 export const PHRASE_SYNONYMS = Object.entries({
   "air bottle": "air receiver",
   "aux boiler": "boiler",
   "auxiliary boiler": "boiler",
+  "cascade tank": "hotwell",
   "crank case": "crankcase",
+  "exhaust gas boiler": "economiser",
   "fuel valve": "injector",
   "gear box": "gearbox",
+  "hot well": "hotwell",
   "life boat": "lifeboat",
   "main air compressor": "air compressor",
+  "tail shaft": "tailshaft",
   "turbo charger": "turbocharger",
 });
 

@@ -7,18 +7,37 @@ const SEPARATED_LETTERS_PATTERN = /\b[a-z]([./][a-z])+(?![a-z])/g;
 const TOKEN_PATTERN = /[a-z]+|\d+(\.\d+)?/g;
 /** One or two digits identify a unit or a cylinder. More digits can be the start of a part number. */
 const SHORT_NUMBER_END_PATTERN = / \d{1,2} $/;
+/** Capitals with an optional unit number, as in "M/E" and "DG2". In lowercase, "me" is a word. */
+const CAPITALS_PATTERN = /\b([A-Z]{2,}|[A-Z](?:[./][A-Z])+)(\d{1,2})?\b/g;
+const NUMBERED_TERM_PATTERN = /^([a-z]+)(\d{1,2})$/;
 
 /**
  * Returns the `searchText` of a log entry or a machine. Each token has a space on both sides, so
  * the pattern " oil" matches a token's start and " 1 " a whole token.
  */
 export function buildLogSearchText(text) {
-  return padTokens(normalizeSpelling(text));
+  return padTokens(normalizeSpelling([text, ...listAbbreviationMeanings(text)].join(" ")));
 }
 
-/** Returns one group of patterns per term of `query`. A match contains a pattern of each group. */
+/** Returns the groups of patterns for `query`. A match contains a pattern of each group. */
 export function buildLogSearchPatterns(query) {
-  return normalizeSpelling(query).split(/\s+/).filter(Boolean).map(buildTermPatterns);
+  return normalizeSpelling(query).split(/\s+/).filter(Boolean).flatMap(buildTermGroups);
+}
+
+/** "Washed DG2 T/C" gives "diesel generator no.2" and "turbocharger". */
+function listAbbreviationMeanings(text) {
+  return [...text.matchAll(CAPITALS_PATTERN)].flatMap(([, letters, unitNumber]) => {
+    const meaning = ABBREVIATIONS.get(normalizeSpelling(letters))?.[0];
+    if (!meaning) return [];
+    return unitNumber ? `${meaning} no.${unitNumber}` : meaning;
+  });
+}
+
+/** A term such as "dg2" gives two groups, so that it also matches "No.2 diesel generator". */
+function buildTermGroups(term) {
+  const [, letters, unitNumber] = term.match(NUMBERED_TERM_PATTERN) ?? [];
+  if (!ABBREVIATIONS.has(letters)) return [buildTermPatterns(term)];
+  return [buildTermPatterns(letters), [padTokens(term), padTokens(`no.${unitNumber}`)]];
 }
 
 function buildTermPatterns(term) {

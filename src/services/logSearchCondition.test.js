@@ -26,6 +26,9 @@ it.each([
   ["DG2", "Washed D/G 2"],
   ["%", "Load 75 %"],
   ["_", "Alarm TE_204"],
+  ["*", "Gasket 40*60"],
+  ["?", "Cause unknown?"],
+  ["[spare]", "Fitted [spare]"],
 ])("matches the query %s only with %s", async (query, text) => {
   expect(await findMatches(query, [text, "Unrelated entry"])).toEqual([text]);
 });
@@ -40,6 +43,22 @@ it.each([
   ["ME", "Indicator cards taken (ME)", "Meter read on time"],
 ])("matches the abbreviation in %s with %s and not with %s", async (query, text, otherText) => {
   expect(await findMatches(query, [text, otherText])).toEqual([text]);
+});
+
+it.each([
+  ["turbocharger", "Washed the T/C", "Watch handed over"],
+  ["main engine", "Pulled M/E piston", "Chief told me to wait"],
+  ["lube oil", "Changed L.O. filter", "Changed F.O. filter"],
+  ["AE", "Tested DG trips", "Started FWG"],
+  ["No.2 generator", "Tested DG2 trips", "Tested DG1 trips 2 times"],
+])("matches %s with its abbreviation in %s and not with %s", async (query, text, otherText) => {
+  expect(await findMatches(query, [text, otherText])).toEqual([text]);
+});
+
+it("matches a numbered abbreviation with that unit's full name", async () => {
+  const texts = ["Ran No.2 diesel generator", "Ran No.1 diesel generator for 2 hours"];
+
+  expect(await findMatches("DG2", texts)).toEqual(["Ran No.2 diesel generator"]);
 });
 
 it.each([

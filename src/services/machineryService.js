@@ -48,9 +48,16 @@ export function createMachineryService({ database, createId }) {
     );
   }
 
-  /** The machine's log entries remain, with a null `machineryId`. */
+  /** The machine's log entries lose their `machineryId`, so their text is prefixed with its name. */
   async function deleteMachine(id) {
-    await runMachineTransaction(id, (transaction) => transaction.deleteRow("machinery", id));
+    await runMachineTransaction(id, async (transaction, { name, searchText }) => {
+      await transaction.runStatement(
+        `UPDATE logEntries SET text = ? || text, searchText = ? || searchText
+         WHERE machineryId = ? AND instr(text, ?) = 0`,
+        [`${name}: `, searchText, id, name],
+      );
+      await transaction.deleteRow("machinery", id);
+    });
   }
 
   return { listMachines, getMachine, createMachine, updateMachine, setRunningHours, deleteMachine };

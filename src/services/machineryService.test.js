@@ -46,17 +46,31 @@ it("lists only the machine's own entries as its history", async () => {
   ]);
 });
 
-it("keeps log entries when their machine is deleted", async () => {
+it.each([
+  ["Renewed injectors", "No.2 Generator: Renewed injectors"],
+  ["Ran No.2 Generator on load", "Ran No.2 Generator on load"],
+])("keeps a deleted machine's name in its entry %j", async (text, expectedText) => {
   const workspace = await createTestVessel();
   const machine = await createTestMachine(workspace);
-  const entry = await createTestLogEntry(workspace, { machineryId: machine.id });
+  const entry = await createTestLogEntry(workspace, { text, machineryId: machine.id });
 
   await workspace.services.machinery.deleteMachine(machine.id);
 
-  expect(await workspace.services.logbook.getEntry(entry.id)).toMatchObject({
-    text: "Cleaned purifier bowl",
-    machineryId: null,
-  });
+  expect((await workspace.services.logbook.getEntry(entry.id)).text).toBe(expectedText);
+});
+
+it("finds a deleted machine's entries by its name", async () => {
+  const workspace = await createTestVessel();
+  const { services, vesselId } = workspace;
+  const machine = await createTestMachine(workspace);
+  const entry = await createTestLogEntry(workspace, { machineryId: machine.id });
+  await createTestLogEntry(workspace);
+
+  await services.machinery.deleteMachine(machine.id);
+
+  expect(
+    await services.logbook.searchEntries({ vesselId, query: "No.2 Generator" }, FIRST_PAGE),
+  ).toMatchObject([{ id: entry.id }]);
 });
 
 it("refuses to set running hours on a read-only vessel", async () => {

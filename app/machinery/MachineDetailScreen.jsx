@@ -12,7 +12,8 @@ import { getMachineryCategory } from "@/src/lib/machineryCategories";
 
 import DatedEntryList from "../logbook/DatedEntryList";
 import MachineSummary from "./MachineSummary";
-import { useHoursPrompt, useMachineActions } from "./useMachineActions";
+import { useHoursPrompt } from "./useHoursPrompt";
+import { useMachineActions } from "./useMachineActions";
 
 /** Route params: `{ machineryId }`. */
 export default function MachineDetailScreen({ route }) {

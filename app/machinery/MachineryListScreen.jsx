@@ -8,6 +8,7 @@ import ListRow from "@/src/components/ListRow";
 import QueryContent from "@/src/components/QueryContent";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import StackScreen from "@/src/components/StackScreen";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { useMachines } from "@/src/hooks/useMachinery";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
@@ -22,6 +23,7 @@ export default function MachineryListScreen({ navigation }) {
   const machinesQuery = useMachines(vessel.id);
   const hasMachines = machinesQuery.data?.length > 0;
   const [category, setCategory] = useState(null);
+  const isNarrow = useIsNarrowLayout();
   const openMachineActions = useMachineActions();
   const guardWrite = useWriteGuard();
   const addMachine = guardWrite(() => navigation.navigate("MachineForm", { category }));
@@ -48,14 +50,13 @@ export default function MachineryListScreen({ navigation }) {
   );
 
   function renderRow(machine) {
+    const hoursText = machine.runningHours !== null && formatQuantity(machine.runningHours, "h");
     return (
       <ListRow
         title={machine.name}
-        subtitle={joinDetails([machine.make, machine.model])}
+        subtitle={joinDetails([machine.make, machine.model, isNarrow && hoursText])}
         trailing={
-          machine.runningHours === null ? null : (
-            <AppText variant="figureSmall">{formatQuantity(machine.runningHours, "h")}</AppText>
-          )
+          hoursText && !isNarrow ? <AppText variant="figureSmall">{hoursText}</AppText> : null
         }
         onPress={() => navigation.navigate("MachineDetail", { machineryId: machine.id })}
         onOpenActions={() => openMachineActions(machine)}

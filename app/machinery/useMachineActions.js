@@ -1,48 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { showToast } from "@/src/components/toast";
 import { useDeleteAction } from "@/src/hooks/useDeleteAction";
 import { useMachineryMutations } from "@/src/hooks/useMachinery";
 import { useSheets } from "@/src/hooks/useSheets";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { getMachineryCategory } from "@/src/lib/machineryCategories";
-import { runningHoursSchema } from "@/src/lib/machinerySchema";
-import { formatQuantity } from "@/src/lib/numbers";
 
-/** Returns `openHoursPrompt(machine)`. */
-export function useHoursPrompt() {
-  const { openTextPrompt } = useSheets();
-  const { setRunningHours } = useMachineryMutations();
-  const guardWrite = useWriteGuard();
-
-  function openHoursPrompt({ id, name, runningHours }) {
-    openTextPrompt({
-      title: "Update running hours",
-      subtitle: name,
-      label: "Counter reading",
-      hint:
-        runningHours === null ? undefined : `Last reading: ${formatQuantity(runningHours, "h")}.`,
-      variant: "figureInput",
-      inputMode: "decimal",
-      schema: runningHoursSchema,
-      submitLabel: "Save hours",
-      onSubmit: async (hours) => {
-        await setRunningHours(id, hours);
-        // A lower reading is valid after a counter is renewed, but is more often a typing error.
-        if (runningHours !== null && hours < runningHours) {
-          showToast(
-            `Saved, but lower than the last reading of ${formatQuantity(runningHours, "h")}.`,
-            { tone: "warning" },
-          );
-        } else {
-          showToast("Running hours saved.");
-        }
-      },
-    });
-  }
-
-  return guardWrite(openHoursPrompt);
-}
+import { useHoursPrompt } from "./useHoursPrompt";
 
 /** Returns `openMachineActions(machine, onDeleted?)`. */
 export function useMachineActions() {
@@ -72,7 +36,7 @@ export function useMachineActions() {
         },
         buildDeleteAction({
           noun: "machine",
-          message: `${machine.name} and its particulars will be deleted. Its entries stay in the logbook, without its name.`,
+          message: `${machine.name} and its particulars will be deleted. Its entries stay in the logbook, with its name in their text.`,
           onDelete: async () => {
             await deleteMachine(machine.id);
             onDeleted?.();

@@ -32,16 +32,14 @@ describe("machinery", () => {
     expect(screen.getByText("Renewed injectors")).toBeOnTheScreen();
   });
 
-  it("saves lower running hours with a warning", async () => {
+  it("saves lower running hours after confirmation", async () => {
     await pressButton("No.2 Generator");
     await pressButton("Update hours");
     await fillFields({ "Counter reading": "2410,5" });
     await pressButton("Save hours");
+    await pressButton("Save anyway");
 
     expect(screen.getByText("2410.5 h")).toBeOnTheScreen();
-    expect(
-      screen.getByText("Saved, but lower than the last reading of 24052 h."),
-    ).toBeOnTheScreen();
   });
 });
 

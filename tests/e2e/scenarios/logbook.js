@@ -1,4 +1,11 @@
-import { fillFields, openTab, pressButton, pressOption, selectOption } from "../pageActions";
+import {
+  fillFields,
+  getButton,
+  openTab,
+  pressButton,
+  pressOption,
+  selectOption,
+} from "../pageActions";
 
 const LONG_NAME = "No.2 Main Engine Jacket Cooling Fresh Water Circulating Pump";
 
@@ -48,13 +55,20 @@ export const SCENARIOS = [
       await fillFields(page, { "Counter reading": "24,100" });
       await pressButton(page, "Save hours");
       await captureScreen("machinery-hours-error");
-      await pressButton(page, "Close");
+      await fillFields(page, { "Counter reading": "2410" });
+      await pressButton(page, "Save hours");
+      await captureScreen("machinery-hours-lower");
+      await pressButton(page, "Cancel");
       await pressButton(page, "Back");
       await pressButton(page, "Back");
       await openTab(page, "Work");
       await pressOption(page, "Notes");
       await captureScreen("note-list");
+      await fillFields(page, { "Search notes": "bow thruster" });
+      await page.getByText("Nothing found").waitFor();
+      await captureScreen("note-search-no-results");
       await fillFields(page, { "Search notes": "viscosity" });
+      await page.getByText("Fuel changeover").waitFor();
       await captureScreen("note-search");
       await pressButton(page, "Fuel changeover");
       await captureScreen("note-detail");
@@ -90,9 +104,11 @@ export const SCENARIOS = [
       await fillFields(page, { Name: LONG_NAME, "Rated power": "8,200" });
       await pressButton(page, "Save machine");
       await captureScreen("machinery-form-errors");
-      await fillFields(page, { "Rated power": "18.5" });
+      await fillFields(page, { "Rated power": "18.5", "Running hours": "104250.5" });
       await selectOption(page, "Category", "Pump");
       await pressButton(page, "Save machine");
+      await getButton(page, LONG_NAME).waitFor();
+      await captureScreen("machinery-list-long-name");
       await pressButton(page, LONG_NAME);
       await page.getByText("Log history").waitFor();
       await captureScreen("machinery-detail-empty");

@@ -6,6 +6,7 @@ import FieldFrame from "@/src/components/fields/FieldFrame";
 import Icon from "@/src/components/Icon";
 import Inline from "@/src/components/Inline";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { LOG_KINDS } from "@/src/lib/logKinds";
 import { RADIUS, SPACING } from "@/src/theme";
 
@@ -20,6 +21,7 @@ const KIND_HINTS = {
 /** Shows all five kinds at once, so choosing one takes one tap. */
 export default function LogKindField({ control }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { field } = useController({ control, name: "kind" });
   return (
     <FieldFrame label="Kind" hint={KIND_HINTS[field.value]}>
@@ -37,7 +39,7 @@ export default function LogKindField({ control }) {
               onPress={() => field.onChange(value)}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
-              <Icon name={icon} size={18} color={color} />
+              {isNarrow ? null : <Icon name={icon} size={18} color={color} />}
               <AppText variant="label" color={color}>
                 {label}
               </AppText>

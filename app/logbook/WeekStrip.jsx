@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
@@ -14,10 +14,12 @@ import { useLoggedDays } from "@/src/hooks/useLogbook";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { addCalendarDays, formatDay } from "@/src/lib/dates";
 import { DAYS_PER_WEEK, listWeekDays } from "@/src/lib/logDays";
-import { RADIUS, SPACING } from "@/src/theme";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/src/theme";
 
 /** Seven columns leave no room for larger text on a small phone. */
 const MAX_FONT_SCALE = 1.5;
+/** Seven touch targets with the gutters and the card's borders. A narrower window gets no gutters. */
+const MIN_INSET_WINDOW_WIDTH = DAYS_PER_WEEK * TOUCH_TARGET_SIZE + 2 * (SPACING.lg + 1);
 
 /** The week of `selectedDay`, with a mark on each day that has an entry. */
 export default function WeekStrip({ selectedDay, onSelect }) {
@@ -25,6 +27,7 @@ export default function WeekStrip({ selectedDay, onSelect }) {
   const today = useToday();
   const vessel = useActiveVessel();
   const openDatePicker = useDatePicker();
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const days = listWeekDays(selectedDay);
   const { data: loggedDays } = useLoggedDays({
     vesselId: vessel.id,
@@ -38,7 +41,7 @@ export default function WeekStrip({ selectedDay, onSelect }) {
   }
 
   return (
-    <Card hasPadding={false}>
+    <Card hasPadding={false} style={isFullWidth && styles.fullWidthCard}>
       <Inline gap="none">
         <Touchable
           label={`${formatDay(selectedDay, "MMMM yyyy")}. Go to a date`}
@@ -82,34 +85,42 @@ function DayCell({ day, isToday, isSelected, hasEntries, onPress }) {
       aria-checked={isSelected}
       label={`${formatDay(day, "EEEE d MMMM")}${hasEntries ? ", has entries" : ""}`}
       onPress={onPress}
-      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+      style={styles.dayTarget}
     >
-      <AppText variant="secondary" {...textProps}>
-        {formatDay(day, "EEEEE")}
-      </AppText>
-      <AppText variant="figureBold" {...textProps}>
-        {formatDay(day, "d")}
-      </AppText>
-      <View
-        style={[styles.mark, isSelected && styles.selectedMark, !hasEntries && styles.hidden]}
-      />
+      <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
+        <AppText variant="secondary" {...textProps}>
+          {formatDay(day, "EEEEE")}
+        </AppText>
+        <AppText variant="figureBold" {...textProps}>
+          {formatDay(day, "d")}
+        </AppText>
+        <View
+          style={[styles.mark, isSelected && styles.selectedMark, !hasEntries && styles.hidden]}
+        />
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  fullWidthCard: {
+    marginHorizontal: -SPACING.lg,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
   month: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
   },
   monthText: { flexShrink: 1 },
-  days: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
+  days: { paddingBottom: SPACING.sm },
+  dayTarget: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.xs },
   day: {
-    flex: 1,
-    minWidth: 0,
     alignItems: "center",
     gap: 2,
     paddingVertical: 6,

@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import Button from "@/src/components/Button";
 import DeferredContent from "@/src/components/DeferredContent";
+import EmptyState from "@/src/components/EmptyState";
 import SearchInput from "@/src/components/fields/SearchInput";
 import IconTile from "@/src/components/IconTile";
 import ListRow from "@/src/components/ListRow";
-import NoSearchResults from "@/src/components/NoSearchResults";
 import QueryScreen from "@/src/components/QueryScreen";
 import RowGroup from "@/src/components/RowGroup";
 import StackScreen from "@/src/components/StackScreen";
@@ -15,7 +15,9 @@ import { useDiscardGuard } from "@/src/hooks/useDiscardGuard";
 import { useTaskMutations, useWorkList } from "@/src/hooks/useWorkLists";
 import { LIBRARY_JOBS } from "@/src/lib/jobLibrary";
 import { searchJobs } from "@/src/lib/jobSearch";
+import { parseInput } from "@/src/lib/schemas";
 import { formatCount } from "@/src/lib/text";
+import { taskTextSchema } from "@/src/lib/workLists";
 
 import JobFilters from "./JobFilters";
 import JobList from "./JobList";
@@ -39,7 +41,6 @@ function JobLibrary({ workList }) {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(ALL_JOBS_FILTER);
   const selection = useJobSelection();
-  const runUnguarded = useDiscardGuard(selection.selectedJobs.length > 0);
   const typedText = query.trim();
   const jobs = typedText
     ? searchJobs(query)
@@ -48,9 +49,10 @@ function JobLibrary({ workList }) {
   const hasTypedTask = typedText !== "" && jobs.length === 0;
   const taskInputs = selection.selectedJobs.map(buildTaskInput);
   if (hasTypedTask) taskInputs.push({ text: typedText });
+  const runUnguarded = useDiscardGuard(taskInputs.length > 0);
 
   function selectTypedText() {
-    selection.addCustomJob(typedText);
+    selection.addCustomJob(parseInput(taskTextSchema, typedText));
     setQuery("");
     setFilter(ALL_JOBS_FILTER);
   }
@@ -86,6 +88,8 @@ function JobLibrary({ workList }) {
           value={query}
           onChangeText={setQuery}
           autoCapitalize="sentences"
+          // The default limit would silently truncate a pasted task. The schema refuses it instead.
+          maxLength={undefined}
         />
       }
       footer={
@@ -102,7 +106,14 @@ function JobLibrary({ workList }) {
           tasks={workList.tasks}
           selection={selection}
           header={header}
-          emptyState={<NoSearchResults query={query} />}
+          emptyState={
+            <EmptyState
+              icon="search-outline"
+              tone="neutral"
+              title="Nothing found"
+              message="Add it as your own task, or search with fewer words."
+            />
+          }
         />
       </DeferredContent>
     </StackScreen>

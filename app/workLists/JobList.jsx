@@ -3,6 +3,7 @@ import { memo } from "react";
 import CardList from "@/src/components/CardList";
 import CheckRow from "@/src/components/CheckRow";
 import StatusChip from "@/src/components/StatusChip";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { groupJobsBySystem } from "@/src/lib/jobLibrary";
 
 const MemoizedJobRow = memo(JobRow);
@@ -12,6 +13,7 @@ const MemoizedJobRow = memo(JobRow);
  * selectable, because the same job can be due on a second unit.
  */
 export default function JobList({ jobs, tasks, selection, ...listProps }) {
+  const isNarrow = useIsNarrowLayout();
   const listedJobIds = new Set(tasks.map((task) => task.libraryJobId));
   const sections = groupJobsBySystem(jobs).map((group) => ({
     key: group.system,
@@ -25,6 +27,7 @@ export default function JobList({ jobs, tasks, selection, ...listProps }) {
         job={job}
         isSelected={selection.selectedJobs.includes(job)}
         isListed={listedJobIds.has(job.id)}
+        isNarrow={isNarrow}
         onToggle={selection.toggleJob}
       />
     );
@@ -42,13 +45,14 @@ export default function JobList({ jobs, tasks, selection, ...listProps }) {
   );
 }
 
-function JobRow({ job, isSelected, isListed, onToggle }) {
+function JobRow({ job, isSelected, isListed, isNarrow, onToggle }) {
   return (
     <CheckRow
       title={job.text}
       titleVariant="body"
+      subtitle={isListed && isNarrow ? "On list" : null}
       isChecked={isSelected}
-      trailing={isListed ? <StatusChip label="On list" tone="accent" /> : null}
+      trailing={isListed && !isNarrow ? <StatusChip label="On list" tone="accent" /> : null}
       onChange={() => onToggle(job)}
     />
   );

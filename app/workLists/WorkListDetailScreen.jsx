@@ -42,7 +42,7 @@ function WorkListDetail({ workList }) {
 
   const footer = workList.taskCount > 0 && (
     <>
-      <Button label="Add" icon="add" variant="secondary" onPress={openLibrary} />
+      <Button label="Add from library" variant="secondary" onPress={openLibrary} />
       <Button label="Save done to logbook" onPress={guardWrite(saveDoneTasks)} />
     </>
   );

@@ -6,8 +6,11 @@ import StatusChip from "@/src/components/StatusChip";
 import { useColors } from "@/src/contexts/ThemeContext";
 import { getTaskStatus, getWorkListState } from "@/src/lib/workLists";
 
-/** `title` and the list's overall state, above a bar with one segment per task status. */
-export default function WorkListProgress({ title, workList }) {
+/**
+ * `title` and the list's overall state, above a bar with one segment per task status. `isStacked`
+ * puts the state under the title.
+ */
+export default function WorkListProgress({ title, workList, isStacked }) {
   const colors = useColors();
   const { label, tone } = getTaskStatus(getWorkListState(workList));
   const segments = [
@@ -18,8 +21,8 @@ export default function WorkListProgress({ title, workList }) {
 
   return (
     <>
-      <Inline gap="sm">
-        <AppText variant="rowTitle" style={styles.title}>
+      <Inline gap="sm" style={isStacked && styles.stacked}>
+        <AppText variant="rowTitle" style={!isStacked && styles.title}>
           {title}
         </AppText>
         <StatusChip label={label} tone={tone} />
@@ -34,6 +37,7 @@ export default function WorkListProgress({ title, workList }) {
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   title: { flex: 1 },
   track: { flexDirection: "row", gap: 2, height: 6, borderRadius: 3, overflow: "hidden" },
 });

@@ -4,17 +4,20 @@ import AppText from "@/src/components/AppText";
 import IconButton from "@/src/components/IconButton";
 import Inline from "@/src/components/Inline";
 import Touchable from "@/src/components/Touchable";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
+import { formatQuantity } from "@/src/lib/numbers";
 import { formatCount, joinDetails } from "@/src/lib/text";
 import { SPACING } from "@/src/theme";
 
 import WorkListProgress from "./WorkListProgress";
 
 export default function WorkListRow({ workList, onPress, onOpenActions }) {
+  const isNarrow = useIsNarrowLayout();
   const unloggedCount = workList.doneCount - workList.loggedCount;
   return (
     <Inline gap="none" align="stretch">
       <Touchable onPress={onPress} onLongPress={onOpenActions} style={styles.content}>
-        <WorkListProgress title={workList.name} workList={workList} />
+        <WorkListProgress title={workList.name} workList={workList} isStacked={isNarrow} />
         <AppText variant="secondary">{describeCounts(workList)}</AppText>
         {unloggedCount > 0 ? (
           <AppText variant="label" color="warning">
@@ -35,9 +38,9 @@ export default function WorkListRow({ workList, onPress, onOpenActions }) {
 function describeCounts({ taskCount, pendingCount, inProgressCount, doneCount }) {
   if (taskCount === 0) return "No tasks yet";
   return joinDetails([
-    pendingCount > 0 && `${pendingCount} pending`,
-    inProgressCount > 0 && `${inProgressCount} in progress`,
-    doneCount > 0 && `${doneCount} done`,
+    pendingCount > 0 && formatQuantity(pendingCount, "pending"),
+    inProgressCount > 0 && formatQuantity(inProgressCount, "in progress"),
+    doneCount > 0 && formatQuantity(doneCount, "done"),
   ]);
 }
 

@@ -14,6 +14,7 @@ import { TASK_STATUSES, taskTextSchema } from "@/src/lib/workLists";
 import { useOpenLogbook } from "../logbook/useOpenLogbook";
 import { useMachinePicker } from "../machinery/useMachinePicker";
 import { describeTask } from "./describeTask";
+import { useTaskStatusChange } from "./useTaskStatusChange";
 
 /** Returns `openTaskActions(task)`. */
 export function useTaskActions() {
@@ -22,10 +23,10 @@ export function useTaskActions() {
   const { data: machines } = useMachines(useActiveVessel().id);
   const openMachinePicker = useMachinePicker();
   const openLogbook = useOpenLogbook();
-  const { setTaskStatus, updateTaskText, setTaskMachine, deleteTask } = useTaskMutations();
+  const { updateTaskText, setTaskMachine, deleteTask } = useTaskMutations();
   const buildDeleteAction = useDeleteAction();
   const guardWrite = useWriteGuard();
-  const changeStatus = guardWrite(setTaskStatus);
+  const changeTaskStatus = useTaskStatusChange();
 
   function promptEdit(task) {
     openTextPrompt({
@@ -49,7 +50,10 @@ export function useTaskActions() {
       subtitle: "Once logged, the task shows in that machine's history.",
       machines,
       value: task.machineryId,
-      onSelect: (machineryId) => setTaskMachine(task.id, machineryId),
+      onSelect: async (machineryId) => {
+        await setTaskMachine(task.id, machineryId);
+        showToast("Task saved.");
+      },
     });
   }
 
@@ -84,7 +88,7 @@ export function useTaskActions() {
   function renderActions(task, closeSheet) {
     function selectStatus(status) {
       closeSheet();
-      return changeStatus(task.id, status);
+      return changeTaskStatus(task, status);
     }
 
     return (

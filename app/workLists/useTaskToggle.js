@@ -1,8 +1,6 @@
 import { useRef } from "react";
 
-import { showToast } from "@/src/components/toast";
-import { useTaskMutations } from "@/src/hooks/useWorkLists";
-import { useWriteGuard } from "@/src/hooks/useWriteGuard";
+import { useTaskStatusChange } from "./useTaskStatusChange";
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
@@ -11,14 +9,8 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
  * position, so the second tap of a double tap is ignored: it would toggle a different task.
  */
 export function useTaskToggle() {
-  const { setTaskStatus } = useTaskMutations();
-  const guardWrite = useWriteGuard();
+  const changeTaskStatus = useTaskStatusChange();
   const isThrottledRef = useRef(false);
-
-  const saveStatus = guardWrite(async (task, status) => {
-    await setTaskStatus(task.id, status);
-    showToast(`${status}: ${task.text}`);
-  });
 
   return async function toggleTask(task) {
     if (isThrottledRef.current) return;
@@ -26,6 +18,6 @@ export function useTaskToggle() {
     setTimeout(() => {
       isThrottledRef.current = false;
     }, DOUBLE_TAP_INTERVAL_MS);
-    await saveStatus(task, task.status === "Done" ? "Pending" : "Done");
+    await changeTaskStatus(task, task.status === "Done" ? "Pending" : "Done");
   };
 }

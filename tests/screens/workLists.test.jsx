@@ -72,6 +72,15 @@ it("shows a status change in the list's counts on the Work tab", async () => {
   expect(screen.getByText("1 pending · 1 in progress · 1 done")).toBeOnTheScreen();
 });
 
+it("confirms a status that is chosen in the action sheet", async () => {
+  await renderWorkList(PARTLY_DONE_TASKS);
+
+  await pressButton("More actions for Test steering");
+  await pressOption("In Progress");
+
+  expect(screen.getByText("In Progress: Test steering")).toBeOnTheScreen();
+});
+
 it("edits a Pending task", async () => {
   await renderWorkList(PARTLY_DONE_TASKS);
 

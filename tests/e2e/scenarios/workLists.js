@@ -1,4 +1,11 @@
-import { fillFields, openTab, pressButton, pressControl, pressOption } from "../pageActions";
+import {
+  fillFields,
+  getButton,
+  openTab,
+  pressButton,
+  pressControl,
+  pressOption,
+} from "../pageActions";
 
 const SEARCH_LABEL = "Search or type a task";
 
@@ -33,13 +40,32 @@ export const SCENARIOS = [
   },
   {
     name: "work lists of a new vessel",
-    query: "data=empty",
+    query: "data=empty&store=lapsed",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
+      await fillFields(page, { "Vessel name": "MV Northern Reach" });
+      await pressButton(page, "Save vessel");
+      await pressButton(page, /Change vessel/);
+      await pressButton(page, "Add vessel");
       await fillFields(page, { "Vessel name": "MV Southern Cross" });
       await pressButton(page, "Save vessel");
       await openTab(page, "Work");
       await captureScreen("work-lists-empty");
+      await pressButton(page, "Create a work list");
+      await pressButton(page, "Create and add tasks");
+      await pressControl(page, "checkbox", "Pull main engine piston");
+      await pressButton(page, "Add 1 task");
+      await page.getByText("0 of 1 done").waitFor();
+      await pressButton(page, "Back");
+      await openTab(page, "Me");
+      await pressButton(page, "Restore purchases");
+      await openTab(page, "Work");
+      await getButton(page, /See plans/).waitFor();
+      await pressButton(page, "Jobs for");
+      await captureScreen("work-list-read-only");
+      await pressButton(page, "Back");
+      await pressOption(page, "Logbook");
+      await captureScreen("log-read-only");
     },
   },
   {
@@ -56,9 +82,9 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await captureScreen("work-list-empty");
       await pressButton(page, "Add from library");
-      await pressControl(page, "checkbox", "Pull main engine piston");
+      await pressControl(page, "checkbox", "Carry out main engine crankcase");
       await pressButton(page, "Add 1 task");
-      await pressButton(page, /^Add$/);
+      await pressButton(page, "Add from library");
       await pressControl(page, "checkbox", "Take main engine crankshaft");
       await captureScreen("job-library");
       await pressOption(page, "By system");
@@ -72,6 +98,10 @@ export const SCENARIOS = [
       await pressButton(page, "Add as your own task");
       await pressOption(page, "Selected 2");
       await captureScreen("job-library-selected");
+      await pressButton(page, "Add 2 tasks");
+      await page.getByText("0 of 3 done").waitFor();
+      await pressButton(page, "Back");
+      await captureScreen("work-lists-long-name");
     },
   },
 ];

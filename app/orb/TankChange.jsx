@@ -5,14 +5,15 @@ import Inline from "@/src/components/Inline";
 import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
 import StatusChip from "@/src/components/StatusChip";
+import { formatNumber } from "@/src/lib/numbers";
 import { BALANCE_FLAG_LABELS } from "@/src/lib/tankBalance";
-import { formatFigure, formatVolume } from "@/src/orb/wording";
+import { formatVolume } from "@/src/orb/wording";
 
 /** A tank's content before and after an entry. An unknown content is null. */
 export default function TankChange({ change: { name, capacityM3, beforeM3, afterM3 } }) {
   const tone = afterM3 < 0 || afterM3 > capacityM3 ? "danger" : undefined;
   const flagLabel = afterM3 < 0 ? BALANCE_FLAG_LABELS.belowZero : BALANCE_FLAG_LABELS.aboveCapacity;
-  const beforeText = beforeM3 === null ? "" : `${formatFigure(beforeM3)} → `;
+  const beforeText = beforeM3 === null ? "" : `${formatNumber(beforeM3, 3)} → `;
   return (
     <Stack accessible gap="sm">
       <Inline justify="space-between" gap="xs" wraps>

@@ -1,4 +1,4 @@
-import { formatFieldText } from "@/src/lib/numbers";
+import { formatFieldText, formatNumber } from "@/src/lib/numbers";
 import { getWallTime } from "@/src/lib/timeZones";
 
 import { listAllFields } from "./fields";
@@ -9,7 +9,8 @@ const VALUE_FORMATTERS = {
   text: (text) => text ?? "",
   number: formatFieldText,
   density: formatFieldText,
-  quantity: formatQuantityText,
+  quantity: (quantity, { field }) =>
+    field.unit === "t" ? formatMassText(quantity) : formatVolumeText(quantity),
   duration: splitDuration,
   time: (instant, { now, timeZone }) =>
     instant ? getWallTime(instant, timeZone) : { day: getWallTime(now, timeZone).day, time: "" },
@@ -19,13 +20,13 @@ const VALUE_FORMATTERS = {
   }),
   tank: (value) => ({
     tankId: value?.tankId ?? "",
-    beforeM3: formatQuantityText(value?.beforeM3),
-    retainedM3: formatQuantityText(value?.retainedM3),
+    beforeM3: formatVolumeText(value?.beforeM3),
+    retainedM3: formatVolumeText(value?.retainedM3),
   }),
   inventory: (rows, { tanks, field }) =>
     tanks.filter(field.scope.includesTank).map(({ id }) => ({
       tankId: id,
-      retainedM3: formatQuantityText(rows?.find((row) => row.tankId === id)?.retainedM3),
+      retainedM3: formatVolumeText(rows?.find((row) => row.tankId === id)?.retainedM3),
     })),
   bunkerTanks: (rows) => (rows?.length > 0 ? rows : [{}]).map(formatBunkerRow),
 };
@@ -40,15 +41,19 @@ export function buildFormValues(input, { tanks, now }) {
   return { operation, timeBasis, timeZone, isMissed, ...Object.fromEntries(fieldValues) };
 }
 
-export function formatQuantityText(quantity) {
-  return Number.isFinite(quantity) ? formatFigure(roundQuantity(quantity)) : "";
+export function formatVolumeText(volumeM3) {
+  return Number.isFinite(volumeM3) ? formatNumber(volumeM3, 3) : "";
+}
+
+export function formatMassText(massT) {
+  return Number.isFinite(massT) ? formatFigure(roundQuantity(massT)) : "";
 }
 
 export function formatBunkerRow({ tankId = "", quantityT, totalT, gauging = null }) {
   return {
     tankId,
-    quantityT: formatQuantityText(quantityT),
-    totalT: formatQuantityText(totalT),
+    quantityT: formatMassText(quantityT),
+    totalT: formatMassText(totalT),
     gauging,
   };
 }

@@ -1,5 +1,5 @@
 import { formatDay } from "@/src/lib/dates";
-import { formatNumber, NO_BREAK_SPACE, roundToDecimals } from "@/src/lib/numbers";
+import { formatNumber, formatQuantity, NO_BREAK_SPACE, roundToDecimals } from "@/src/lib/numbers";
 import { formatCount } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 
@@ -18,9 +18,10 @@ export function formatFigure(value) {
 }
 
 export function formatVolume(volumeM3) {
-  return `${formatFigure(roundQuantity(volumeM3))}${NO_BREAK_SPACE}m³`;
+  return formatQuantity(volumeM3, "m³", 3);
 }
 
+/** A third decimal is kept, so that the entry matches the delivery note and its tanks add up. */
 export function formatMass(massT) {
   return `${formatFigure(roundQuantity(massT))}${NO_BREAK_SPACE}MT`;
 }

@@ -82,7 +82,7 @@ it("updates a draft whose earlier entry was deleted", async () => {
   await pressButton(/Update the draft/);
   await saveOrbDraft();
 
-  expect(screen.getByText(/4\.00\sm³ retained/)).toBeOnTheScreen();
+  expect(screen.getByText(/4\.000\sm³ retained/)).toBeOnTheScreen();
   expect(screen.queryByText("Earlier records have changed.")).toBeNull();
 });
 

@@ -53,8 +53,8 @@ it("takes the quantity from a sounding after the operation", async () => {
   await fillFields({ Sounding: "25" });
   await pressButton(/^Use 3\.100/);
 
-  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1.90");
-  expect(screen.getByLabelText("Sludge Tank 21P retained")).toHaveDisplayValue("3.10");
+  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1.900");
+  expect(screen.getByLabelText("Sludge Tank 21P retained")).toHaveDisplayValue("3.100");
 });
 
 it("pre-fills the balance at the time that is typed", async () => {
@@ -66,7 +66,7 @@ it("pre-fills the balance at the time that is typed", async () => {
   await fillFields({ "Completion time": "0830", Quantity: "0.2" });
   await pressButton(/Enter soundings instead/);
 
-  expect(screen.getByLabelText("Sludge Tank 21P retained")).toHaveProp("placeholder", "4.80");
+  expect(screen.getByLabelText("Sludge Tank 21P retained")).toHaveProp("placeholder", "4.800");
 });
 
 it("asks only for the contents of the tank that has no sounding", async () => {
@@ -108,7 +108,7 @@ it("fills the weekly inventory with that day's soundings only, in one tap", asyn
 
   await pressButton("Use the soundings of 11 Mar");
 
-  expect(screen.getByLabelText("Sludge Tank 21P")).toHaveDisplayValue("4.60");
+  expect(screen.getByLabelText("Sludge Tank 21P")).toHaveDisplayValue("4.600");
   expect(screen.getByLabelText("Waste Oil Tank 22S")).toHaveDisplayValue("");
 });
 

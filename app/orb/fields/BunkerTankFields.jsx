@@ -8,9 +8,9 @@ import TextButton from "@/src/components/TextButton";
 import { useChangeEffect } from "@/src/hooks/useChangeEffect";
 import { parseDecimal } from "@/src/lib/numbers";
 import { convertSoundingToGauging, getObservedDensityTPerM3 } from "@/src/orb/bunkerTotals";
-import { formatBunkerRow } from "@/src/orb/formValues";
+import { formatBunkerRow, formatMassText } from "@/src/orb/formValues";
 
-import SoundableField, { setQuantity } from "./SoundableField";
+import SoundableField, { setFieldText } from "./SoundableField";
 import { buildTankOptions } from "./TankField";
 
 /** The tonnes moved and the total afterwards, for each tank of a bunkering or de-bunkering. */
@@ -53,7 +53,7 @@ function BunkerTankCard({ form, field, tanks, index, onRemove }) {
   function applySounding(volumeM3) {
     const gauging = convertSoundingToGauging(volumeM3, form.getValues(), field.scope);
     form.setValue(`${path}.gauging`, gauging);
-    setQuantity(form, `${path}.totalT`, gauging.totalT);
+    setFieldText(form, `${path}.totalT`, formatMassText(gauging.totalT));
   }
 
   // A total that was sounded here follows the density and temperature, until it is typed over.

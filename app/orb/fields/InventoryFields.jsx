@@ -6,7 +6,7 @@ import { formatCount, joinDetails } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 import { formatTime, formatVolume } from "@/src/orb/wording";
 
-import SoundableField, { setQuantity } from "./SoundableField";
+import SoundableField, { setVolume } from "./SoundableField";
 
 /** The measured content of each tank. The soundings of the inventory's day fill them on request. */
 export default function InventoryFields({ form, field, operation, tanks, occurredAt }) {
@@ -23,7 +23,7 @@ export default function InventoryFields({ form, field, operation, tanks, occurre
   const soundedRows = rows.filter((row) => row.soundingTime);
 
   function copySoundings() {
-    for (const { name, tank } of soundedRows) setQuantity(form, name, tank.balanceM3);
+    for (const { name, tank } of soundedRows) setVolume(form, name, tank.balanceM3);
     if (soundedRows.length === rows.length) {
       // At the time of its soundings, the inventory cannot override an operation that followed them.
       const lastSoundedAt = rows

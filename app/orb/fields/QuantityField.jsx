@@ -1,7 +1,7 @@
 import NumberField from "@/src/components/fields/NumberField";
 import { calculateSoundedQuantityM3 } from "@/src/orb/tankChanges";
 
-import SoundableField, { setQuantity } from "./SoundableField";
+import SoundableField, { setVolume } from "./SoundableField";
 import { useTankContents } from "./useTankContents";
 
 export default function QuantityField({ form, field, operation, tanks }) {
@@ -20,12 +20,12 @@ function TankQuantityField({ form, field, tankField, tanks }) {
   const { tank, beforeM3 } = useTankContents(form, tankField, tanks);
 
   function applySounding(afterM3) {
-    setQuantity(
+    setVolume(
       form,
       field.name,
       calculateSoundedQuantityM3({ beforeM3, afterM3, sign: tankField.sign }),
     );
-    setQuantity(form, `${tankField.name}.retainedM3`, afterM3);
+    setVolume(form, `${tankField.name}.retainedM3`, afterM3);
   }
 
   return (

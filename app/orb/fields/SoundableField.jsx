@@ -5,7 +5,7 @@ import NumberField from "@/src/components/fields/NumberField";
 import Icon from "@/src/components/Icon";
 import Touchable from "@/src/components/Touchable";
 import { useSheets } from "@/src/hooks/useSheets";
-import { formatQuantityText } from "@/src/orb/formValues";
+import { formatVolumeText } from "@/src/orb/formValues";
 import { SPACING } from "@/src/theme";
 
 import SoundingPrompt from "./SoundingPrompt";
@@ -33,7 +33,7 @@ export default function SoundableField({
       renderContent: (closeSheet) => (
         <SoundingPrompt
           tankId={tank.id}
-          onSubmit={onSounding ?? ((volumeM3) => setQuantity(form, name, volumeM3))}
+          onSubmit={onSounding ?? ((volumeM3) => setVolume(form, name, volumeM3))}
           onClose={closeSheet}
         />
       ),
@@ -69,8 +69,12 @@ export default function SoundableField({
   );
 }
 
-export function setQuantity(form, name, quantity) {
-  form.setValue(name, formatQuantityText(quantity), { shouldDirty: true, shouldValidate: true });
+export function setVolume(form, name, volumeM3) {
+  setFieldText(form, name, formatVolumeText(volumeM3));
+}
+
+export function setFieldText(form, name, text) {
+  form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
 }
 
 const styles = StyleSheet.create({

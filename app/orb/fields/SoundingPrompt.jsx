@@ -3,7 +3,7 @@ import Button from "@/src/components/Button";
 import QueryContent from "@/src/components/QueryContent";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import { useTank } from "@/src/hooks/useTanks";
-import { formatQuantity } from "@/src/lib/numbers";
+import { formatVolume } from "@/src/orb/wording";
 
 import { useCalculatorForm } from "../../calculations/useCalculatorForm";
 import ReadingFields, { BLANK_READING } from "../../tanks/ReadingFields";
@@ -38,7 +38,7 @@ function ReadingForm({ tank, onSubmit, onClose }) {
       />
       <ReadingFields form={form} tank={tank} errors={errors ?? {}} volumeM3={volumeM3} isLast />
       <Button
-        label={errors ? "Use this reading" : `Use ${formatQuantity(volumeM3, "m³", 3)}`}
+        label={errors ? "Use this reading" : `Use ${formatVolume(volumeM3)}`}
         isDisabled={Boolean(errors)}
         onPress={submitVolume}
       />

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
-import { formatQuantityText } from "@/src/orb/formValues";
+import { formatVolumeText } from "@/src/orb/formValues";
 
 import TankChange from "../TankChange";
 import SoundableField from "./SoundableField";
@@ -46,7 +46,7 @@ export default function TankContentFields({ form, field, tanks }) {
         name={`${field.name}.beforeM3`}
         label="Before"
         aria-label={`${tank.name} before`}
-        placeholder={formatQuantityText(tank.balanceM3)}
+        placeholder={formatVolumeText(tank.balanceM3)}
         tank={tank}
         prompt="Sounding before the operation"
       />
@@ -55,7 +55,7 @@ export default function TankContentFields({ form, field, tanks }) {
         name={`${field.name}.retainedM3`}
         label="Retained"
         aria-label={`${tank.name} retained`}
-        placeholder={formatQuantityText(calculatedM3)}
+        placeholder={formatVolumeText(calculatedM3)}
         tank={tank}
         prompt="Sounding after the operation"
       />

@@ -20,9 +20,9 @@ it("prints bilge wells without a capacity", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "04-MAR-2027 D 13 1.20 m³ bilge water from engine-room bilge wells",
+    "04-MAR-2027 D 13 1.200 m³ bilge water from engine-room bilge wells",
     "14 Start: 16:10 UTC, stop: 16:40 UTC",
-    "15.3 To Bilge Holding Tank 30C, retained in tank 11.20 m³",
+    "15.3 To Bilge Holding Tank 30C, retained in tank 11.200 m³",
     buildSignatureLine("04"),
   ]);
 });
@@ -38,10 +38,10 @@ it("prints a transfer between bilge tanks", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "05-MAR-2027 D 13 2.00 m³ bilge water from Bilge Primary Tank 31P,",
-    "capacity 6.00 m³, 1.10 m³ retained",
+    "05-MAR-2027 D 13 2.000 m³ bilge water from Bilge Primary Tank 31P,",
+    "capacity 6.000 m³, 1.100 m³ retained",
     "14 Start: 08:00 UTC, stop: 08:35 UTC",
-    "15.3 To Bilge Holding Tank 30C, retained in tank 13.20 m³",
+    "15.3 To Bilge Holding Tank 30C, retained in tank 13.200 m³",
     buildSignatureLine("05"),
   ]);
 });
@@ -57,15 +57,15 @@ it("prints bilge water to a sludge tank as two signed blocks", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "05-MAR-2027 D 13 0.45 m³ bilge water from Bilge Holding Tank 30C,",
-    "capacity 26.00 m³, 12.75 m³ retained",
+    "05-MAR-2027 D 13 0.450 m³ bilge water from Bilge Holding Tank 30C,",
+    "capacity 26.000 m³, 12.750 m³ retained",
     "14 Start: 10:00 UTC, stop: 10:15 UTC",
-    "15.3 To Sludge Tank 21P, retained in tank 3.30 m³",
+    "15.3 To Sludge Tank 21P, retained in tank 3.300 m³",
     buildSignatureLine("05"),
     "05-MAR-2027 C 11.1 Sludge Tank 21P",
-    "11.2 12.40 m³",
-    "11.3 3.30 m³",
-    "11.4 0.45 m³ collected from Bilge Holding Tank 30C",
+    "11.2 12.400 m³",
+    "11.3 3.300 m³",
+    "11.4 0.450 m³ collected from Bilge Holding Tank 30C",
     buildSignatureLine("05"),
   ]);
 });
@@ -75,8 +75,8 @@ it("prints an overboard discharge with both positions", async () => {
   const input = buildDischarge(tanks.holding);
 
   expect(await printEntry(workspace, input)).toEqual([
-    "05-MAR-2027 D 13 6.00 m³ bilge water from Bilge Holding Tank 30C,",
-    "capacity 26.00 m³, 6.75 m³ retained",
+    "05-MAR-2027 D 13 6.000 m³ bilge water from Bilge Holding Tank 30C,",
+    "capacity 26.000 m³, 6.750 m³ retained",
     "14 Start: 13:00 UTC, stop: 16:00 UTC",
     "15.1 Through 15 ppm equipment overboard",
     "Position start: 36°12.4'N, 014°05.8'W",
@@ -97,10 +97,10 @@ it("prints bilge water sent to a slop tank", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "06-MAR-2027 D 13 1.00 m³ bilge water from Bilge Holding Tank 30C,",
-    "capacity 26.00 m³, 5.75 m³ retained",
+    "06-MAR-2027 D 13 1.000 m³ bilge water from Bilge Holding Tank 30C,",
+    "capacity 26.000 m³, 5.750 m³ retained",
     "14 Start: 11:00 UTC, stop: 11:20 UTC",
-    "15.3 Transferred to Deck Slop Tank P, retained in tank 1.70 m³",
+    "15.3 Transferred to Deck Slop Tank P, retained in tank 1.700 m³",
     buildSignatureLine("06"),
   ]);
 });
@@ -117,8 +117,8 @@ it("prints bilge water landed ashore", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "07-MAR-2027 D 13 5.00 m³ bilge water from Bilge Holding Tank 30C,",
-    "capacity 26.00 m³, 0.75 m³ retained",
+    "07-MAR-2027 D 13 5.000 m³ bilge water from Bilge Holding Tank 30C,",
+    "capacity 26.000 m³, 0.750 m³ retained",
     "14 Start: 10:30 UTC, stop: 11:45 UTC",
     "15.2 To tank truck No.14 during port stay (Las Palmas)",
     buildSignatureLine("07"),

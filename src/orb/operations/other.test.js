@@ -22,7 +22,7 @@ it("prints an accidental discharge", async () => {
   expect(await printEntry(workspace, input)).toEqual([
     "08-MAR-2027 G 22 02:25 UTC",
     "23 Las Palmas, berth 6",
-    "24 About 0.02 m³ of fuel oil RMG 380",
+    "24 About 0.020 m³ of fuel oil RMG 380",
     "25 Hose residue ran overboard during disconnection. Port authority informed.",
     buildSignatureLine("08"),
   ]);
@@ -100,7 +100,7 @@ it("prints a missed entry after a code I line, with both signatures", async () =
   expect(await printEntry(workspace, input)).toEqual([
     "09-MAR-2027 I Entry pertaining to an earlier missed operational entry",
     "Operation 09-MAR-2027, recorded 11-MAR-2027: omitted at watch handover",
-    "11-MAR-2027 C 12.4 0.15 m³ water evaporated from Waste Oil Tank 22S, 0.65 m³ retained",
+    "11-MAR-2027 C 12.4 0.150 m³ water evaporated from Waste Oil Tank 22S, 0.650 m³ retained",
     "Signed: ________ Chief Engineer, C/E, 11-MAR-2027",
     buildSignatureLine("11"),
   ]);

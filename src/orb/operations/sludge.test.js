@@ -20,9 +20,9 @@ it("includes the collected quantity in item 11.3", async () => {
 
   expect(await printEntry(workspace, input)).toEqual([
     "02-MAR-2027 C 11.1 Sludge Tank 21P",
-    "11.2 12.40 m³",
-    "11.3 4.95 m³",
-    "11.4 0.35 m³ collected from No.2 generator sump",
+    "11.2 12.400 m³",
+    "11.3 4.950 m³",
+    "11.4 0.350 m³ collected from No.2 generator sump",
     buildSignatureLine("02"),
   ]);
 });
@@ -38,8 +38,8 @@ it("prints a sludge transfer", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "02-MAR-2027 C 12.2 1.50 m³ sludge transferred from Sludge Tank 21P, 3.45 m³ retained,",
-    "to Waste Oil Tank 22S, retained in tank 1.90 m³",
+    "02-MAR-2027 C 12.2 1.500 m³ sludge transferred from Sludge Tank 21P, 3.450 m³ retained,",
+    "to Waste Oil Tank 22S, retained in tank 1.900 m³",
     buildSignatureLine("02"),
   ]);
 });
@@ -55,8 +55,8 @@ it("prints water drained to a bilge tank", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "03-MAR-2027 C 12.2 0.30 m³ water drained from Waste Oil Tank 22S, 1.60 m³ retained,",
-    "to Bilge Holding Tank 30C, retained in tank 9.80 m³",
+    "03-MAR-2027 C 12.2 0.300 m³ water drained from Waste Oil Tank 22S, 1.600 m³ retained,",
+    "to Bilge Holding Tank 30C, retained in tank 9.800 m³",
     buildSignatureLine("03"),
   ]);
 });
@@ -66,7 +66,7 @@ it("prints evaporation on one line", async () => {
   const input = buildEvaporation(tanks.wasteOil, 0.2);
 
   expect(await printEntry(workspace, input)).toEqual([
-    "03-MAR-2027 C 12.4 0.20 m³ water evaporated from Waste Oil Tank 22S, 1.40 m³ retained",
+    "03-MAR-2027 C 12.4 0.200 m³ water evaporated from Waste Oil Tank 22S, 1.400 m³ retained",
     buildSignatureLine("03"),
   ]);
 });
@@ -82,7 +82,7 @@ it("prints incineration with its running time", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "03-MAR-2027 C 12.3 0.36 m³ sludge from Waste Oil Tank 22S, 1.04 m³ retained,",
+    "03-MAR-2027 C 12.3 0.360 m³ sludge from Waste Oil Tank 22S, 1.040 m³ retained,",
     "burned in incinerator for 8 hours",
     buildSignatureLine("03"),
   ]);
@@ -99,7 +99,7 @@ it("prints boiler burning under item 12.4", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "04-MAR-2027 C 12.4 0.24 m³ sludge from Waste Oil Tank 22S, 0.80 m³ retained,",
+    "04-MAR-2027 C 12.4 0.240 m³ sludge from Waste Oil Tank 22S, 0.800 m³ retained,",
     "burned in boiler for 4 hours",
     buildSignatureLine("04"),
   ]);
@@ -119,9 +119,9 @@ it("prints fuel regeneration with both products", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "04-MAR-2027 C 12.4 0.60 m³ sludge from Sludge Tank 21P, 2.85 m³ retained,",
-    "disposed by regeneration of 0.40 m³ fuel in No.1 FO Tank P",
-    "and 0.20 m³ water in Bilge Holding Tank 30C",
+    "04-MAR-2027 C 12.4 0.600 m³ sludge from Sludge Tank 21P, 2.850 m³ retained,",
+    "disposed by regeneration of 0.400 m³ fuel in No.1 FO Tank P",
+    "and 0.200 m³ water in Bilge Holding Tank 30C",
     buildSignatureLine("04"),
   ]);
 });
@@ -137,7 +137,7 @@ it("prints sludge sent to a slop tank", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "06-MAR-2027 C 12.4 0.70 m³ sludge from Sludge Tank 21P, 2.60 m³ retained,",
+    "06-MAR-2027 C 12.4 0.700 m³ sludge from Sludge Tank 21P, 2.600 m³ retained,",
     "transferred to Deck Slop Tank P",
     buildSignatureLine("06"),
   ]);
@@ -155,7 +155,7 @@ it("prints sludge landed ashore", async () => {
   };
 
   expect(await printEntry(workspace, input)).toEqual([
-    "07-MAR-2027 C 12.1 2.40 m³ sludge from Sludge Tank 21P, 0.20 m³ retained,",
+    "07-MAR-2027 C 12.1 2.400 m³ sludge from Sludge Tank 21P, 0.200 m³ retained,",
     "to tank truck No.14 during port stay (Las Palmas)",
     buildSignatureLine("07"),
   ]);

@@ -108,7 +108,7 @@ describe("position in the event order", () => {
 
     const [line] = await printEntry(workspace, buildEvaporation(tank, 0.5, "04 12:00"));
 
-    expect(line).toContain("2.50 m³ retained");
+    expect(line).toContain("2.500 m³ retained");
   });
 
   it("prints an entry that moved to a later time without its own earlier events", async () => {
@@ -119,7 +119,7 @@ describe("position in the event order", () => {
       addOfficer(buildEvaporation(tank, 1, "04 12:00")),
     );
 
-    expect(getPrintedLines(updatedEntry)[0]).toContain("4.00 m³ retained");
+    expect(getPrintedLines(updatedEntry)[0]).toContain("4.000 m³ retained");
   });
 
   it("keeps an edited entry before a later sounding of the same minute", async () => {
@@ -141,7 +141,7 @@ describe("rechecking", () => {
 
     expect(await orbBook.getEntry(laterEntry.id)).toMatchObject({
       items: laterEntry.items,
-      differences: [expect.stringMatching(/says 2\.00\sm³ retained.*now gives 4\.00\sm³/)],
+      differences: [expect.stringMatching(/says 2\.000\sm³ retained.*now gives 4\.000\sm³/)],
     });
   });
 

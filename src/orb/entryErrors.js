@@ -17,6 +17,13 @@ export function findEntryErrors(input, { tanks, now }) {
   };
 }
 
+export function describeUnknownBalance({ name, hasAutomaticRun }) {
+  const causeText = hasAutomaticRun
+    ? "has been in automatic operation since its last sounding"
+    : "has no sounding before this time";
+  return `${name} ${causeText}. Enter its content before or after.`;
+}
+
 function findTimeErrors(operation, input, now) {
   const errors = {};
   for (const { type, name, label, follows } of listAllFields(operation)) {
@@ -48,8 +55,7 @@ function findTankErrors(operation, input, tanks) {
       field.printsRetained &&
       (value.retainedM3 ?? value.beforeM3 ?? tank.balanceM3) === null
     ) {
-      errors[`${path}.retainedM3`] =
-        `${tank.name} has no sounding before this time. Enter its content before or after.`;
+      errors[`${path}.retainedM3`] = describeUnknownBalance(tank);
     }
     usedTankIds.push(value.tankId);
   }

@@ -14,6 +14,14 @@ const TANKS = [
   ["lubeOil", "LO Storage Tank 12S", "LO", null, 36],
 ];
 
+export const MISSED_FIELDS = {
+  isMissed: true,
+  missedReason: "overlooked",
+  recordedAt: parseMarchTime("11 09:00"),
+  recorderName: "Chief Engineer",
+  recorderRank: "C/E",
+};
+
 /**
  * A vessel with the ORB module unlocked. `openingQuantitiesM3` is keyed like `tanks`, whose values
  * are `{ tankId }`. Each sounding table is linear from 0 to 100 cm.

@@ -1,7 +1,7 @@
 import { formatDay } from "@/src/lib/dates";
 
 import { OPERATIONS } from "../operations";
-import { formatInterval } from "../wording";
+import { formatInterval, formatTime } from "../wording";
 import { checkDischarge, checkPairedEntry } from "./equipment";
 import { checkInventory } from "./inventory";
 import {
@@ -24,7 +24,7 @@ export function findWarnings(entry, context) {
     ...entry.tankChanges.flatMap((change) => {
       const tank = tanks.find(({ id }) => id === change.tankId);
       return [
-        checkDecrease(change, tank) ?? checkImbalance(change),
+        checkDecrease(change, tank, context.bookContentsM3[tank.id]) ?? checkImbalance(change),
         checkSoundingTime(change, tank, entry),
       ];
     }),
@@ -48,10 +48,13 @@ function checkOverlap(entry, concurrentEntries) {
   if (!otherEntry) return null;
 
   const { operation, input, startedAt, stoppedAt } = otherEntry;
+  const intervalText = stoppedAt
+    ? formatInterval({ ...input, startedAt, stoppedAt })
+    : `Started ${formatTime(startedAt, input)}, and no entry sets it back to manual`;
   return {
     checkId: "intervalOverlap",
     title: `Another entry uses the ${equipmentEntry ? equipment : "same tank"} at this time.`,
-    message: `${OPERATIONS[operation].title}. ${formatInterval({ ...input, startedAt, stoppedAt })}.`,
+    message: `${OPERATIONS[operation].title}. ${intervalText}.`,
   };
 }
 

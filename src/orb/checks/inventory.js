@@ -20,7 +20,6 @@ export function checkInventory(entry, { tanks, firstEntryDay }) {
   if (dueDay === null || entry.date <= dueDay || entry.input.isMissed) return null;
   return {
     checkId: "weeklyInventoryOverdue",
-    isReminder: true,
     title: "The weekly sludge inventory is overdue.",
     message: `It was due on ${formatDay(dueDay)}, before this entry.`,
   };

@@ -1,6 +1,7 @@
 import { NO_BREAK_SPACE, roundToDecimals } from "@/src/lib/numbers";
 
 import { OPERATIONS } from "../operations";
+import { calculateContents } from "../tankChanges";
 import { formatDuration, formatFigure, formatTime, formatVolume, roundQuantity } from "../wording";
 
 const MIN_TOLERANCE_M3 = 0.05;
@@ -65,14 +66,16 @@ export function checkRate({ operation, input, startedAt, stoppedAt }, settings) 
 /**
  * `bookM3` is the tank's content after its previous entry. An inspector reads only the book, so a
  * fall from that figure warns even when a sounding in between has already set the balance.
+ * The contents follow the current `balanceM3`, so an operation added later clears the warning.
  */
-export function checkDecrease(change, { ioppSection, bookM3 }) {
+export function checkDecrease(change, { ioppSection, balanceM3 }, bookM3 = null) {
   if (!ioppSection) return null;
+  const { beforeM3, calculatedM3, afterM3 } = calculateContents({ ...change, balanceM3 });
   const toleranceM3 = getToleranceM3(change);
   const decrease = [
-    { expectedM3: bookM3, actualM3: change.beforeM3, basisText: "its previous entry left" },
-    { expectedM3: change.balanceM3, actualM3: change.beforeM3, basisText: "its balance was" },
-    { expectedM3: change.calculatedM3, actualM3: change.afterM3, basisText: "the figures give" },
+    { expectedM3: bookM3, actualM3: beforeM3, basisText: "its previous entry left" },
+    { expectedM3: balanceM3, actualM3: beforeM3, basisText: "its balance was" },
+    { expectedM3: calculatedM3, actualM3: afterM3, basisText: "the figures give" },
   ].find(
     ({ expectedM3, actualM3 }) =>
       expectedM3 !== null &&

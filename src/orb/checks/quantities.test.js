@@ -1,11 +1,13 @@
 import { describe, expect, it } from "vitest";
 
 import {
+  addOfficer,
   buildDischarge,
   buildEvaporation,
   buildInventory,
   createOrbVessel,
   listCheckIds,
+  MISSED_FIELDS,
   parseMarchTime,
   recordVolume,
   saveEntry,
@@ -91,6 +93,31 @@ describe("unexplainedDecrease", () => {
   });
 });
 
+describe("unexplainedDecrease after a missed evaporation of 1 m³ on 2 March", () => {
+  function saveMissedEvaporation(workspace, source) {
+    return saveEntry(workspace, { ...buildEvaporation(source, 1, "02 12:00"), ...MISSED_FIELDS });
+  }
+
+  it("accepts the next entry, although the previous one printed 1 m³ more", async () => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    await saveEntry(workspace, buildEvaporation(tanks.sludge, 1, "03 12:00"));
+    await saveMissedEvaporation(workspace, tanks.sludge);
+
+    expect(await listCheckIds(workspace, buildEvaporation(tanks.sludge, 1, "04 12:00"))).toEqual(
+      [],
+    );
+  });
+
+  it("clears the warning of the inventory that showed the decrease", async () => {
+    const { tanks, ...workspace } = await createRatedVessel();
+    const { id } = await saveEntry(workspace, buildInventory(tanks, "03 08:00", [4, 2]));
+
+    await saveMissedEvaporation(workspace, tanks.sludge);
+
+    expect((await workspace.services.orbBook.getEntry(id)).warnings).toEqual([]);
+  });
+});
+
 describe("transferImbalance, for a 12.4 m³ tank with 3 m³ sounded afterwards", () => {
   it.each([
     ["accepts the difference of the two soundings", 5, 2, []],
@@ -131,6 +158,16 @@ describe("weeklyInventoryOverdue", () => {
     expect(await listCheckIds(workspace, buildEvaporation(tanks.sludge, 1, dayAndTime))).toEqual(
       expectedIds,
     );
+  });
+
+  it("needs confirmation", async () => {
+    const { tanks, services, vesselId } = await createRatedVessel();
+    await saveEntry({ services, vesselId }, buildInventory(tanks, "01 08:00", [5, 2]));
+    const input = addOfficer(buildEvaporation(tanks.sludge, 1, "09 12:00"));
+
+    await expect(services.orbEntries.createEntry(vesselId, input)).rejects.toMatchObject({
+      code: "confirmationRequired",
+    });
   });
 
   it("counts from the tank whose item 11.3 is oldest", async () => {

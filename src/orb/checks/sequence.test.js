@@ -6,6 +6,7 @@ import {
   buildInterval,
   createOrbVessel,
   listCheckIds,
+  MISSED_FIELDS,
   parseMarchTime,
   saveEntry,
 } from "@/tests/support/orbWorkspace";
@@ -142,17 +143,9 @@ describe("intervalOverlap", () => {
 });
 
 describe("entryOutOfOrder", () => {
-  const missedFields = {
-    isMissed: true,
-    missedReason: "overlooked",
-    recordedAt: parseMarchTime("11 09:00"),
-    recorderName: "Chief Engineer",
-    recorderRank: "C/E",
-  };
-
   it.each([
     ["warns of an operation", {}, ["entryOutOfOrder"]],
-    ["accepts a missed entry", missedFields, []],
+    ["accepts a missed entry", MISSED_FIELDS, []],
   ])("%s that precedes a transcribed entry", async (_title, fields, expectedIds) => {
     const { tanks, ...workspace } = await createBook([]);
     const laterEntry = await saveEntry(workspace, buildEvaporation(tanks.sludge, 1, "06 12:00"));

@@ -2,6 +2,7 @@ import { getWallTime } from "@/src/lib/timeZones";
 
 import { BALANCE_BEFORE, IS_EARLIER, LATEST_ONLY } from "../balanceBefore";
 import { getBatchIndex } from "../tankEvents";
+import { hasRunSince, selectAutomaticRuns } from "./automaticRuns";
 
 /**
  * A column for a query on orbEntries: a JSON object of the balance that each of the entry's tanks
@@ -14,10 +15,11 @@ export const CURRENT_BALANCES_COLUMN = `(
 
 /**
  * Returns the vessel's tanks as they stood just before an entry at `occurredAt`. `entryId` is
- * undefined for a new entry. Besides `balanceM3`, each tank has these, or null:
- *   bookM3         its content after its previous ORB entry
- *   soundedAt      the time of the sounding that gave the balance, when no event followed it
- *   inventoryDay   the day of its latest item C 11.3
+ * undefined for a new entry. Each tank also has these, or null:
+ *   balanceM3         null when `hasAutomaticRun`: an unknown quantity followed its last measurement
+ *   soundedAt         the time of the sounding that gave the balance, when no event followed it
+ *   previousEntryId   for an IOPP tank, the ORB entry that last changed or measured it
+ *   inventoryDay      the day of its latest item C 11.3
  */
 export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId = "" }) {
   const batchIndex = await getBatchIndex(reader, { columnName: "orbEntryId", id: entryId });
@@ -30,13 +32,13 @@ export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId 
        tanks.id IN (SELECT tankId FROM soundingTables) AS hasSoundingTable,
        (SELECT iif(isMeasurement AND kind IN ('sounding', 'survey'), occurredAt, NULL)
         FROM tankEvents WHERE ${IS_EARLIER} ${LATEST_ONLY}) AS soundedAt,
-       (SELECT value ->> 'afterM3' FROM json_each(previousEntry.tankChanges)
-        WHERE value ->> 'tankId' = tanks.id) AS bookM3,
+       (SELECT sortMinute FROM tankEvents WHERE ${IS_EARLIER} AND isMeasurement ${LATEST_ONLY})
+         AS measuredMinute,
+       iif(tanks.ioppSection IS NOT NULL, (
+         SELECT orbEntryId FROM tankEvents WHERE ${IS_EARLIER} AND orbEntryId IS NOT NULL ${LATEST_ONLY}
+       ), NULL) AS previousEntryId,
        inventory.occurredAt AS inventoryAt, inventory.input ->> 'timeZone' AS inventoryTimeZone
      FROM position JOIN tanks ON tanks.id = position.tankId
-     LEFT JOIN orbEntries AS previousEntry ON previousEntry.id = iif(tanks.ioppSection IS NOT NULL, (
-       SELECT orbEntryId FROM tankEvents WHERE ${IS_EARLIER} AND orbEntryId IS NOT NULL ${LATEST_ONLY}
-     ), NULL)
      LEFT JOIN orbEntries AS inventory ON inventory.id = iif(tanks.ioppSection = '3.1', (
        SELECT id FROM orbEntries
        WHERE vesselId = tanks.vesselId AND occurredAt <= ?
@@ -46,9 +48,17 @@ export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId 
      ORDER BY sortIndex`,
     [occurredAt.slice(0, 16), batchIndex, entryId, vesselId, occurredAt],
   );
-  return rows.map(({ inventoryAt, inventoryTimeZone, ...tank }) => ({
-    ...tank,
-    hasSoundingTable: tank.hasSoundingTable === 1,
-    inventoryDay: inventoryAt && getWallTime(inventoryAt, inventoryTimeZone).day,
-  }));
+  const runs = await selectAutomaticRuns(reader, vesselId, { instant: occurredAt, entryId });
+  return rows.map(({ measuredMinute, inventoryAt, inventoryTimeZone, ...tank }) => {
+    const hasAutomaticRun =
+      measuredMinute !== null &&
+      runs.some((run) => hasRunSince(run, { tankId: tank.id, instant: measuredMinute }));
+    return {
+      ...tank,
+      ...(hasAutomaticRun && { balanceM3: null, soundedAt: null }),
+      hasAutomaticRun,
+      hasSoundingTable: tank.hasSoundingTable === 1,
+      inventoryDay: inventoryAt && getWallTime(inventoryAt, inventoryTimeZone).day,
+    };
+  });
 }

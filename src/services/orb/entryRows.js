@@ -44,24 +44,6 @@ export async function selectBookState(reader, vesselId) {
   return { firstEntryDay, stateEntries, settings: await selectOrbSettings(reader, vesselId) };
 }
 
-/** The context of findWarnings for `entry`, except the tanks. A new entry has no `id`. */
-export async function selectCheckContext(reader, vesselId, { id = "", startedAt, stoppedAt }) {
-  return {
-    ...(await selectBookState(reader, vesselId)),
-    concurrentEntries: await selectEntries(
-      reader,
-      `SELECT operation, input, startedAt, stoppedAt, tankIds FROM orbEntries
-       WHERE vesselId = ? AND stoppedAt > ? AND startedAt < ? AND id <> ?`,
-      [vesselId, startedAt, stoppedAt ?? startedAt, id],
-    ),
-    lastTranscribedEntry: await reader.selectRow(
-      `SELECT date, bookedAt FROM orbEntries WHERE vesselId = ? AND status = 'Transcribed'
-       ORDER BY bookedAt DESC LIMIT 1`,
-      [vesselId],
-    ),
-  };
-}
-
 /** The draft that belongs in the book next, or null. */
 export async function selectNextDraftId(reader, vesselId) {
   const row = await reader.selectRow(

@@ -2,7 +2,6 @@ import { countDaysBetween } from "@/src/lib/dates";
 import { requireRecord } from "@/src/lib/errors";
 import { parseInput } from "@/src/lib/schemas";
 import { getToday, getWallTime } from "@/src/lib/timeZones";
-import { findWarnings } from "@/src/orb/checks";
 import { listOpenFollowUps } from "@/src/orb/checks/equipment";
 import { getInventoryDueDay } from "@/src/orb/checks/inventory";
 import { describeDifferences } from "@/src/orb/checks/recheck";
@@ -12,13 +11,8 @@ import { buildOrbReport } from "@/src/reports/buildOrbReport";
 import { selectTanks } from "../tankRows";
 import { runVesselTransaction } from "../vesselTransaction";
 import { CURRENT_BALANCES_COLUMN, selectTanksBefore } from "./balanceQueries";
-import {
-  selectBookState,
-  selectCheckContext,
-  selectEntries,
-  selectNextDraftId,
-  selectOrbSettings,
-} from "./entryRows";
+import { selectBookState, selectEntries, selectNextDraftId, selectOrbSettings } from "./entryRows";
+import { selectWarnings } from "./entryWarnings";
 
 /** Reads a vessel's saved entries and keeps its ORB settings. Reading needs no purchase. */
 export function createOrbBookService({ database, clock, createId }) {
@@ -93,10 +87,9 @@ export function createOrbBookService({ database, clock, createId }) {
       );
       const { vesselId, occurredAt } = requireRecord(entry, "orbEntries", entryId);
       const tanks = await selectTanksBefore(reader, vesselId, { occurredAt, entryId });
-      const context = await selectCheckContext(reader, vesselId, entry);
       return {
         ...entry,
-        warnings: findWarnings(entry, { ...context, tanks }),
+        warnings: await selectWarnings(reader, entry, tanks),
         differences: describeDifferences(entry, tanks),
         nextDraftId: await selectNextDraftId(reader, vesselId),
       };

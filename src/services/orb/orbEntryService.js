@@ -1,7 +1,6 @@
 import { UserFacingError } from "@/src/lib/errors";
 import { parseInput } from "@/src/lib/schemas";
 import { buildEntry } from "@/src/orb/buildEntry";
-import { findWarnings } from "@/src/orb/checks";
 import { checkRange } from "@/src/orb/checks/quantities";
 import { findEntryErrors } from "@/src/orb/entryErrors";
 import { entrySchema } from "@/src/orb/entrySchema";
@@ -15,7 +14,8 @@ import { writeTankEvents } from "../tankEvents";
 import { selectTanks } from "../tankRows";
 import { runRecordTransaction, runVesselTransaction } from "../vesselTransaction";
 import { selectTanksBefore } from "./balanceQueries";
-import { selectCheckContext, serializeEntry } from "./entryRows";
+import { serializeEntry } from "./entryRows";
+import { selectWarnings } from "./entryWarnings";
 
 export const LAST_OFFICER_SETTING = "lastOrbOfficer";
 
@@ -33,8 +33,7 @@ export function createOrbEntryService({ database, clock, createId }) {
     if (Object.keys(errors).length > 0) throw new InvalidEntryError(errors);
 
     const entry = { id, vesselId, status: "Draft", ...buildEntry(input, tanks) };
-    const context = await selectCheckContext(reader, vesselId, entry);
-    return { entry, warnings: findWarnings(entry, { ...context, tanks }) };
+    return { entry, warnings: await selectWarnings(reader, entry, tanks) };
   }
 
   async function saveEntry(transaction, { vesselId, id, values, isConfirmed, writeRow }) {

@@ -19,6 +19,8 @@ async function getSuggestedOfficerName({ services }, vesselId) {
 }
 
 it("suggests the last typed officer while the profile has no name", async () => {
+  await workspace.services.profile.updateProfile({ name: "" });
+
   expect(await getSuggestedOfficerName(workspace, workspace.vesselId)).toBe("Second Engineer");
 });
 

@@ -62,7 +62,7 @@ function HandoverForm({ profile, navigation }) {
       <SectionHeading title="Period" />
       <HandoverPeriodFields control={control} period={period} setValue={setValue} />
 
-      <SectionHeading title="Engineers" />
+      <SectionHeading title="Engineers and place" />
       <TextField
         control={control}
         name="outgoingName"

@@ -49,7 +49,7 @@ export function renderSignatures(signatories) {
 
 function renderBlank(label, value) {
   return html`<div class="blank">
-    <div class="value">${value}</div>
     <div class="label">${label}</div>
+    ${value}
   </div>`;
 }

@@ -45,12 +45,13 @@ export function buildOrbReport({ vessel, entries, startDay, endDay, today }) {
   return buildReport({
     title: "Oil Record Book Part I drafts",
     subject: vessel.name,
+    imo: vessel.imo,
     subtitle: `${formatBookDay(startDay)} to ${formatBookDay(endDay)}`,
     day: today,
     facts: [
       { label: "IMO number", value: vessel.imo },
       { label: "Flag", value: vessel.flag },
-      { label: "Prepared on", value: formatBookDay(today) },
+      { label: "Prepared", value: formatBookDay(today) },
     ],
     notice: `${DRAFT_NOTICE} This document is not the Oil Record Book and does not replace it.`,
     sections: [

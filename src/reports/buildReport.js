@@ -9,11 +9,11 @@ import { TABLE_STYLESHEET } from "./tableStylesheet";
 export const PREVIEW_WIDTH_PX = 745;
 
 /**
- * Returns a report, `{ title, subject, day, html }`, for ReportPreview and the pdfs service.
+ * Returns a report, `{ title, subject, imo, day, html }`, for ReportPreview and the pdfs service.
  *
  * The title block shows `title` (the kind of document), `subject` (the vessel or person) and
  * optionally `subtitle`, `facts` (see renderFacts) and `remark`. `subject`, `title` and `day` name
- * the file.
+ * the file. A vessel's `imo` is for the footer.
  *
  * Each of `sections` is `{ heading, lead?, content, isUnbroken? }`; they are numbered when there are
  * several, and an unbroken one stays on one page.
@@ -21,6 +21,7 @@ export const PREVIEW_WIDTH_PX = 745;
 export function buildReport({
   title,
   subject,
+  imo,
   subtitle,
   day,
   facts = [],
@@ -54,7 +55,7 @@ export function buildReport({
         ${sections.map((section, index) => renderSection(section, sections.length > 1 && index + 1))}
       </body>
     </html>`;
-  return { title, subject, day, html: markup.toString() };
+  return { title, subject, imo, day, html: markup.toString() };
 }
 
 function renderSection({ heading, lead, content, isUnbroken }, sectionNumber) {

@@ -1,5 +1,5 @@
 import { formatDay } from "@/src/lib/dates";
-import { joinDetails } from "@/src/lib/text";
+import { joinDetails, normalizeSearchText } from "@/src/lib/text";
 
 import { PAGE_MARGINS_PT } from "./page";
 
@@ -15,16 +15,13 @@ const PAGES_PER_BATCH = 20;
  * They are stamped after printing, because iOS repeats no CSS footer. `onProgress(fraction)` follows
  * each batch of pages.
  */
-export async function stampFooter(pdfBytes, { report: { title, subject, day }, onProgress }) {
+export async function stampFooter(pdfBytes, { report, onProgress }) {
+  const { title, subject, day } = report;
   // Loaded on first use, which keeps the library's evaluation out of the app's launch.
   const { PDFDocument, StandardFonts, grayscale } = require("@cantoo/pdf-lib");
   const pdf = await PDFDocument.load(pdfBytes, { updateMetadata: false });
   const font = pdf.embedStandardFont(StandardFonts.Helvetica);
-  const reportLabel = joinDetails([
-    canStampSubject(subject, font) && subject,
-    title,
-    formatDay(day),
-  ]);
+  const reportLabel = joinDetails([findStampableSubject(report, font), title, formatDay(day)]);
   const pages = pdf.getPages();
 
   for (const [index, page] of pages.entries()) {
@@ -42,13 +39,18 @@ export async function stampFooter(pdfBytes, { report: { title, subject, day }, o
   return pdf.save({ useObjectStreams: false });
 }
 
-/** A PDF standard font has only the letters of Windows-1252. */
-function canStampSubject(subject, font) {
+/**
+ * A PDF standard font has only the letters of Windows-1252. Other Latin letters print as plain
+ * capitals, and the IMO number stands for a name in another script.
+ */
+function findStampableSubject({ subject, imo }, font) {
   const codePoints = font.getCharacterSet();
-  return (
-    [...subject].every((character) => codePoints.includes(character.codePointAt(0))) &&
-    font.widthOfTextAtSize(subject, FONT_SIZE_PT) <= MAX_SUBJECT_WIDTH_PT
+  const name = [subject, normalizeSearchText(subject).toUpperCase()].find(
+    (text) =>
+      [...text].every((character) => codePoints.includes(character.codePointAt(0))) &&
+      font.widthOfTextAtSize(text, FONT_SIZE_PT) <= MAX_SUBJECT_WIDTH_PT,
   );
+  return name ?? (imo && `IMO ${imo}`);
 }
 
 function drawFooter(page, { font, color, pageLabel, reportLabel }) {

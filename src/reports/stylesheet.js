@@ -26,6 +26,8 @@ export const STYLESHEET = html`<style>
     color: ${colors.primaryText};
     background: white;
     overflow-wrap: anywhere;
+    /* The page margin clips a border that lies on it. */
+    padding: 0 1px;
   }
   @media screen {
     body {
@@ -185,17 +187,15 @@ export const STYLESHEET = html`<style>
     padding: 0 14px 12px;
     border: 1px solid ${colors.inputBorder};
   }
-  .blank .value {
-    display: flex;
-    align-items: flex-end;
-    min-height: 30px;
-    padding-bottom: 2px;
+  .blank {
+    min-height: 44px;
+    padding: 8px 0 3px;
     border-bottom: 1px solid;
   }
-  .blank:last-child .value {
-    min-height: 52px;
+  .blank:last-child {
+    min-height: 66px;
   }
   .blank .label {
-    margin-top: 2px;
+    margin-bottom: 3px;
   }
 </style>`;

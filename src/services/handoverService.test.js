@@ -125,7 +125,7 @@ it("prints signature lines for both engineers", async () => {
   });
 
   expect(text).toContain(
-    "Handed over by Name Chief Engineer Rank Date and time Signature Taken over by Name Rank Date and time Signature",
+    "Handed over by Name Rank Chief Engineer Date and time Signature Taken over by Name Rank Date and time Signature",
   );
 });
 

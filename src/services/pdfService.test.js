@@ -2,6 +2,7 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import { afterEach, expect, it, vi } from "vitest";
 
 import { buildReport } from "@/src/reports/buildReport";
+import { buildHandover } from "@/tests/support/reportRecords";
 import { readStampedTexts } from "@/tests/support/reportText";
 import { createBlankPdf } from "@/tests/support/testPrint";
 import { createTestVessel, createTestWorkspace } from "@/tests/support/testWorkspace";
@@ -37,7 +38,30 @@ it.each([
   expect(await shareTestReport(subject)).toMatchObject({ name, mimeType: "application/pdf" });
 });
 
-it.each(["Łeba", "Нева", "远洋", "W".repeat(200)])(
+it.each([
+  ["Mærsk Ålesund", "Mærsk Ålesund"],
+  ["Łeba Świnoujście", "LEBA SWINOUJSCIE"],
+  ["İnce Boğazı", "INCE BOGAZI"],
+])("stamps the subject %s as %s", async (subject, expectedText) => {
+  const { bytes } = await shareTestReport(subject);
+
+  expect((await readStampedTexts(bytes))[0]).toContain(
+    `${expectedText} · Handover report · 11 Mar 2027`,
+  );
+});
+
+it("stamps the IMO number of a vessel whose name is in another script", async () => {
+  const workspace = await createTestVessel();
+  const { adapters, services, vesselId } = workspace;
+  await services.vessels.updateVessel(vesselId, { name: "Αιγαίο", imo: "9074729" });
+
+  await services.pdfs.sharePdf(await buildHandover(workspace));
+
+  const [firstPageTexts] = await readStampedTexts(adapters.sharing.sharedFiles[0].bytes);
+  expect(firstPageTexts).toContain("IMO 9074729 · Handover report · 11 Mar 2027");
+});
+
+it.each(["Нева", "远洋", "W".repeat(200)])(
   "omits the subject %s, which the footer cannot print",
   async (subject) => {
     const { bytes } = await shareTestReport(subject);

@@ -69,6 +69,7 @@ export function buildHandoverReport({
   return buildReport({
     title: "Handover report",
     subject: vessel.name,
+    imo: vessel.imo,
     subtitle: joinDetails([
       "Engine department",
       vessel.type,

@@ -1,5 +1,5 @@
 import { formatDay } from "@/src/lib/dates";
-import { formatQuantity } from "@/src/lib/numbers";
+import { formatQuantity, NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { joinDetails } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 import { formatTonnes } from "@/src/surveys/surveyMass";
@@ -16,6 +16,7 @@ export function buildTitleBlock(result) {
   const sulphurText = sulphurPercent !== null && `${formatQuantity(sulphurPercent, "%")} sulphur`;
   return {
     subject: vessel.name,
+    imo: vessel.imo,
     subtitle: joinDetails([vessel.imo && `IMO ${vessel.imo}`, vessel.flag]),
     day: getWallTime(closing.takenAt, closing.timeZone).day,
     facts: [
@@ -31,7 +32,7 @@ export function buildTitleBlock(result) {
 
 export function formatStageTime({ takenAt, timeZone }) {
   const { day, time } = getWallTime(takenAt, timeZone);
-  return `${formatDay(day)} ${time} LT`;
+  return `${formatDay(day)} ${time}${NO_BREAK_SPACE}LT`;
 }
 
 export function describeDifference({ differenceT, differencePercent }) {

@@ -13,7 +13,7 @@ import StackScreen from "@/src/components/StackScreen";
 import { useOrbEntry } from "@/src/hooks/useOrb";
 import { OPERATIONS } from "@/src/orb/operations";
 import { findNegativeRetained } from "@/src/orb/tankChanges";
-import { formatBookDay } from "@/src/orb/wording";
+import { formatBookDay, reflowLines } from "@/src/orb/wording";
 import { SPACING } from "@/src/theme";
 
 import { VerificationNotice } from "./EntryPreview";
@@ -86,28 +86,24 @@ function LargeBlock({ block: { day, code, items } }) {
   return (
     <RowGroup>
       <Inline justify="space-between" gap="none">
-        <LargeCell caption="Date" lines={[formatBookDay(day)]} />
-        <LargeCell caption="Code" lines={[code]} />
+        <LargeCell caption="Date" text={formatBookDay(day)} />
+        <LargeCell caption="Code" text={code} />
       </Inline>
       {items.map(({ itemNumber, lines }, index) => (
-        <LargeCell key={index} itemNumber={itemNumber} lines={lines} />
+        <LargeCell key={index} itemNumber={itemNumber} text={reflowLines(lines)} />
       ))}
     </RowGroup>
   );
 }
 
-function LargeCell({ caption, itemNumber, lines }) {
+function LargeCell({ caption, itemNumber, text }) {
   return (
     <Stack accessible gap="xs" style={styles.cell}>
       {caption ? <AppText variant="caption">{caption}</AppText> : null}
       {itemNumber ? (
         <AppText variant="heading" color="accent">{`Item ${itemNumber}`}</AppText>
       ) : null}
-      {lines.map((line, index) => (
-        <AppText key={index} variant="figureMedium">
-          {line}
-        </AppText>
-      ))}
+      <AppText variant="figureMedium">{text}</AppText>
     </Stack>
   );
 }

@@ -1,60 +1,76 @@
+import { Fragment } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
-import { listBookRows } from "@/src/orb/wording";
+import { formatBookDay, listBookRows, reflowLines } from "@/src/orb/wording";
 import { SPACING } from "@/src/theme";
 
-const COLUMN_WIDTHS = { date: 92, wrappedDate: 62, code: 42, item: 42 };
-/** Below this width, in unscaled points, the year goes on a second line. */
-const MIN_SINGLE_LINE_DATE_WIDTH = 360;
+// Widths are in unscaled points.
+const DATE_COLUMN = { name: "dateText", width: 92 };
+const CODE_COLUMN = { name: "code", width: 42 };
+const ITEM_COLUMN = { name: "itemNumber", width: 42 };
+const MIN_FOUR_COLUMN_WIDTH = 360;
+const HEADER_ROW = {
+  dateText: "Date",
+  code: "Code",
+  itemNumber: "Item",
+  lines: ["Record of operations"],
+};
 
-/** Printed `blocks` in the book's four columns. */
+/** Printed `blocks` in the book's four columns. Where those do not fit, date and code head each block. */
 export default function EntryTable({ blocks }) {
+  const { width } = useWindowDimensions();
+  const hasFourColumns = width / useFontScale() >= MIN_FOUR_COLUMN_WIDTH;
   return (
     <Card hasPadding={false}>
-      <TableRow
-        isHeader
-        dateText="Date"
-        code="Code"
-        itemNumber="Item"
-        lines={["Record of operations"]}
-      />
-      {listBookRows(blocks).map((row, index) => (
-        <TableRow key={index} {...row} />
-      ))}
+      {hasFourColumns ? <FourColumnRows blocks={blocks} /> : <TwoColumnRows blocks={blocks} />}
     </Card>
   );
 }
 
-function TableRow({ isHeader, dateText, code, itemNumber, lines }) {
+function FourColumnRows({ blocks }) {
+  const columns = [DATE_COLUMN, CODE_COLUMN, ITEM_COLUMN];
+  return [HEADER_ROW, ...listBookRows(blocks)].map((row, index) => (
+    <TableRow key={index} columns={columns} row={row} isHeader={row === HEADER_ROW} />
+  ));
+}
+
+function TwoColumnRows({ blocks }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  return blocks.map((block, blockIndex) => (
+    <Fragment key={blockIndex}>
+      <View accessible style={[styles.blockHeader, styles.header, blockIndex > 0 && styles.ruled]}>
+        <AppText variant="figureBold" style={styles.text}>
+          {formatBookDay(block.day)}
+        </AppText>
+        <AppText variant="figureBold" style={styles.text}>{`Code ${block.code}`}</AppText>
+      </View>
+      {listBookRows([block]).map((row, index) => (
+        <TableRow key={index} columns={[ITEM_COLUMN]} row={row} />
+      ))}
+    </Fragment>
+  ));
+}
+
+/** The fixed-width `columns` of `row`, then its record. */
+function TableRow({ columns, row, isHeader }) {
+  const styles = useStyles();
   const fontScale = useFontScale();
-  const wrapsDate = width / fontScale < MIN_SINGLE_LINE_DATE_WIDTH;
-  const cells = [
-    wrapsDate
-      ? [dateText.replace(/-(\d{4})$/, "-\n$1"), { width: COLUMN_WIDTHS.wrappedDate * fontScale }]
-      : [dateText, { width: COLUMN_WIDTHS.date * fontScale }],
-    [code, { width: COLUMN_WIDTHS.code * fontScale }],
-    [itemNumber, { width: COLUMN_WIDTHS.item * fontScale }],
-    // The column is narrow, so a line that ends in a comma runs on into the next.
-    [lines.join("\n").replaceAll(",\n", ", "), styles.recordCell],
-  ];
+  const textProps = isHeader
+    ? { variant: "chip", color: "secondaryText" }
+    : { variant: "figureSmall", style: styles.text };
   return (
     <View accessible style={[styles.row, isHeader ? styles.header : styles.ruled]}>
-      {cells.map(([text, style], index) => (
-        <View key={index} style={[styles.cell, style]}>
-          <AppText
-            variant={isHeader ? "chip" : "figureSmall"}
-            color={isHeader ? "secondaryText" : "primaryText"}
-            style={styles.text}
-          >
-            {text}
-          </AppText>
+      {columns.map(({ name, width }) => (
+        <View key={name} style={[styles.cell, { width: width * fontScale }]}>
+          <AppText {...textProps}>{row[name]}</AppText>
         </View>
       ))}
+      <View style={[styles.cell, styles.recordCell]}>
+        <AppText {...textProps}>{reflowLines(row.lines)}</AppText>
+      </View>
     </View>
   );
 }
@@ -62,6 +78,12 @@ function TableRow({ isHeader, dateText, code, itemNumber, lines }) {
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: "row" },
   header: { backgroundColor: colors.controlBackground },
+  blockHeader: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.sm,
+  },
   ruled: { borderTopWidth: 1, borderColor: colors.divider },
   cell: {
     paddingLeft: 6,

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import GroupCaption from "@/src/components/GroupCaption";
+import IconTile from "@/src/components/IconTile";
 import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
 import StatusChip from "@/src/components/StatusChip";
@@ -74,7 +75,7 @@ function InventoryRow({ isRecorded, dueDay, remainingDayCount }) {
   const isOverdue = remainingDayCount < 0;
   return (
     <ListRow
-      icon="calendar-outline"
+      leading={<IconTile icon="calendar-outline" />}
       title="Weekly inventory"
       subtitle={
         isRecorded

@@ -79,6 +79,14 @@ export function listBookRows(blocks) {
   );
 }
 
+/** Joins an item's `lines` for a phone's width. A date starts a line, so it never wraps at a hyphen. */
+export function reflowLines(lines) {
+  return lines
+    .join("\n")
+    .replaceAll(",\n", ", ")
+    .replace(/ (?=stop: |\d\d-[A-Z]{3}-\d{4})/g, "\n");
+}
+
 function formatCoordinate({ degrees, minutes, hemisphere }, degreeDigitCount) {
   const [wholeMinutes, fraction = "0"] = formatNumber(minutes).split(".");
   const degreesText = String(degrees).padStart(degreeDigitCount, "0");

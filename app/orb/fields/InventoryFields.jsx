@@ -2,6 +2,7 @@ import Button from "@/src/components/Button";
 import { showToast } from "@/src/components/toast";
 import { useAppStore } from "@/src/contexts/WorkspaceContext";
 import { formatDay } from "@/src/lib/dates";
+import { NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { formatCount, joinDetails } from "@/src/lib/text";
 import { getWallTime } from "@/src/lib/timeZones";
 import { formatTime, formatVolume } from "@/src/orb/wording";
@@ -39,7 +40,7 @@ export default function InventoryFields({ form, field, operation, tanks, occurre
     <>
       {soundedRows.length > 0 ? (
         <Button
-          label={`Use the soundings of ${formatDay(inventoryDay, "d MMM")}`}
+          label={`Use the soundings of ${formatDay(inventoryDay, `d${NO_BREAK_SPACE}MMM`)}`}
           icon="download-outline"
           variant="secondary"
           onPress={copySoundings}

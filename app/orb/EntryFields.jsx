@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import Banner from "@/src/components/Banner";
@@ -13,11 +14,7 @@ import TankContentFields from "./fields/TankContentFields";
 
 /** The form of any operation. Its tank balances follow the time that the form holds. */
 export default function EntryFields({ form, operation, vesselId, entryId, initialTanks }) {
-  const [wallTime, timeZone] = useWatch({
-    control: form.control,
-    name: [operation.timeName, "timeZone"],
-  });
-  const occurredAt = createTimeSchema({}, { timeZone }).safeParse(wallTime).data;
+  const occurredAt = useInstant(form, operation.timeName);
   const tanksQuery = useTanksBefore(vesselId, { occurredAt, entryId });
   const fieldProps = { form, operation, occurredAt, tanks: tanksQuery.data ?? initialTanks };
 
@@ -52,6 +49,12 @@ export default function EntryFields({ form, operation, vesselId, entryId, initia
       {MISSED_ENTRY_FIELDS.map(renderField)}
     </>
   );
+}
+
+/** The UTC instant in the time field `name`, or undefined while that is incomplete. */
+function useInstant({ control, getValues }, name) {
+  const [timeSchema] = useState(() => createTimeSchema({}, getValues()));
+  return useWatch({ control, name, compute: (wallTime) => timeSchema.safeParse(wallTime).data });
 }
 
 function ConditionalField(props) {

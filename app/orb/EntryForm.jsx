@@ -4,7 +4,7 @@ import { Keyboard } from "react-native";
 
 import Button from "@/src/components/Button";
 import FormScreen from "@/src/components/FormScreen";
-import { showToast } from "@/src/components/toast";
+import { hideToast, showToast } from "@/src/components/toast";
 import { useOrbMutations, useOrbPreview } from "@/src/hooks/useOrb";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { entrySchema } from "@/src/orb/entrySchema";
@@ -35,6 +35,7 @@ export default function EntryForm({ defaultValues, ...fieldProps }) {
   async function openReview(input) {
     setPreview(await previewEntry(vesselId, input, entryId));
     Keyboard.dismiss();
+    hideToast();
   }
 
   async function submitDetails() {

@@ -18,10 +18,9 @@ export function findEntryErrors(input, { tanks, now }) {
 }
 
 export function describeUnknownBalance({ name, hasAutomaticRun }) {
-  const causeText = hasAutomaticRun
-    ? "has been in automatic operation since its last sounding"
-    : "has no sounding before this time";
-  return `${name} ${causeText}. Enter its content before or after.`;
+  return hasAutomaticRun
+    ? `${name} has been in automatic operation since its last sounding.`
+    : `${name} has no sounding before this time.`;
 }
 
 function findTimeErrors(operation, input, now) {
@@ -55,7 +54,8 @@ function findTankErrors(operation, input, tanks) {
       field.printsRetained &&
       (value.retainedM3 ?? value.beforeM3 ?? tank.balanceM3) === null
     ) {
-      errors[`${path}.retainedM3`] = describeUnknownBalance(tank);
+      errors[`${path}.retainedM3`] =
+        `${describeUnknownBalance(tank)} Enter its content before or after.`;
     }
     usedTankIds.push(value.tankId);
   }

@@ -74,14 +74,25 @@ const SCHEMA_FACTORIES = {
     }),
 };
 
+const operationSchemasByKey = new Map();
+
 /** Parses form values, or its own output, with the fields of the operation that they name. */
 export const entrySchema = headerSchema.loose().transform((values, context) => {
-  const fields = filterVisibleFields(listAllFields(OPERATIONS[values.operation]), values);
-  const shape = fields.map((field) => [field.name, SCHEMA_FACTORIES[field.type](field, values)]);
-  const { data, error } = headerSchema.extend(Object.fromEntries(shape)).safeParse(values);
+  const { data, error } = getOperationSchema(values).safeParse(values);
   error?.issues.forEach(({ path, message }) => context.addIssue({ code: "custom", path, message }));
   return data ?? z.NEVER;
 });
+
+/** Cached, because a form validates on each keystroke and building a schema costs more than using it. */
+function getOperationSchema(values) {
+  const fields = filterVisibleFields(listAllFields(OPERATIONS[values.operation]), values);
+  const key = [values.operation, values.timeZone, ...fields.map(({ name }) => name)].join();
+  if (!operationSchemasByKey.has(key)) {
+    const shape = fields.map((field) => [field.name, SCHEMA_FACTORIES[field.type](field, values)]);
+    operationSchemasByKey.set(key, headerSchema.extend(Object.fromEntries(shape)));
+  }
+  return operationSchemasByKey.get(key);
+}
 
 /** Turns `{ day, time }` in `timeZone` into a UTC ISO string, to the minute. */
 export function createTimeSchema({ isOptional }, { timeZone }) {

@@ -1,4 +1,4 @@
-import { formatFieldText, formatNumber } from "@/src/lib/numbers";
+import { formatFieldText, formatNumber, parseDecimal } from "@/src/lib/numbers";
 import { getWallTime } from "@/src/lib/timeZones";
 
 import { listAllFields } from "./fields";
@@ -43,6 +43,12 @@ export function buildFormValues(input, { tanks, now }) {
 
 export function formatVolumeText(volumeM3) {
   return Number.isFinite(volumeM3) ? formatNumber(volumeM3, 3) : "";
+}
+
+/** Blank or invalid text gives null. */
+export function parseVolumeText(text) {
+  const volumeM3 = parseDecimal(text);
+  return Number.isFinite(volumeM3) ? volumeM3 : null;
 }
 
 export function formatMassText(massT) {

@@ -29,7 +29,7 @@ export function calculateSoundedQuantityM3({ beforeM3, afterM3, sign }) {
       userMessage: "Enter what the tank held before the operation first.",
     });
   }
-  const quantityM3 = roundQuantity(sign * (roundQuantity(afterM3) - beforeM3));
+  const quantityM3 = roundQuantity(sign * (roundQuantity(afterM3) - roundQuantity(beforeM3)));
   if (quantityM3 > 0) return quantityM3;
   throw new UserFacingError(`afterM3 ${afterM3} and beforeM3 ${beforeM3} contradict sign ${sign}`, {
     code: "invalidInput",

@@ -99,6 +99,16 @@ it("shows a future time as an error under its field until it is corrected", asyn
   expect(screen.getByText("Step 3 of 3 · Review")).toBeOnTheScreen();
 });
 
+it("removes the error toast when the review opens", async () => {
+  await openForm("Water evaporated", { sludge: 5 });
+  await pressButton("Review entry");
+  await fillFields({ Quantity: "0.2" });
+
+  await pressButton("Review entry");
+
+  expect(screen.queryByText("Check the fields marked in red.")).toBeNull();
+});
+
 it("fills the weekly inventory with that day's soundings only, in one tap", async () => {
   const workspace = await createOrbVessel();
   await recordVolume(workspace, workspace.tanks.sludge, 4.6, parseMarchTime("11 08:00"));

@@ -1,8 +1,10 @@
+import { useWatch } from "react-hook-form";
+
 import NumberField from "@/src/components/fields/NumberField";
+import { parseVolumeText } from "@/src/orb/formValues";
 import { calculateSoundedQuantityM3 } from "@/src/orb/tankChanges";
 
 import SoundableField, { setVolume } from "./SoundableField";
-import { useTankContents } from "./useTankContents";
 
 export default function QuantityField({ form, field, operation, tanks }) {
   const tankField = operation.fields.find(
@@ -17,9 +19,12 @@ export default function QuantityField({ form, field, operation, tanks }) {
 
 /** A sounding after the operation gives both the retained content and the quantity moved. */
 function TankQuantityField({ form, field, tankField, tanks }) {
-  const { tank, beforeM3 } = useTankContents(form, tankField, tanks);
+  const tankId = useWatch({ control: form.control, name: `${tankField.name}.tankId` });
+  const tank = tanks.find(({ id }) => id === tankId);
 
   function applySounding(afterM3) {
+    const beforeText = form.getValues(`${tankField.name}.beforeM3`);
+    const beforeM3 = parseVolumeText(beforeText) ?? tank.balanceM3;
     setVolume(
       form,
       field.name,

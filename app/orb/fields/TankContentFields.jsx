@@ -1,24 +1,34 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
-import { formatVolumeText } from "@/src/orb/formValues";
+import { describeUnknownBalance } from "@/src/orb/entryErrors";
+import { formatVolumeText, parseVolumeText } from "@/src/orb/formValues";
+import { calculateContents } from "@/src/orb/tankChanges";
 
 import TankChange from "../TankChange";
 import SoundableField from "./SoundableField";
-import { useTankContents } from "./useTankContents";
 
 /**
  * A tank's content before and after the operation. Its fields open on a tap, or as soon as they
  * hold or need a figure, and then stay open.
  */
 export default function TankContentFields({ form, field, tanks }) {
-  const { tank, hasText, beforeM3, calculatedM3, afterM3 } = useTankContents(form, field, tanks);
+  const { tankId, hasText } = useWatch({
+    control: form.control,
+    name: field.name,
+    compute: (value) => ({
+      tankId: value.tankId,
+      hasText: Boolean(value.beforeM3 || value.retainedM3),
+    }),
+  });
   const [isOpen, setIsOpen] = useState(false);
+  const tank = tanks.find(({ id }) => id === tankId);
   if (!tank) return null;
   if (!isOpen && (hasText || tank.balanceM3 === null)) setIsOpen(true);
 
-  const summary = <TankChange change={{ ...tank, beforeM3, afterM3 }} />;
+  const summary = <ContentSummary form={form} field={field} tank={tank} />;
   if (!isOpen) {
     return (
       <Card onPress={() => setIsOpen(true)}>
@@ -38,7 +48,7 @@ export default function TankContentFields({ form, field, tanks }) {
       {summary}
       <AppText variant="secondary">
         {tank.balanceM3 === null
-          ? "This tank has no sounding before this time. Enter one of these."
+          ? `${describeUnknownBalance({ ...tank, name: "This tank" })} Enter one of these.`
           : "Type over a figure only if you sounded it."}
       </AppText>
       <SoundableField
@@ -50,15 +60,40 @@ export default function TankContentFields({ form, field, tanks }) {
         tank={tank}
         prompt="Sounding before the operation"
       />
-      <SoundableField
-        form={form}
-        name={`${field.name}.retainedM3`}
-        label="Retained"
-        aria-label={`${tank.name} retained`}
-        placeholder={formatVolumeText(calculatedM3)}
-        tank={tank}
-        prompt="Sounding after the operation"
-      />
+      <RetainedField form={form} field={field} tank={tank} />
     </Card>
   );
+}
+
+function ContentSummary({ form, field, tank }) {
+  const contents = useTankContents(form, field, tank);
+  return <TankChange change={{ ...tank, ...contents }} />;
+}
+
+function RetainedField({ form, field, tank }) {
+  const { calculatedM3 } = useTankContents(form, field, tank);
+  return (
+    <SoundableField
+      form={form}
+      name={`${field.name}.retainedM3`}
+      label="Retained"
+      aria-label={`${tank.name} retained`}
+      placeholder={formatVolumeText(calculatedM3)}
+      tank={tank}
+      prompt="Sounding after the operation"
+    />
+  );
+}
+
+function useTankContents({ control }, { name, sign, quantityName }, { balanceM3 }) {
+  const amounts = useWatch({
+    control,
+    name: [name, quantityName],
+    compute: ([value, quantityText]) => ({
+      deltaM3: sign * (parseVolumeText(quantityText) ?? 0),
+      soundedBeforeM3: parseVolumeText(value.beforeM3),
+      soundedAfterM3: parseVolumeText(value.retainedM3),
+    }),
+  });
+  return calculateContents({ ...amounts, balanceM3 });
 }

@@ -7,22 +7,30 @@ import NumberField from "@/src/components/fields/NumberField";
 /** A day, and a time typed as four digits on the number pad. */
 export default function TimeField({ form, field: { name, label, hint } }) {
   const { control } = form;
-  const { field: timeField } = useController({ control, name: `${name}.time` });
   return (
     <FieldRow>
       <DateField control={control} name={`${name}.day`} label={`${label} date`} />
-      <NumberField
+      <ClockTimeField
         control={control}
         name={`${name}.time`}
         label={`${label} time`}
         unit={form.getValues("timeBasis")}
         hint={hint}
-        placeholder="hhmm"
-        inputMode="numeric"
-        selectTextOnFocus
-        onChangeText={(text) => timeField.onChange(insertColon(text))}
       />
     </FieldRow>
+  );
+}
+
+function ClockTimeField(fieldProps) {
+  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  return (
+    <NumberField
+      {...fieldProps}
+      placeholder="hhmm"
+      inputMode="numeric"
+      selectTextOnFocus
+      onChangeText={(text) => field.onChange(insertColon(text))}
+    />
   );
 }
 

@@ -8,10 +8,32 @@ import {
 } from "../pageActions";
 
 const HOUR_MS = 3_600_000;
+const LONG_TANK_NAME = "Fuel and Lubricating Oil Separator Sludge Tank, Frames 21-27";
 
 async function openOrb(page) {
   await openTab(page, "Records");
   await pressOption(page, "ORB");
+}
+
+async function startEntry(page, title) {
+  await pressButton(page, "New ORB entry");
+  await fillFields(page, { "Search by name or item": title });
+  await pressButton(page, title);
+}
+
+async function saveDraft(page) {
+  await pressButton(page, "Review entry");
+  await pressButton(page, "Save as draft");
+}
+
+async function saveVessel(page, name) {
+  await fillFields(page, { "Vessel name": name });
+  await pressButton(page, "Save vessel");
+}
+
+/** Tomorrow at 18:00 UTC, so that the typed times are in the past at any hour of the run. */
+function setClockToNextEvening(page) {
+  return page.clock.setSystemTime(new Date(Date.now() + 24 * HOUR_MS).setUTCHours(18, 0));
 }
 
 function scrollToText(page, text) {
@@ -45,6 +67,9 @@ export const SCENARIOS = [
       await captureScreen("orb-entries");
       await pressButton(page, "Bilge water overboard");
       await captureScreen("orb-entry");
+      await pressButton(page, "Return to Draft");
+      await captureScreen("orb-return-to-draft");
+      await pressButton(page, "Cancel");
       await pressButton(page, "Back");
       await pressButton(page, "2 drafts to transcribe");
       await captureScreen("orb-large-text");
@@ -67,11 +92,12 @@ export const SCENARIOS = [
   {
     name: "ORB form",
     async visitScreens(page, captureScreen) {
-      // Tomorrow at 18:00 UTC, so that the typed times are in the past at any hour of the run.
-      await page.clock.setSystemTime(new Date(Date.now() + 24 * HOUR_MS).setUTCHours(18, 0));
+      await setClockToNextEvening(page);
       await openOrb(page);
       await pressButton(page, "New ORB entry");
       await captureScreen("orb-operations");
+      await fillFields(page, { "Search by name or item": "garbage" });
+      await captureScreen("orb-operations-no-results");
       await fillFields(page, { "Search by name or item": "26.3" });
       await pressButton(page, "Fuel bunkering");
       await scrollToText(page, "Now containing");
@@ -116,13 +142,11 @@ export const SCENARIOS = [
     name: "ORB corrections",
     async visitScreens(page, captureScreen) {
       await openOrb(page);
-      await pressButton(page, "New ORB entry");
-      await pressButton(page, "Sludge transfer");
+      await startEntry(page, "Sludge transfer");
       await fillFields(page, { Quantity: "1.5" });
       await captureScreen("orb-transfer");
       await fillFields(page, { Quantity: "15" });
-      await pressButton(page, "Review entry");
-      await pressButton(page, "Save as draft");
+      await saveDraft(page);
       await pressButton(page, "Save anyway");
       await pressButton(page, /Draft, below 0/);
       await captureScreen("orb-entry-below-zero");
@@ -133,17 +157,63 @@ export const SCENARIOS = [
     },
   },
   {
+    name: "ORB automatic operation",
+    async visitScreens(page, captureScreen) {
+      await setClockToNextEvening(page);
+      await openOrb(page);
+      await startEntry(page, "Automatic transfer");
+      await fillFields(page, { "Start time": "0900" });
+      await saveDraft(page);
+      await captureScreen("orb-follow-up");
+      await startEntry(page, "Bilge water to sludge tank");
+      await fillFields(page, { "Start time": "1000", "Stop time": "1015", Quantity: "0.45" });
+      await scrollToText(page, "in automatic operation");
+      await captureScreen("orb-unknown-content");
+      await pressControl(page, "checkbox", "This is a missed entry");
+      await fillFields(page, {
+        "Bilge Holding Tank 30C retained": "13.1",
+        "Why it was missed": "omitted at watch handover",
+      });
+      await pressButton(page, "Review entry");
+      await page.getByText("Step 3 of 3").waitFor();
+      await captureScreen("orb-missed-review");
+    },
+  },
+  {
     name: "ORB set-up",
-    query: "data=empty",
+    query: "data=empty&store=lapsed",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Writable");
+      await pressButton(page, /Change vessel/);
+      await pressButton(page, "Add vessel");
+      await saveVessel(page, "MV Test");
       await openOrb(page);
       await captureScreen("orb-setup");
-      await pressButton(page, "New ORB entry");
-      await pressButton(page, "Sludge transfer");
+      await startEntry(page, "Sludge incinerated");
       await captureScreen("orb-missing-tank");
+      await pressButton(page, "Add a tank");
+      await fillFields(page, {
+        "Tank name": LONG_TANK_NAME,
+        Capacity: "112.4",
+        "Opening quantity": "104",
+      });
+      await pressControl(page, "checkbox", "No sounding table");
+      await pressButton(page, "Save tank");
+      await fillFields(page, {
+        "Running hours": "8",
+        Quantity: "0.36",
+        "Officer in charge": "Second Engineer",
+        Rank: "2/E",
+      });
+      await scrollToText(page, "From tank");
+      await captureScreen("orb-form-long-name");
+      await saveDraft(page);
+      await openTab(page, "Me");
+      await pressButton(page, "Restore purchases");
+      await openOrb(page);
+      await pressButton(page, "Sludge incinerated");
+      await captureScreen("orb-entry-read-only");
     },
   },
 ];

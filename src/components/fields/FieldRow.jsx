@@ -13,8 +13,8 @@ const MIN_SIDE_BY_SIDE_WIDTH = 312;
 export const FieldRowContext = createContext(null);
 
 /**
- * One or two fields side by side. A message starts under its field and can use the whole width. A
- * narrow row or large system text stacks the fields.
+ * One or two fields side by side. A message can use the whole width, and an error stands under its
+ * own field. A narrow row or large system text stacks the fields.
  */
 export default function FieldRow({ children }) {
   const fontScale = useFontScale();
@@ -25,6 +25,7 @@ export default function FieldRow({ children }) {
 
   const [leftField, ...rightFields] = Children.toArray(children);
   const isStacked = rowWidth < MIN_SIDE_BY_SIDE_WIDTH || fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const rightErrorStyle = { alignSelf: "flex-end", minWidth: (rowWidth - SPACING.md) / 2 };
   return (
     <View
       style={styles.container}
@@ -36,7 +37,7 @@ export default function FieldRow({ children }) {
       </View>
       {leftMessage ? <FieldMessage {...leftMessage} /> : null}
       {rightMessage ? (
-        <View style={[styles.rightMessage, { minWidth: (rowWidth - SPACING.md) / 2 }]}>
+        <View style={rightMessage.errorMessage ? rightErrorStyle : null}>
           <FieldMessage {...rightMessage} />
         </View>
       ) : null}
@@ -48,5 +49,4 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
   column: { gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md },
-  rightMessage: { alignSelf: "flex-end" },
 });

@@ -1,83 +1,142 @@
-import { copyFileSync, readFileSync } from "node:fs";
+import { createHash } from "node:crypto";
 import path from "node:path";
 
-import { expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 
+import { getCalculator } from "@/src/calculators";
+import { evaluateCalculator } from "@/src/calculators/evaluateCalculator";
+import { UUID_SOURCE } from "@/src/services/backup/recordIds";
 import EXPECTED from "@/tests/fixtures/version1/expected.json";
-import {
-  exportBackup,
-  importBytes,
-  readStoredData,
-  restoreBytes,
-} from "@/tests/support/backupFiles";
-import { createTestSqlite } from "@/tests/support/testSqlite";
+import { exportBackup, readStoredData, restoreBytes } from "@/tests/support/backupFiles";
 import { createTestWorkspace } from "@/tests/support/testWorkspace";
+import {
+  importVersion1Vessel,
+  openVersion1Database,
+  restoreVersion1Backup,
+  selectFixtureRows,
+} from "@/tests/support/version1Files";
 
-import { DATABASE_NAME } from "./openDatabase";
+const FIRST_PAGE = { limit: 40, offset: 0 };
+const RECORD_TABLE_NAMES = Object.keys(EXPECTED.rowCounts).filter((name) => name !== "settings");
 
-/** The sample vessel as version 1 wrote it. Users hold such files, so never regenerate these. */
-const FIXTURE_DIRECTORY = "tests/fixtures/version1";
-
-function readFixture(fileName) {
-  return readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
+/** An import gives every record a new id. */
+function maskIds(rows) {
+  return JSON.parse(JSON.stringify(rows).replace(new RegExp(UUID_SOURCE, "g"), "id"));
 }
 
-function openVersion1Database() {
-  const sqlite = createTestSqlite();
-  copyFileSync(
-    path.join(FIXTURE_DIRECTORY, "bedplate.db"),
-    path.join(sqlite.defaultDirectory, DATABASE_NAME),
-  );
-  return createTestWorkspace({ sqlite });
-}
+describe.each([
+  ["bedplate.db", openVersion1Database],
+  ["backup.bedplate", restoreVersion1Backup],
+  ["vessel.bedplate", importVersion1Vessel],
+])("%s of version 1", (fileName, openPhone) => {
+  let phone;
+  let services;
 
-async function restoreOnNewPhone(content) {
-  const phone = await createTestWorkspace();
-  await restoreBytes(phone, content);
-  return phone;
-}
+  beforeEach(async () => {
+    phone = await openPhone();
+    services = phone.services;
+  });
 
-async function importOnNewPhone(content) {
-  const phone = await createTestWorkspace();
-  await importBytes(phone, content);
-  return phone;
-}
+  async function selectIds(tableName) {
+    const rows = await phone.database.selectRows(`SELECT id FROM ${tableName} ORDER BY rowid`);
+    return rows.map((row) => row.id);
+  }
 
-async function countRowsByTable(phone) {
-  const { rows } = await readStoredData(phone);
-  return Object.fromEntries(Object.keys(rows).map((name) => [name, rows[name].length]));
-}
+  it("keeps every value of every record", async () => {
+    const expectedEntries = RECORD_TABLE_NAMES.map((name) => [
+      name,
+      selectFixtureRows(fileName, `SELECT * FROM ${name} ORDER BY rowid`),
+    ]);
 
-it("opens a version 1 database with every record", async () => {
-  expect(await countRowsByTable(await openVersion1Database())).toMatchObject(EXPECTED.rowCounts);
-});
+    const { rows } = await readStoredData(phone);
 
-it("makes a valid backup of a version 1 database", async () => {
-  const phone = await restoreOnNewPhone(await exportBackup(await openVersion1Database()));
+    expect(maskIds(rows)).toMatchObject(maskIds(Object.fromEntries(expectedEntries)));
+  });
 
-  expect(await countRowsByTable(phone)).toMatchObject(EXPECTED.rowCounts);
-});
+  it("shares every document with its original bytes after the launch cleanup", async () => {
+    const documents = selectFixtureRows(fileName, "SELECT fileUri FROM documents ORDER BY rowid");
+    await services.documents.deleteOrphanFiles();
 
-it("restores every record of a version 1 backup", async () => {
-  const phone = await restoreOnNewPhone(readFixture("backup.bedplate"));
+    for (const id of await selectIds("documents")) await services.documents.shareDocument(id);
 
-  expect(await countRowsByTable(phone)).toMatchObject(EXPECTED.rowCounts);
-});
+    const hashes = phone.adapters.sharing.sharedFiles.map(({ bytes }) =>
+      createHash("sha256").update(bytes).digest("hex"),
+    );
+    expect(hashes).toEqual(
+      documents.map(({ fileUri }) => EXPECTED.fileHashes[path.basename(fileUri)]),
+    );
+  });
 
-it("restores every document byte of a version 1 backup", async () => {
-  const phone = await restoreOnNewPhone(readFixture("backup.bedplate"));
+  it("gives the same tank balances", async () => {
+    const tanks = await services.tanks.listTanks(phone.vesselId);
 
-  expect((await readStoredData(phone)).fileHashes).toEqual(EXPECTED.fileHashes);
+    expect(tanks.map((tank) => tank.balanceM3)).toEqual(EXPECTED.balancesM3);
+  });
+
+  it("gives each calculator's saved result from its saved inputs", async () => {
+    const ids = await selectIds("calculations");
+    const calculations = await Promise.all(ids.map(services.calculations.getCalculation));
+
+    const values = calculations
+      .filter(({ kind }) => kind !== "transfer")
+      .map(({ kind, inputs }) => evaluateCalculator(getCalculator(kind), inputs).panel.value);
+
+    expect(values).toEqual(["0.9481", "120.0", "173.8", "6.16"]);
+  });
+
+  it("gives the survey's received mass from its saved readings", async () => {
+    const [surveyId] = await selectIds("bunkerSurveys");
+    const { inputs } = await services.bunkerSurveys.getSurvey(surveyId);
+    await services.bunkerSurveys.reopenSurvey(surveyId);
+
+    await services.bunkerSurveys.finishSurvey(surveyId, inputs);
+
+    const { result } = await services.bunkerSurveys.getSurvey(surveyId);
+    expect(result.comparison.receivedMassT).toBe(864.393);
+  });
+
+  it("opens every ORB entry without a difference from the tanks' records", async () => {
+    const summaries = await services.orbBook.listEntries(phone.vesselId, FIRST_PAGE);
+
+    const entries = await Promise.all(summaries.map(({ id }) => services.orbBook.getEntry(id)));
+
+    expect(entries.map((entry) => entry.differences)).toEqual(Array(8).fill([]));
+  });
+
+  it("continues the unfinished sounding round", async () => {
+    const { draft, tanks } = await services.soundingRounds.getRound(phone.vesselId);
+
+    const { id } = tanks.find((tank) => tank.name === "No.1 FO Tank P");
+    expect(draft.readings[id]).toMatchObject({ mode: "sounding", text: "120" });
+  });
 });
 
 it.each([
   ["database", openVersion1Database],
-  ["backup", () => restoreOnNewPhone(readFixture("backup.bedplate"))],
-  ["vessel file", () => importOnNewPhone(readFixture("vessel.bedplate"))],
-])("keeps the tank balances of a version 1 %s", async (_title, openPhone) => {
+  ["backup", restoreVersion1Backup],
+])("keeps the settings of a version 1 %s", async (_title, openPhone) => {
   const { services } = await openPhone();
 
-  const vessel = await services.vessels.getActiveVessel();
-  const tanks = await services.tanks.listTanks(vessel.id);
-  expect(tanks.map((tank) => tank.balanceM3)).toEqual(EXPECTED.balancesM3);
+  expect(await services.settings.getSetting("lastOrbOfficer")).toEqual({
+    name: "Second Engineer",
+    rank: "2/E",
+  });
+});
+
+it("keeps the purchases of a version 1 database", async () => {
+  const { services } = await openVersion1Database();
+
+  expect(await services.entitlement.getEntitlement()).toMatchObject({
+    vesselLimit: 5,
+    orbUnlocked: true,
+  });
+});
+
+it("makes a complete backup of a version 1 database", async () => {
+  const oldPhone = await openVersion1Database();
+  const newPhone = await createTestWorkspace();
+
+  await restoreBytes(newPhone, await exportBackup(oldPhone));
+
+  expect(await readStoredData(newPhone)).toEqual(await readStoredData(oldPhone));
 });

@@ -30,7 +30,7 @@ export default function VesselFileReview({ file, ...screenProps }) {
 
   async function addVessel() {
     if (!(await canAddVessel())) {
-      navigation.navigate("Plans", { reason: "vesselLimit" });
+      navigation.navigate("Plans", { reason: "vesselLimit", isImport: true });
       return;
     }
     await fileJob.runJobAndReset((job) => importVesselFile(file, job), `${vessel.name} added.`);

@@ -19,25 +19,29 @@ import SubscribeFooter from "./SubscribeFooter";
 import TierList from "./TierList";
 import { isCurrentTier, suggestTier } from "./tierSelection";
 
-/** Route params: `{ reason: "vesselLimit" }` when the limit stopped the user from adding a vessel. */
+/**
+ * Route params: `{ reason: "vesselLimit" }` when the limit stopped the user from adding a vessel,
+ * with `isImport` when the previous screen holds that vessel's file.
+ */
 export default function PlansScreen({ route }) {
   const usageQuery = usePlanUsage();
-  const isAddingVessel = route.params?.reason === "vesselLimit";
+  const { reason, isImport } = route.params ?? {};
   return (
     <QueryScreen query={usageQuery} title="Plans">
-      {(usage) => <Plans usage={usage} isAddingVessel={isAddingVessel} />}
+      {(usage) => (
+        <Plans usage={usage} isAddingVessel={reason === "vesselLimit"} isImport={isImport} />
+      )}
     </QueryScreen>
   );
 }
 
-function Plans({ usage, isAddingVessel }) {
-  const navigation = useNavigation();
+function Plans({ usage, isAddingVessel, isImport }) {
   const catalog = useStoreCatalog();
   const [pickedTier, setPickedTier] = useState(null);
   const tier = pickedTier ?? suggestTier(usage, { isAddingVessel });
   const footer =
     isAddingVessel && hasVesselSlot(usage) && isCurrentTier(tier, usage) ? (
-      <Button label="Add vessel" icon="add" onPress={() => navigation.replace("VesselForm")} />
+      <ContinueButton isImport={isImport} />
     ) : (
       <SubscribeFooter tier={tier} usage={usage} catalog={catalog} />
     );
@@ -51,8 +55,8 @@ function Plans({ usage, isAddingVessel }) {
         <GroupCaption title="Subscriptions" />
         <TierList usage={usage} catalog={catalog} selectedTier={tier} onSelect={setPickedTier} />
         <AppText variant="secondary">
-          Plans differ only in the number of vessels. Yours keeps working at sea with no signal, and
-          nothing is deleted if it ends.
+          Plans differ only in the number of vessels. They work with no signal, and nothing is
+          deleted if one ends.
         </AppText>
         <GroupCaption title="One-time purchase" />
         <OrbPurchase isSecondary />
@@ -61,4 +65,10 @@ function Plans({ usage, isAddingVessel }) {
       </ScrollBody>
     </StackScreen>
   );
+}
+
+function ContinueButton({ isImport }) {
+  const navigation = useNavigation();
+  if (isImport) return <Button label="Continue the import" onPress={navigation.goBack} />;
+  return <Button label="Add vessel" icon="add" onPress={() => navigation.replace("VesselForm")} />;
 }

@@ -108,10 +108,14 @@ it("adds the vessel of a vessel file and opens it", async () => {
   expectOverviewOf("MV Other");
 });
 
-it("opens Plans for a vessel file at the vessel limit", async () => {
+it("continues from a purchase to the vessel file that the limit blocked", async () => {
+  phone.adapters.billing.setMode("grants");
   await openFile(await exportVessel(otherPhone));
 
   await pressButton("Add this vessel");
+  await pressButton("Subscribe for 3 vessels");
+  await pressButton("Continue the import");
+  await pressButton("Add this vessel");
 
-  expect(screen.getByRole("heading", { name: "Plans" })).toBeOnTheScreen();
+  expectOverviewOf("MV Other");
 });

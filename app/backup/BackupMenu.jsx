@@ -32,7 +32,7 @@ export default function BackupMenu() {
         <ListRow
           icon="time-outline"
           title="Restore a backup"
-          subtitle="Replaces the records on this phone"
+          subtitle="Replaces your records"
           onPress={() => navigation.navigate("Restore", { expectedKind: "backup" })}
         />
         {undoFile ? (

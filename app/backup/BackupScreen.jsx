@@ -59,7 +59,11 @@ function BackupOptions({ summary }) {
         <RowGroup>
           <CheckRow
             title="Include documents"
-            subtitle={`${formatFileSize(summary.documentBytes)} of manuals, scans and photos`}
+            subtitle={
+              includesDocuments
+                ? `${formatFileSize(summary.documentBytes)} of manuals, scans and photos`
+                : "Only their titles will be saved"
+            }
             isChecked={includesDocuments}
             onChange={setIncludesDocuments}
           />

@@ -8,6 +8,7 @@ import ListRow from "@/src/components/ListRow";
 import RowGroup from "@/src/components/RowGroup";
 import { useExportActions } from "@/src/hooks/useBackup";
 import { formatFileSize } from "@/src/lib/documentFiles";
+import { getFileExtension, removeFileExtension } from "@/src/lib/fileNames";
 import { formatCount } from "@/src/lib/text";
 
 import JobScreen from "./JobScreen";
@@ -62,16 +63,20 @@ export default function ExportFlow({
 function CreatedFile({ file: { name, sizeBytes, missingFileCount }, question }) {
   return (
     <>
-      <EmptyState icon="share-outline" title={question.title} message={question.message} />
-      <RowGroup>
-        <ListRow icon="document-outline" title={name} subtitle={formatFileSize(sizeBytes)} />
-      </RowGroup>
       {missingFileCount > 0 ? (
         <Banner
           tone="warning"
           message={`This phone has no file for ${formatCount(missingFileCount, "document")}, so only the details are included.`}
         />
       ) : null}
+      <EmptyState icon="share-outline" title={question.title} message={question.message} />
+      <RowGroup>
+        <ListRow
+          icon="document-outline"
+          title={removeFileExtension(name)}
+          subtitle={`.${getFileExtension(name)} file, ${formatFileSize(sizeBytes)}`}
+        />
+      </RowGroup>
     </>
   );
 }

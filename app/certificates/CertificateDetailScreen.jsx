@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import AppText from "@/src/components/AppText";
+import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
 import DetailRow from "@/src/components/DetailRow";
 import GroupCaption from "@/src/components/GroupCaption";
@@ -10,10 +11,11 @@ import ScrollBody from "@/src/components/ScrollBody";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import StackScreen from "@/src/components/StackScreen";
 import { useCertificate, useCertificateMutations } from "@/src/hooks/useCertificates";
+import { useToday } from "@/src/hooks/useClock";
 import { useReminderProblem, useReminders } from "@/src/hooks/useReminders";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { getCertificateCategory } from "@/src/lib/certificateCategories";
-import { RENEWAL_STATUS_OPTIONS } from "@/src/lib/certificateStatus";
+import { isSurveyOverdue, RENEWAL_STATUS_OPTIONS } from "@/src/lib/certificateStatus";
 import { formatDay } from "@/src/lib/dates";
 import { describeDelivery, describeLeadTime } from "@/src/lib/reminderPlan";
 
@@ -57,6 +59,7 @@ function CertificateDetail({ certificate }) {
       <ScrollBody>
         <OwnerReadOnlyBanner vesselId={certificate.vesselId} />
         <ValidityPanel certificate={certificate} />
+        <OverdueSurveyBanner certificate={certificate} />
         <Particulars certificate={certificate} reminder={reminder} />
         {reminder && problem ? <ReminderBanner problem={problem} /> : null}
         {certificate.expires ? <RenewalControl certificate={certificate} /> : null}
@@ -64,6 +67,18 @@ function CertificateDetail({ certificate }) {
         <CertificateScan certificate={certificate} />
       </ScrollBody>
     </StackScreen>
+  );
+}
+
+function OverdueSurveyBanner({ certificate }) {
+  const today = useToday();
+  if (!isSurveyOverdue(certificate, today)) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={`A survey was due by ${formatDay(certificate.nextSurveyDue)}.`}
+      message="Once it is done, enter the date of the next one."
+    />
   );
 }
 
@@ -107,9 +122,7 @@ function RenewalControl({ certificate }) {
           certificate.vessel,
         )}
       />
-      <AppText variant="secondary">
-        Once it is renewed, press Edit certificate and enter the new dates.
-      </AppText>
+      <AppText variant="secondary">Once it is renewed, edit its dates and scan.</AppText>
     </>
   );
 }

@@ -42,7 +42,7 @@ function ScanPrompt({ certificate }) {
       <ListRow
         icon="attach-outline"
         title="Attach a scan"
-        subtitle="A PDF or a photo of the original"
+        subtitle="A PDF or a photo"
         onPress={guardWrite(() => openScanSources(attachScan), certificate.vessel)}
       />
     </RowGroup>

@@ -20,7 +20,6 @@ import {
   PENDING_REMINDER_LIMIT,
   REMINDER_TIME,
 } from "@/src/lib/reminderPlan";
-import { joinDetails } from "@/src/lib/text";
 
 import { useOpenTab } from "../navigation/useOpenTab";
 import { buildCountedSection } from "./buildCountedSection";
@@ -113,7 +112,7 @@ function ReminderRow({ reminder }) {
       icon={reminder.isScheduled ? "notifications-outline" : "time-outline"}
       title={reminder.title}
       titleLineCount={2}
-      subtitle={joinDetails([describeDelivery(reminder), reminder.vesselName ?? "Personal"])}
+      subtitle={`${describeDelivery(reminder)}\n${reminder.vesselName ?? "Personal"}`}
       onPress={() => navigation.navigate("CertificateDetail", { certificateId: reminder.id })}
     />
   );

@@ -45,7 +45,7 @@ export function useCertificateActions(certificate, onDeleted) {
 }
 
 function buildDeletionMessage({ title, documentId, vessel }) {
-  const message = `${title} and its reminder will be deleted.`;
+  const message = `${title} will be deleted.`;
   if (!documentId) return message;
   return `${message} Its scan stays in ${vessel ? "Documents" : "Personal documents"}.`;
 }

@@ -9,7 +9,7 @@ import { useDocument, useDocumentFiles } from "@/src/hooks/useDocuments";
 
 import OwnerReadOnlyBanner from "../records/OwnerReadOnlyBanner";
 import DocumentPreview from "./DocumentPreview";
-import FileNotice from "./FileNotice";
+import ScrollingEmptyState from "./ScrollingEmptyState";
 import { useDocumentActions } from "./useDocumentActions";
 
 /** Route params: `{ documentId }`. */
@@ -57,7 +57,7 @@ function DocumentDetail({ document }) {
       {document.isAvailable ? (
         <DocumentPreview key={document.uri} document={document} />
       ) : (
-        <FileNotice
+        <ScrollingEmptyState
           icon="warning-outline"
           tone="warning"
           title="File unavailable"

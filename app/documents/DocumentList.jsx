@@ -13,6 +13,7 @@ import { DOCUMENT_CATEGORIES, getDocumentCategory } from "@/src/lib/documentSche
 import { SPACING } from "@/src/theme";
 
 import DocumentRow from "./DocumentRow";
+import ScrollingEmptyState from "./ScrollingEmptyState";
 
 const FILTER_OPTIONS = [{ value: null, label: "All" }, ...DOCUMENT_CATEGORIES];
 
@@ -20,7 +21,7 @@ const FILTER_OPTIONS = [{ value: null, label: "All" }, ...DOCUMENT_CATEGORIES];
 export default function DocumentList({ vesselId, emptyTitle, emptyMessage, onAdd }) {
   const hasDocumentsQuery = useHasDocuments(vesselId);
   const emptyState = (
-    <EmptyState
+    <ScrollingEmptyState
       icon="folder-open-outline"
       title={emptyTitle}
       message={emptyMessage}

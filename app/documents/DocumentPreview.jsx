@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { describeFile, isPhotoType } from "@/src/lib/documentFiles";
 
-import FileNotice from "./FileNotice";
+import ScrollingEmptyState from "./ScrollingEmptyState";
 
 const OPEN_MESSAGE = "Tap Open to read this file in another app on this phone.";
 const SHARE_MESSAGE = "Bedplate cannot show this file. Tap Share to open it in another app.";
@@ -29,7 +29,7 @@ export default function DocumentPreview({ document }) {
     );
   }
   return (
-    <FileNotice
+    <ScrollingEmptyState
       icon="document-text-outline"
       title={describeFile(document.fileUri, document.sizeBytes)}
       message={openInOtherApp ? OPEN_MESSAGE : SHARE_MESSAGE}

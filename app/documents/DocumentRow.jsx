@@ -26,7 +26,7 @@ function DocumentRow({ document }) {
   return (
     <ListRow
       title={document.title}
-      titleLineCount={2}
+      titleLineCount={4}
       subtitle={joinDetails([label, fileText])}
       leading={thumbnail}
       onPress={() => navigation.navigate("DocumentDetail", { documentId: document.id })}

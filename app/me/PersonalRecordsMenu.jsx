@@ -7,6 +7,7 @@ import RowGroup from "@/src/components/RowGroup";
 import { useCertificates } from "@/src/hooks/useCertificates";
 import { useToday } from "@/src/hooks/useClock";
 import { countUrgentCertificates } from "@/src/lib/certificateStatus";
+import { NO_BREAK_SPACE } from "@/src/lib/numbers";
 import { joinDetails } from "@/src/lib/text";
 
 export default function PersonalRecordsMenu() {
@@ -16,7 +17,7 @@ export default function PersonalRecordsMenu() {
   const urgentCounts = countUrgentCertificates(certificates, today);
   const summary = joinDetails([
     certificates.length > 0 && `${certificates.length} saved`,
-    ...urgentCounts.map(({ count, label }) => `${count} ${label.toLowerCase()}`),
+    ...urgentCounts.map(({ count, label }) => `${count}${NO_BREAK_SPACE}${label.toLowerCase()}`),
   ]);
 
   return (
@@ -26,19 +27,19 @@ export default function PersonalRecordsMenu() {
         <ListRow
           leading={<IconTile icon="ribbon-outline" tone={urgentCounts[0]?.tone} />}
           title="Personal certificates"
-          subtitle={summary || "Competency, medical and training"}
+          subtitle={summary || "Competency and training"}
           onPress={() => navigation.navigate("PersonalCertificates")}
         />
         <ListRow
           icon="folder-open-outline"
           title="Personal documents"
-          subtitle="Scans and papers that stay with you"
+          subtitle="Papers that stay with you"
           onPress={() => navigation.navigate("PersonalDocuments")}
         />
         <ListRow
           icon="document-text-outline"
           title="Certificate PDF"
-          subtitle="Share your profile and certificates"
+          subtitle="Your profile and certificates"
           onPress={() => navigation.navigate("CertificatePdf")}
         />
       </RowGroup>

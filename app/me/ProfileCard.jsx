@@ -7,26 +7,19 @@ import Icon from "@/src/components/Icon";
 import Inline from "@/src/components/Inline";
 import Stack from "@/src/components/Stack";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 
 const AVATAR_SIZE = 56;
 
 export default function ProfileCard({ profile: { name, rank, cocGrade } }) {
-  const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const details = [rank, cocGrade].filter(Boolean).join("\n");
 
   return (
     <Card accessibilityHint="Edits your profile" onPress={() => navigation.navigate("ProfileForm")}>
       <Inline>
-        <View aria-hidden style={styles.avatar}>
-          {name ? (
-            <AppText variant="heading" color="resultText" allowFontScaling={false}>
-              {buildInitials(name)}
-            </AppText>
-          ) : (
-            <Icon name="person" size={24} color="resultText" />
-          )}
-        </View>
+        {isNarrow ? null : <Avatar name={name} />}
         <Stack gap="none" isFlexible>
           <AppText variant="stackTitle">{name ?? "Add your name"}</AppText>
           <AppText variant="secondary">
@@ -36,6 +29,21 @@ export default function ProfileCard({ profile: { name, rank, cocGrade } }) {
         <Icon name="create-outline" color="captionText" />
       </Inline>
     </Card>
+  );
+}
+
+function Avatar({ name }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.avatar}>
+      {name ? (
+        <AppText variant="heading" color="resultText" allowFontScaling={false}>
+          {buildInitials(name)}
+        </AppText>
+      ) : (
+        <Icon name="person" size={24} color="resultText" />
+      )}
+    </View>
   );
 }
 

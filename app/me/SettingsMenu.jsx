@@ -38,7 +38,7 @@ export default function SettingsMenu() {
         <ListRow
           leading={<IconTile icon="notifications-outline" tone={problem ? "warning" : "neutral"} />}
           title="Reminders"
-          subtitle={problem ? "Reminders cannot reach you" : "Lead time and what is scheduled"}
+          subtitle={problem ? "Reminders cannot reach you" : "Before a certificate expires"}
           onPress={() => navigation.navigate("ReminderSettings")}
         />
         <ListRow

@@ -1,13 +1,17 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import AppText from "@/src/components/AppText";
-import { useColors } from "@/src/contexts/ThemeContext";
+import { useColors, useFontScale } from "@/src/contexts/ThemeContext";
 import { formatBillingPeriod } from "@/src/lib/storeProducts";
 import { TEXT_STYLES } from "@/src/theme";
+
+/** The spinner is as high as the price, so that the rows do not move when it arrives. */
+const PRICE_HEIGHT = TEXT_STYLES.figureBold.lineHeight + TEXT_STYLES.secondary.lineHeight;
 
 /** The store's price and period of `productId`. `catalog` is the result of useStoreCatalog. */
 export default function ProductPrice({ catalog, productId }) {
   const colors = useColors();
+  const fontScale = useFontScale();
   const product = catalog.findProduct(productId);
 
   if (catalog.isLoading) {
@@ -15,7 +19,7 @@ export default function ProductPrice({ catalog, productId }) {
       <ActivityIndicator
         aria-label="Loading the price"
         color={colors.captionText}
-        style={styles.spinner}
+        style={{ height: PRICE_HEIGHT * fontScale }}
       />
     );
   }
@@ -29,8 +33,4 @@ export default function ProductPrice({ catalog, productId }) {
   );
 }
 
-const styles = StyleSheet.create({
-  price: { alignItems: "flex-end" },
-  // As high as the price, so that the rows do not move when it arrives.
-  spinner: { height: TEXT_STYLES.figureBold.lineHeight + TEXT_STYLES.secondary.lineHeight },
-});
+const styles = StyleSheet.create({ price: { alignItems: "flex-end" } });

@@ -26,6 +26,7 @@ export const SCENARIOS = [
       await pressButton(page, "Add your vessel");
       await saveVessel(page, "MV Northern Reach");
       await pressAddVessel(page);
+      await page.getByText("Renews until you cancel.").waitFor();
       await captureScreen("plans-limit");
       await pressButton(page, "Terms of use");
       await captureScreen("plans-terms");

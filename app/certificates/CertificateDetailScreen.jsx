@@ -101,7 +101,7 @@ function Particulars({ certificate, reminder }) {
         />
       ) : null}
       {reminder?.isScheduled ? (
-        <DetailRow label="Scheduled for" value={describeDelivery(reminder)} />
+        <DetailRow label="Next reminder" value={describeDelivery(reminder)} />
       ) : null}
     </RowGroup>
   );

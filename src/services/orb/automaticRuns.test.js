@@ -59,6 +59,17 @@ describe("an entry after an automatic operation", () => {
     );
   });
 
+  it("still suggests the tank as the fullest source", async () => {
+    await recordVolume(workspace, workspace.tanks.primary, 3, parseMarchTime("05 07:00"));
+    await saveEntry(workspace, buildAutomaticDischarge());
+
+    const { input } = await workspace.services.orbForm.getInitialInput(workspace.vesselId, {
+      operation: "bilgeDisposalAshore",
+    });
+
+    expect(input.source).toEqual(holding);
+  });
+
   it("calculates from a sounding at the stop time", async () => {
     await saveEntry(workspace, buildAutomaticDischarge());
     await saveEntry(workspace, buildManualMode("05 12:00"));

@@ -5,6 +5,7 @@ import { suggestInput } from "@/src/orb/suggestedInput";
 
 import { selectProfile } from "../profileService";
 import { readSetting } from "../settingService";
+import { selectTanks } from "../tankRows";
 import { selectTanksBefore } from "./balanceQueries";
 import { selectEntries, selectOrbSettings } from "./entryRows";
 import { LAST_OFFICER_SETTING } from "./orbEntryService";
@@ -41,7 +42,8 @@ export function createOrbFormService({ database, clock }) {
       now,
       timeBasis: settings.timeBasis,
       timeZone: getBookTimeZone(settings, clock.getTimeZone()),
-      tanks,
+      // These keep their last balance after an automatic operation, so the suggestion is the same.
+      tanks: await selectTanks(reader, vesselId),
       previousInput: previousEntry?.input,
       continuedInput: isAlreadyContinued ? undefined : continuedEntry?.input,
     });

@@ -8,6 +8,7 @@ import StatusChip from "@/src/components/StatusChip";
 import { formatNumber } from "@/src/lib/numbers";
 import { BALANCE_FLAG_LABELS } from "@/src/lib/tankBalance";
 import { formatVolume } from "@/src/orb/wording";
+import { SPACING } from "@/src/theme";
 
 /** A tank's content before and after an entry. An unknown content is null. */
 export default function TankChange({ change: { name, capacityM3, beforeM3, afterM3 } }) {
@@ -17,10 +18,10 @@ export default function TankChange({ change: { name, capacityM3, beforeM3, after
   return (
     <Stack accessible gap="sm">
       <Inline justify="space-between" gap="xs" wraps>
-        <AppText variant="rowTitle" style={styles.shrinkable}>
+        <AppText variant="rowTitle" style={styles.name}>
           {name}
         </AppText>
-        <Inline gap="sm" wraps style={styles.shrinkable}>
+        <Inline gap="sm" wraps style={styles.figures}>
           {tone ? <StatusChip tone={tone} label={flagLabel} /> : null}
           <AppText variant="figureSmall" color={tone}>
             {afterM3 === null ? "Not sounded" : beforeText + formatVolume(afterM3)}
@@ -32,4 +33,7 @@ export default function TankChange({ change: { name, capacityM3, beforeM3, after
   );
 }
 
-const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  name: { flexShrink: 1, paddingRight: SPACING.md },
+  figures: { flexShrink: 1 },
+});

@@ -6,6 +6,8 @@ import { getWallTime } from "@/src/lib/timeZones";
 export const DRAFT_NOTICE =
   "Draft only. The responsible officer must verify it before writing it in the Oil Record Book.";
 
+const SPACE_BEFORE_DATE_OR_LATITUDE = / (?=\d\d-[A-Z]{3}-\d{4}|\d\d°\d\d)/g;
+
 /** Quantities are kept to the litre and the kilogram. */
 export function roundQuantity(value) {
   return value === null ? null : roundToDecimals(value, 3);
@@ -79,12 +81,13 @@ export function listBookRows(blocks) {
   );
 }
 
-/** Joins an item's `lines` for a phone's width. A date starts a line, so it never wraps at a hyphen. */
+/** Joins an item's `lines` for a phone's width. A date or a position starts a line, so it stays whole. */
 export function reflowLines(lines) {
   return lines
     .join("\n")
     .replaceAll(",\n", ", ")
-    .replace(/ (?=stop: |\d\d-[A-Z]{3}-\d{4})/g, "\n");
+    .replaceAll(", stop: ", ",\nstop: ")
+    .replace(SPACE_BEFORE_DATE_OR_LATITUDE, "\n");
 }
 
 function formatCoordinate({ degrees, minutes, hemisphere }, degreeDigitCount) {

@@ -15,6 +15,10 @@ it("continues a line that ends in a comma", () => {
   );
 });
 
-it("starts a line at a date", () => {
-  expect(reflowLines(["Signed: 2/E, 05-MAR-2027"])).toBe("Signed: 2/E,\n05-MAR-2027");
+it.each([
+  ["a date", "Signed: 2/E, 05-MAR-2027", "Signed: 2/E,\n05-MAR-2027"],
+  ["a stop time", "Start: 13:00, stop: 16:00", "Start: 13:00,\nstop: 16:00"],
+  ["a position", "Position stop: 35°35.0'N, 014°11.5'W", "Position stop:\n35°35.0'N, 014°11.5'W"],
+])("starts a line at %s", (_title, line, expectedText) => {
+  expect(reflowLines([line])).toBe(expectedText);
 });

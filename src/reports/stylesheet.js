@@ -188,7 +188,7 @@ export const STYLESHEET = html`<style>
     border: 1px solid ${colors.inputBorder};
   }
   .blank {
-    min-height: 44px;
+    min-height: 46px;
     padding: 8px 0 3px;
     border-bottom: 1px solid;
   }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import Banner from "@/src/components/Banner";
@@ -6,17 +5,17 @@ import CheckField from "@/src/components/fields/CheckField";
 import FieldRow from "@/src/components/fields/FieldRow";
 import ReadOnlyBanner from "@/src/components/ReadOnlyBanner";
 import { useTanksBefore } from "@/src/hooks/useOrb";
-import { createTimeSchema } from "@/src/orb/entrySchema";
 import { MISSED_ENTRY_FIELDS, OFFICER_FIELDS } from "@/src/orb/fields";
 
 import EntryField from "./fields/EntryField";
 import TankContentFields from "./fields/TankContentFields";
+import { useInstant } from "./fields/useInstant";
 
 /** The form of any operation. Its tank balances follow the time that the form holds. */
 export default function EntryFields({ form, operation, vesselId, entryId, initialTanks }) {
   const occurredAt = useInstant(form, operation.timeName);
   const tanksQuery = useTanksBefore(vesselId, { occurredAt, entryId });
-  const fieldProps = { form, operation, occurredAt, tanks: tanksQuery.data ?? initialTanks };
+  const fieldProps = { form, operation, tanks: tanksQuery.data ?? initialTanks };
 
   function renderField(field) {
     const Component = field.isVisible ? ConditionalField : EntryField;
@@ -49,12 +48,6 @@ export default function EntryFields({ form, operation, vesselId, entryId, initia
       {MISSED_ENTRY_FIELDS.map(renderField)}
     </>
   );
-}
-
-/** The UTC instant in the time field `name`, or undefined while that is incomplete. */
-function useInstant({ control, getValues }, name) {
-  const [timeSchema] = useState(() => createTimeSchema({}, getValues()));
-  return useWatch({ control, name, compute: (wallTime) => timeSchema.safeParse(wallTime).data });
 }
 
 function ConditionalField(props) {

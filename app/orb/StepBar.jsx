@@ -1,10 +1,12 @@
+import { memo } from "react";
+
 import Inline from "@/src/components/Inline";
 import LevelBar from "@/src/components/LevelBar";
 import Stack from "@/src/components/Stack";
 
 const STEPS = ["Operation", "Details", "Review"];
 
-export default function StepBar({ step }) {
+function StepBar({ step }) {
   return (
     <Inline gap="xs">
       {STEPS.map((name, index) => (
@@ -15,6 +17,8 @@ export default function StepBar({ step }) {
     </Inline>
   );
 }
+
+export default memo(StepBar);
 
 export function describeStep(step) {
   return `Step ${STEPS.indexOf(step) + 1} of ${STEPS.length} · ${step}`;

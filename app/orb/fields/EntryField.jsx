@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import DensitySuggestion from "@/src/components/fields/DensitySuggestion";
 import FieldRow from "@/src/components/fields/FieldRow";
 import NumberField from "@/src/components/fields/NumberField";
@@ -23,11 +25,13 @@ const COMPONENTS_BY_TYPE = {
   bunkerTanks: BunkerTankFields,
 };
 
-/** Renders one field of an operation. Props: `{ form, field, operation, tanks, occurredAt }`. */
-export default function EntryField(props) {
+/** Renders one field of an operation. Props: `{ form, field, operation, tanks }`. */
+function EntryField(props) {
   const Component = COMPONENTS_BY_TYPE[props.field.type];
   return <Component {...props} />;
 }
+
+export default memo(EntryField);
 
 function PlainTextField({
   form,

@@ -8,9 +8,11 @@ import { getWallTime } from "@/src/lib/timeZones";
 import { formatTime, formatVolume } from "@/src/orb/wording";
 
 import SoundableField, { setVolume } from "./SoundableField";
+import { useInstant } from "./useInstant";
 
 /** The measured content of each tank. The soundings of the inventory's day fill them on request. */
-export default function InventoryFields({ form, field, operation, tanks, occurredAt }) {
+export default function InventoryFields({ form, field, operation, tanks }) {
+  const occurredAt = useInstant(form, operation.timeName);
   const timeZone = useAppStore((state) => state.timeZone);
   const inventoryDay = occurredAt && getWallTime(occurredAt, timeZone).day;
   const values = form.getValues();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import AppText from "@/src/components/AppText";
@@ -14,7 +14,7 @@ import SoundableField from "./SoundableField";
  * A tank's content before and after the operation. Its fields open on a tap, or as soon as they
  * hold or need a figure, and then stay open.
  */
-export default function TankContentFields({ form, field, tanks }) {
+function TankContentFields({ form, field, tanks }) {
   const { tankId, hasText } = useWatch({
     control: form.control,
     name: field.name,
@@ -64,6 +64,8 @@ export default function TankContentFields({ form, field, tanks }) {
     </Card>
   );
 }
+
+export default memo(TankContentFields);
 
 function ContentSummary({ form, field, tank }) {
   const contents = useTankContents(form, field, tank);

@@ -36,12 +36,8 @@ function setClockToNextEvening(page) {
   return page.clock.setSystemTime(new Date(Date.now() + 24 * HOUR_MS).setUTCHours(18, 0));
 }
 
-function scrollToText(page, text) {
-  return page
-    .getByText(text)
-    .locator("visible=true")
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+function findText(page, text) {
+  return page.getByText(text).locator("visible=true").last();
 }
 
 export const SCENARIOS = [
@@ -63,8 +59,7 @@ export const SCENARIOS = [
     async visitScreens(page, captureScreen) {
       await openOrb(page);
       await captureScreen("orb-home");
-      await scrollToText(page, "Equipment test");
-      await captureScreen("orb-entries");
+      await captureScreen("orb-entries", findText(page, "Equipment test"));
       await pressButton(page, "Bilge water overboard");
       await captureScreen("orb-entry");
       await pressButton(page, "Return to Draft");
@@ -75,8 +70,7 @@ export const SCENARIOS = [
       await captureScreen("orb-large-text");
       await pressButton(page, "Back");
       await pressButton(page, "Sludge Tank 21P");
-      await scrollToText(page, "Sludge transfer");
-      await captureScreen("orb-tank-timeline");
+      await captureScreen("orb-tank-timeline", findText(page, "Sludge transfer"));
       await pressButton(page, "Back");
       await pressButton(page, "ORB settings");
       await captureScreen("orb-settings");
@@ -100,8 +94,7 @@ export const SCENARIOS = [
       await captureScreen("orb-operations-no-results");
       await fillFields(page, { "Search by name or item": "26.3" });
       await pressButton(page, "Fuel bunkering");
-      await scrollToText(page, "Now containing");
-      await captureScreen("orb-bunkering");
+      await captureScreen("orb-bunkering", findText(page, "Now containing"));
       await pressButton(page, "Back");
       await pressButton(page, "Clear search");
       await pressButton(page, "Bilge water overboard");
@@ -122,8 +115,7 @@ export const SCENARIOS = [
       });
       await captureScreen("orb-form");
       await pressButton(page, /Enter soundings instead/);
-      await scrollToText(page, /^Retained$/);
-      await captureScreen("orb-form-contents");
+      await captureScreen("orb-form-contents", findText(page, /^Retained$/));
       await pressButton(page, "Sounding for Bilge Holding Tank 30C retained");
       await fillFields(page, { Sounding: "58" });
       await captureScreen("orb-sounding");
@@ -152,8 +144,7 @@ export const SCENARIOS = [
       await captureScreen("orb-entry-below-zero");
       await pressButton(page, /Correct the draft/);
       await pressControl(page, "checkbox", "This is a missed entry");
-      await scrollToText(page, "Why it was missed");
-      await captureScreen("orb-missed-entry");
+      await captureScreen("orb-missed-entry", findText(page, "Why it was missed"));
     },
   },
   {
@@ -164,11 +155,10 @@ export const SCENARIOS = [
       await startEntry(page, "Automatic transfer");
       await fillFields(page, { "Start time": "0900" });
       await saveDraft(page);
-      await captureScreen("orb-follow-up");
+      await captureScreen("orb-follow-up", findText(page, "Draft it"));
       await startEntry(page, "Bilge water to sludge tank");
       await fillFields(page, { "Start time": "1000", "Stop time": "1015", Quantity: "0.45" });
-      await scrollToText(page, "in automatic operation");
-      await captureScreen("orb-unknown-content");
+      await captureScreen("orb-unknown-content", findText(page, "in automatic operation"));
       await pressControl(page, "checkbox", "This is a missed entry");
       await fillFields(page, {
         "Bilge Holding Tank 30C retained": "13.1",
@@ -206,8 +196,7 @@ export const SCENARIOS = [
         "Officer in charge": "Second Engineer",
         Rank: "2/E",
       });
-      await scrollToText(page, "From tank");
-      await captureScreen("orb-form-long-name");
+      await captureScreen("orb-form-long-name", findText(page, "From tank"));
       await saveDraft(page);
       await openTab(page, "Me");
       await pressButton(page, "Restore purchases");

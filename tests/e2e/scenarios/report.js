@@ -17,8 +17,7 @@ export const SCENARIOS = [
       await pressButton(page, "Handover");
       await fillFields(page, { "Port or position": "Rotterdam" });
       await captureScreen("handover-options");
-      await page.getByText("Vessel file").scrollIntoViewIfNeeded();
-      await captureScreen("handover-sections");
+      await captureScreen("handover-sections", page.getByText("Saved calculations"));
       await pressButton(page, "Clear all");
       await captureScreen("handover-no-section");
       await pressButton(page, "Select all");

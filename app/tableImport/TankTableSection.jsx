@@ -7,6 +7,7 @@ import FieldFrame from "@/src/components/fields/FieldFrame";
 import InputBox from "@/src/components/fields/InputBox";
 import Inline from "@/src/components/Inline";
 import TextButton from "@/src/components/TextButton";
+import { useSheets } from "@/src/hooks/useSheets";
 import { useTableImport } from "@/src/hooks/useTableImport";
 
 import EditRowButton from "./EditRowButton";
@@ -22,6 +23,7 @@ export const TABLE_REMOVAL_MESSAGE = "Saving will delete this tank's sounding ta
 /** The tank form's table: the saved one, or typed or pasted rows. `tankTable` is from useTankTable. */
 export default function TankTableSection({ tank, tankTable, isSubmitted }) {
   const { readPastedText } = useTableImport();
+  const { openConfirmation } = useSheets();
   const { hasNoTable, source, table, changeSource, replaceText } = tankTable;
   const hasSavedTable = tank?.calibrationRowCount > 0;
   if (hasNoTable)
@@ -43,6 +45,18 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
     );
   }
 
+  function guardTypedRows(discardRows) {
+    if (!tankTable.hasTypedRows) return discardRows;
+    return () =>
+      openConfirmation({
+        title: "Discard the rows you typed?",
+        message: "They have not been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        onConfirm: discardRows,
+      });
+  }
+
   const hasText = source.text.trim() !== "";
   const missingMessage = 'Paste or type the rows, or tick "No sounding table".';
   return (
@@ -52,10 +66,14 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
           variant="secondary"
           icon="clipboard-outline"
           label="Paste table"
-          onPress={async () => replaceText(await readPastedText())}
+          onPress={guardTypedRows(async () => replaceText(await readPastedText()))}
         />
         {hasText ? (
-          <Button variant="secondary" label="Clear" onPress={() => replaceText("")} />
+          <Button
+            variant="secondary"
+            label="Clear"
+            onPress={guardTypedRows(() => replaceText(""))}
+          />
         ) : null}
       </Inline>
       {source.text.length <= MAX_EDITABLE_LENGTH ? (
@@ -94,7 +112,10 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
         </>
       ) : null}
       {hasSavedTable ? (
-        <TextButton label="Keep the saved table" onPress={() => changeSource(null)} />
+        <TextButton
+          label="Keep the saved table"
+          onPress={guardTypedRows(() => changeSource(null))}
+        />
       ) : null}
     </>
   );

@@ -21,6 +21,7 @@ export function useTankTable({ control, getValues, setValue }, tank) {
     tank?.calibrationRowCount ? null : createTableSource(""),
   );
   const [signs, setSigns] = useState({});
+  const [hasTypedRows, setHasTypedRows] = useState(false);
   const suggestedHeightRef = useRef("");
   const [hasNoTable, capacityM3, referenceHeightCm] = useWatch({
     control,
@@ -56,12 +57,14 @@ export function useTankTable({ control, getValues, setValue }, tank) {
   /** Another table can follow other conventions, so no choice carries over. */
   function replaceText(text) {
     setSigns({});
+    setHasTypedRows(false);
     changeSource(createTableSource(text));
   }
 
   function editText(text) {
     if (isSameTable(source.text, text)) changeSource(createTableSource(text, source.choices));
     else replaceText(text);
+    setHasTypedRows(text.trim() !== "");
   }
 
   function buildChanges() {
@@ -72,6 +75,7 @@ export function useTankTable({ control, getValues, setValue }, tank) {
 
   return {
     hasNoTable,
+    hasTypedRows,
     source,
     table,
     signs,

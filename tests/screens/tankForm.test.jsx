@@ -185,6 +185,15 @@ it("keeps the trim and heel columns when a saved row is edited", async () => {
   expect(heelTable).toEqual(STERN_NEGATIVE_TABLE.heelTable);
 });
 
+it("keeps typed rows when Clear is not confirmed", async () => {
+  await openNewTank({ Rows: "0 0\n200 40" });
+
+  await pressButton("Clear");
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Rows")).toHaveDisplayValue(/200 40/);
+});
+
 it("asks before it discards pasted rows", async () => {
   const workspace = await openSavedTank();
   await pressButton("Replace table");

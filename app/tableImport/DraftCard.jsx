@@ -47,7 +47,12 @@ function DraftCard({ draft, tanks, isExpanded, onExpand, onChange, onRemove }) {
         trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />}
         onPress={() => onExpand(isExpanded ? null : draft.id)}
       />
-      <Inline justify="space-between" gap="xs" wraps style={styles.status}>
+      <Inline
+        justify="space-between"
+        gap="xs"
+        wraps
+        style={[styles.status, tank && styles.chipsOnly]}
+      >
         <StatusChip {...describeStatus(draft.evaluation)} />
         {tank ? (
           <StatusChip label={tank.calibrationRowCount > 0 ? "Replaces table" : "Adds table"} />
@@ -107,6 +112,7 @@ const useStyles = createStyleHook((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  chipsOnly: { paddingVertical: SPACING.sm },
   content: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   details: {
     padding: SPACING.md,

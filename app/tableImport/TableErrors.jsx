@@ -1,9 +1,10 @@
+import { View } from "react-native";
+
 import { shortenLine } from "@/src/calibration/parsing/textLines";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import FieldMessage from "@/src/components/fields/FieldMessage";
-import Inline from "@/src/components/Inline";
 import TextButton from "@/src/components/TextButton";
 import { createStyleHook } from "@/src/contexts/ThemeContext";
 import { formatCount } from "@/src/lib/text";
@@ -53,11 +54,11 @@ function ErrorCard({ error, actions }) {
         </AppText>
       ) : null}
       {actions.length > 0 ? (
-        <Inline gap="none" wraps style={styles.actions}>
+        <View style={styles.actions}>
           {actions.map((action) => (
             <TextButton key={action.label} {...action} />
           ))}
-        </Inline>
+        </View>
       ) : null}
     </Card>
   );
@@ -103,5 +104,10 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.danger,
     borderRadius: RADIUS.control,
   },
-  actions: { columnGap: SPACING.xl, marginBottom: -SPACING.md },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.md,
+  },
 }));

@@ -13,7 +13,7 @@ import { useTanks } from "@/src/hooks/useTanks";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { formatCount, joinDetails } from "@/src/lib/text";
 
-import AssumedUnitsBanner from "./AssumedUnitsBanner";
+import AssumedUnitsQuestion from "./AssumedUnitsQuestion";
 import DraftCard from "./DraftCard";
 import SignQuestions from "./SignQuestions";
 import { useImportAction } from "./useImportAction";
@@ -66,7 +66,7 @@ function TableImport({ vessel, tanks }) {
             signs={signs}
             onChange={actions.changeSigns}
           />
-          <AssumedUnitsBanner drafts={drafts} onChange={actions.updateDraft} />
+          <AssumedUnitsQuestion drafts={drafts} onChange={actions.updateDraft} />
           <GroupCaption title="Tables" summary={summary} />
           {drafts.map((draft) => (
             <DraftCard

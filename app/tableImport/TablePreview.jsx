@@ -11,11 +11,12 @@ import { useTableEditing } from "./useTableEditing";
 
 /** Shows how `source` was read as the resolved `table`, and lets the user change each part. */
 export default function TablePreview({ warnings, ...detailProps }) {
+  const hasUnits = detailProps.table.unitQuestions.length === 0;
   return (
     <>
-      {warnings.map((message) => (
-        <Banner key={message} tone="warning" message={message} />
-      ))}
+      {hasUnits
+        ? warnings.map((message) => <Banner key={message} tone="warning" message={message} />)
+        : null}
       <TableDetails {...detailProps} />
     </>
   );
@@ -24,13 +25,14 @@ export default function TablePreview({ warnings, ...detailProps }) {
 // Memoized, so that typing a capacity does not draw the curve and every column again.
 const TableDetails = memo(function TableDetails({ source, table, onChange }) {
   const editing = useTableEditing(source, onChange);
+  const hasCurve = table.calibration.length > 0 && table.unitQuestions.length === 0;
   return (
     <>
       <TableErrors errors={table.errors} editing={editing} />
-      {table.calibration.length > 0 ? <TableCard table={table} /> : null}
       {table.columns.length > 0 ? (
         <>
           <UnitFields table={table} choices={source.choices} onChange={editing.changeChoices} />
+          {hasCurve ? <TableCard table={table} /> : null}
           <ColumnRoles columns={table.columns} onPressColumn={editing.openRoleOptions} />
         </>
       ) : null}

@@ -5,12 +5,12 @@ import ChoiceField from "./ChoiceField";
 const UNIT_FIELDS = {
   levelUnit: {
     label: "Level unit",
-    openMessage: "The levels may not be in cm. Choose their unit.",
+    openMessage: "Choose the level unit.",
     options: ["mm", "cm", "m"].map((unit) => ({ value: unit, label: unit })),
   },
   volumeUnit: {
     label: "Volume unit",
-    openMessage: "The volumes may not be in m³. Choose their unit.",
+    openMessage: "Choose the volume unit.",
     options: [
       { value: "m³", label: "m³" },
       { value: "L", label: "Litres" },

@@ -32,7 +32,7 @@ export function useImportAction(drafts) {
 
   return guardWrite(async () => {
     const errorMessage = describeImportError(evaluations);
-    const notices = evaluations.flatMap(listNotices);
+    const notices = listNotices(evaluations);
     if (errorMessage) {
       showToast(errorMessage, { tone: "danger" });
     } else if (notices.length > 0) {
@@ -62,8 +62,14 @@ function describeImportError(evaluations) {
   return values.name.trim() ? `${values.name} is not ready. ${reason}` : reason;
 }
 
-function listNotices({ tank, values, warnings }) {
-  const notices = warnings.map((warning) => `${values.name}: ${warning}`);
-  if (tank?.calibrationRowCount > 0) notices.push(`The table of ${tank.name} will be replaced.`);
-  return notices;
+function listNotices(evaluations) {
+  const notices = evaluations.flatMap(({ values, warnings }) =>
+    warnings.map((warning) => `${values.name}: ${warning}`),
+  );
+  const replacedNames = evaluations
+    .filter(({ tank }) => tank?.calibrationRowCount > 0)
+    .map(({ tank }) => tank.name);
+  if (replacedNames.length === 0) return notices;
+  const noun = replacedNames.length === 1 ? "table" : "tables";
+  return [`The ${noun} of ${replacedNames.join(", ")} will be replaced.`, ...notices];
 }

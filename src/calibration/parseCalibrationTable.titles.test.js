@@ -33,6 +33,7 @@ it.each([
   ["a continued title", "DO Tank P\n0,0\n50,5\nDO TANK P (continued)\n90,12"],
   ["a horizontal rule", "0,0\n50,5\n-------\n90,12"],
   ["a note below the last row", "0,0\n90,12\nApproved by class"],
+  ["volumes under the heading Tank", "Sounding,Tank\n0,0\n90,12"],
   ["one title above two blocks", `DO P,,Page 41\ncm,m3,cm,m3\n${BLOCK_ROWS}`],
 ])("does not take %s for a second tank", (_shape, text) => {
   expect(parseCalibrationTable(text).errors).toEqual([]);

@@ -15,7 +15,7 @@ export function findSecondTitleErrors(grid, blocks, acceptedTitles = []) {
   const title = [
     ...listTitlesBetweenRows(grid),
     ...listTitlesAboveBlocks(grid, blocks),
-    ...listTitlesInTankColumn(grid),
+    ...listTitlesInTankColumn(grid, blocks),
   ].find(({ key }) => key !== "" && !acceptedTitles.includes(key));
   if (!title) return [];
   return [
@@ -52,13 +52,13 @@ function listTitlesAboveBlocks({ rows, headingRecords, skippedLines, delimiter }
     );
 }
 
-function listTitlesInTankColumn({ rows, headingRecords }) {
+function listTitlesInTankColumn({ rows, headingRecords }, blocks) {
   const index = rows[0].cells.findIndex((_cell, columnIndex) =>
     TANK_HEADING_PATTERN.test(
       normalizeHeading(getHeadingCells(headingRecords, columnIndex).join(" ")),
     ),
   );
-  if (index === -1) return [];
+  if (index === -1 || blocks.flat().some((column) => column.index === index)) return [];
   return selectDifferingTitles(rows.map((record) => buildTitle(record, index, index + 1)));
 }
 

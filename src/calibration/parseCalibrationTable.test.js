@@ -1,10 +1,13 @@
 import { expect, it } from "vitest";
 
-import { FIXTURE_CALIBRATION, readTableText } from "@/tests/support/soundingTables";
+import {
+  calculateTankVolumeM3,
+  FIXTURE_CALIBRATION,
+  readTableText,
+} from "@/tests/support/soundingTables";
 
 import { parseCalibrationTable } from "./parseCalibrationTable";
 import { buildDropEdit, replaceLines } from "./parsing/textLines";
-import { calculateTankVolumeM3 } from "./tankVolume";
 
 function parseFixture(fileName, options) {
   return parseCalibrationTable(readTableText(fileName), options);

@@ -11,13 +11,9 @@ import { findInterval, interpolateValue } from "./interpolation";
 
 /**
  * Interpolates in level, trim and heel, and throws an OutOfRangeError instead of extrapolating.
- * `trimM` and `heelDeg` apply only when `table` has columns for them.
+ * `trimM` and `heelDeg` apply only when the table has columns for them. Returns `volumeM3` with
+ * the intermediate figures that the working shows.
  */
-export function calculateTankVolumeM3(table, { levelCm, trimM = 0, heelDeg = 0 }) {
-  return calculateVolumeParts(table, { levelCm, trimM, heelDeg }).volumeM3;
-}
-
-/** Returns the volume with the intermediate figures that the working shows. */
 export function calculateVolumeParts(
   { calibration, trimTable, heelTable },
   { levelCm, trimM, heelDeg },

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { calculateTankVolumeM3 } from "./tankVolume";
+import { calculateTankVolumeM3 } from "@/tests/support/soundingTables";
 
 const LINEAR_CALIBRATION = [
   { levelCm: 0, volumeM3: 0 },

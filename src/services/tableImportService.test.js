@@ -1,8 +1,12 @@
 import { expect, it } from "vitest";
 
 import { parseCalibrationTable } from "@/src/calibration/parseCalibrationTable";
-import { calculateTankVolumeM3 } from "@/src/calibration/tankVolume";
-import { buildWorkbook, FIXTURE_CALIBRATION, readTableFile } from "@/tests/support/soundingTables";
+import {
+  buildWorkbook,
+  calculateTankVolumeM3,
+  FIXTURE_CALIBRATION,
+  readTableFile,
+} from "@/tests/support/soundingTables";
 import {
   createTestTank,
   createTestVessel,

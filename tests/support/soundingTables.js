@@ -2,11 +2,17 @@ import { readFileSync } from "node:fs";
 
 import { utils, write } from "@e965/xlsx";
 
+import { calculateVolumeParts } from "@/src/calibration/tankVolume";
+
 /** The tank of the fixture files: 0 to 290 cm, where row n holds 2.4 + 3.1 n + 0.04 n² m³. */
 export const FIXTURE_CALIBRATION = Array.from({ length: 30 }, (_value, index) => ({
   levelCm: 10 * index,
   volumeM3: (240 + 310 * index + 4 * index ** 2) / 100,
 }));
+
+export function calculateTankVolumeM3(table, { levelCm, trimM = 0, heelDeg = 0 }) {
+  return calculateVolumeParts(table, { levelCm, trimM, heelDeg }).volumeM3;
+}
 
 /** Returns a fixture as `{ name, content }`, for the pickers stand-in. */
 export function readTableFile(name) {

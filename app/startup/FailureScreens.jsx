@@ -11,7 +11,7 @@ export function DatabaseFailureScreen({ error, onRetry }) {
   return (
     <FailureScreen
       title="Your records could not be opened"
-      message={`${advice} Nothing has been changed. Do not uninstall Bedplate, because that deletes them.`}
+      message={`${advice} Nothing has been changed. Do not uninstall Bedplate: that deletes your records.`}
       error={error}
       onRetry={onRetry}
     />

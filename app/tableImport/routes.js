@@ -1,4 +1,3 @@
-import TankFormScreen from "../tanks/TankFormScreen";
 import TableImportScreen from "./TableImportScreen";
 
-export const TABLE_IMPORT_ROUTES = { TankForm: TankFormScreen, TableImport: TableImportScreen };
+export const TABLE_IMPORT_ROUTES = { TableImport: TableImportScreen };

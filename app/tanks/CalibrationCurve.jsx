@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Polygon, Polyline, Text } from "react-native-svg";
 
@@ -6,25 +7,25 @@ import { useColors } from "@/src/contexts/ThemeContext";
 import { clampFraction, formatNumber, formatQuantity } from "@/src/lib/numbers";
 import { FONTS } from "@/src/theme";
 
-// Coordinates in the SVG view box.
-const WIDTH = 320;
+const INITIAL_WIDTH = 320;
 const HEIGHT = 172;
-const PLOT = { left: 42, right: 312, top: 12, bottom: 148 };
+const PLOT = { left: 42, rightMargin: 8, top: 12, bottom: 148 };
 const AXIS_LABEL_Y = 167;
 const MAX_POINT_COUNT = 120;
 
 /** Even-keel volume against level. `marker` is an optional `{ levelCm, volumeM3 }`. */
 export default function CalibrationCurve({ calibration, marker }) {
   const colors = useColors();
+  // The view box follows the measured width, so labels keep their size on a narrow phone.
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = measuredWidth || INITIAL_WIDTH;
+  const plotRight = width - PLOT.rightMargin;
   const { min: minLevelCm, max: maxLevelCm } = getLevelRange(calibration);
   const maxVolumeM3 = calibration.at(-1).volumeM3 || 1;
-  const labelProps = { fontFamily: FONTS.mono, fontSize: 12, fill: colors.captionText };
 
   function scaleLevel(levelCm) {
-    return (
-      PLOT.left +
-      clampFraction((levelCm - minLevelCm) / (maxLevelCm - minLevelCm)) * (PLOT.right - PLOT.left)
-    );
+    const fraction = clampFraction((levelCm - minLevelCm) / (maxLevelCm - minLevelCm));
+    return PLOT.left + fraction * (plotRight - PLOT.left);
   }
 
   function scaleVolume(volumeM3) {
@@ -35,23 +36,28 @@ export default function CalibrationCurve({ calibration, marker }) {
     .map((row) => `${scaleLevel(row.levelCm)},${scaleVolume(row.volumeM3)}`)
     .join(" ");
   const markerX = marker && scaleLevel(marker.levelCm);
-  const markerY = marker && scaleVolume(marker.volumeM3);
-  const isMarkerClearOfLabels = markerX > PLOT.left + 44 && markerX < PLOT.right - 70;
+  // The marker's level replaces an end label that it would overlap.
+  const coversMinLabel = marker && markerX < PLOT.left + 44;
+  const coversMaxLabel = marker && markerX > plotRight - 70;
   const description = `Calibration curve, up to ${formatQuantity(maxVolumeM3, "m³")} at ${formatQuantity(maxLevelCm, "cm")}`;
 
   return (
-    <View accessible role="img" aria-label={description} style={{ aspectRatio: WIDTH / HEIGHT }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
+      style={{ height: HEIGHT }}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`}>
         {[0, maxVolumeM3 / 2, maxVolumeM3].map((volumeM3) => (
           <G key={volumeM3} transform={`translate(0 ${scaleVolume(volumeM3)})`}>
-            <Line x1={PLOT.left} x2={PLOT.right} stroke={colors.divider} />
-            <Text {...labelProps} x={PLOT.left - 6} y={4} textAnchor="end">
-              {formatNumber(volumeM3, maxVolumeM3 < 100 ? 1 : 0)}
-            </Text>
+            <Line x1={PLOT.left} x2={plotRight} stroke={colors.divider} />
+            <AxisLabel x={PLOT.left - 6} y={4} text={formatAxisVolume(volumeM3, maxVolumeM3)} />
           </G>
         ))}
         <Polygon
-          points={`${PLOT.left},${PLOT.bottom} ${points} ${PLOT.right},${PLOT.bottom}`}
+          points={`${PLOT.left},${PLOT.bottom} ${points} ${plotRight},${PLOT.bottom}`}
           fill={colors.accentBackground}
           fillOpacity={0.85}
         />
@@ -62,47 +68,71 @@ export default function CalibrationCurve({ calibration, marker }) {
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        <Text {...labelProps} x={PLOT.left} y={PLOT.top + 16}>
-          m³
-        </Text>
-        <Text {...labelProps} x={PLOT.left} y={AXIS_LABEL_Y}>
-          {formatNumber(minLevelCm)}
-        </Text>
-        <Text {...labelProps} x={PLOT.right} y={AXIS_LABEL_Y} textAnchor="end">
-          {formatQuantity(maxLevelCm, "cm")}
-        </Text>
+        <AxisLabel x={PLOT.left - 6} y={PLOT.top + 19} text="m³" />
+        {coversMinLabel ? null : (
+          <AxisLabel x={PLOT.left} anchor="start" text={formatNumber(minLevelCm)} />
+        )}
+        {coversMaxLabel ? null : (
+          <AxisLabel x={plotRight} text={formatQuantity(maxLevelCm, "cm")} />
+        )}
         {marker ? (
           <G>
-            <Polyline
-              points={`${PLOT.left},${markerY} ${markerX},${markerY} ${markerX},${PLOT.bottom}`}
-              fill="none"
-              stroke={colors.accent}
-              strokeDasharray="3 3"
+            <Marker x={markerX} y={scaleVolume(marker.volumeM3)} />
+            <AxisLabel
+              x={Math.min(markerX, plotRight - 26)}
+              anchor="middle"
+              color="accent"
+              text={formatQuantity(marker.levelCm, coversMaxLabel ? "cm" : null)}
             />
-            <Circle
-              cx={markerX}
-              cy={markerY}
-              r={5.5}
-              fill={colors.accent}
-              stroke={colors.cardBackground}
-              strokeWidth={2}
-            />
-            {isMarkerClearOfLabels ? (
-              <Text
-                {...labelProps}
-                fill={colors.accent}
-                x={markerX}
-                y={AXIS_LABEL_Y}
-                textAnchor="middle"
-              >
-                {formatNumber(marker.levelCm)}
-              </Text>
-            ) : null}
           </G>
         ) : null}
       </Svg>
     </View>
   );
+}
+
+function AxisLabel({ x, y = AXIS_LABEL_Y, anchor = "end", color = "captionText", text }) {
+  const colors = useColors();
+  return (
+    <Text
+      x={x}
+      y={y}
+      textAnchor={anchor}
+      fontFamily={FONTS.mono}
+      fontSize={12}
+      fill={colors[color]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function Marker({ x, y }) {
+  const colors = useColors();
+  return (
+    <G>
+      <Polyline
+        points={`${PLOT.left},${y} ${x},${y} ${x},${PLOT.bottom}`}
+        fill="none"
+        stroke={colors.accent}
+        strokeDasharray="3 3"
+      />
+      <Circle
+        cx={x}
+        cy={y}
+        r={5.5}
+        fill={colors.accent}
+        stroke={colors.cardBackground}
+        strokeWidth={2}
+      />
+    </G>
+  );
+}
+
+/** Keeps three significant digits at the top of the axis, for a drain tank as for a bunker tank. */
+function formatAxisVolume(volumeM3, maxVolumeM3) {
+  if (maxVolumeM3 < 10) return formatNumber(volumeM3, 2);
+  return formatNumber(volumeM3, maxVolumeM3 < 100 ? 1 : 0);
 }
 
 function sampleRows(calibration) {

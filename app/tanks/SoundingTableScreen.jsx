@@ -11,13 +11,13 @@ import QueryScreen from "@/src/components/QueryScreen";
 import StackScreen from "@/src/components/StackScreen";
 import { createStyleHook, useFontScale } from "@/src/contexts/ThemeContext";
 import { useTank } from "@/src/hooks/useTanks";
+import { sumValues } from "@/src/lib/numbers";
 import { SPACING } from "@/src/theme";
 
 import { buildColumns } from "./soundingTableColumns";
 
 const TITLE = "Sounding table";
 const ROW_HEIGHT = 36;
-const COLUMN_WIDTH = 92;
 
 /** Route params: `{ tankId }`. */
 export default function SoundingTableScreen({ route }) {
@@ -38,16 +38,17 @@ function SoundingTable({ tank }) {
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   const columns = buildColumns(tank);
   const rowHeight = ROW_HEIGHT * fontScale;
-  const tableWidth = columns.length * COLUMN_WIDTH * fontScale;
+  const tableWidth = sumValues(columns.map(({ width }) => width)) * fontScale;
+  const cellStyles = columns.map(({ width }) => [styles.cell, { width: width * fontScale }]);
 
   /** The first cell stays in view, so every volume is read beside its level. */
-  function renderCells(renderText, backgroundStyle) {
+  function renderCells(renderText, firstCellStyle) {
     return (
       <>
-        <Animated.View style={[styles.cell, styles.pinnedCell, backgroundStyle, pinnedStyle]}>
+        <Animated.View style={[cellStyles[0], styles.pinnedCell, firstCellStyle, pinnedStyle]}>
           {renderText(columns[0])}
         </Animated.View>
-        {columns.slice(1).map((column) => renderText(column, styles.cell))}
+        {columns.slice(1).map((column, index) => renderText(column, cellStyles[index + 1]))}
       </>
     );
   }
@@ -71,7 +72,7 @@ function SoundingTable({ tank }) {
 
     return (
       <View accessible style={[styles.row, { height: rowHeight }]}>
-        {renderCells(renderFigure, styles.rowBackground)}
+        {renderCells(renderFigure, styles.pinnedFigure)}
       </View>
     );
   }
@@ -86,8 +87,8 @@ function SoundingTable({ tank }) {
           contentContainerStyle={styles.scrollContent}
         >
           <View style={[styles.scrollContent, { width: tableWidth }]}>
-            <View style={[styles.row, styles.headingRow, styles.headingBackground]}>
-              {renderCells(renderHeading, styles.headingBackground)}
+            <View style={[styles.row, styles.headingRow]}>
+              {renderCells(renderHeading, styles.pinnedHeading)}
             </View>
             <FlatList
               data={tank.calibration}
@@ -105,7 +106,7 @@ function SoundingTable({ tank }) {
           </View>
         </Animated.ScrollView>
       </Card>
-      {tableWidth > windowWidth ? (
+      {tableWidth > windowWidth - 2 * SPACING.lg ? (
         <AppText variant="secondary" style={styles.hint}>
           Swipe sideways for all {columns.length} columns.
         </AppText>
@@ -124,17 +125,20 @@ const useStyles = createStyleHook((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  rowBackground: { backgroundColor: colors.cardBackground },
-  headingRow: { paddingVertical: SPACING.sm },
-  headingBackground: { backgroundColor: colors.controlBackground },
-  cell: { flex: 1, paddingRight: SPACING.md },
+  headingRow: {
+    alignItems: "flex-end",
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.controlBackground,
+  },
+  cell: { flexGrow: 1, paddingRight: SPACING.md },
   pinnedCell: {
     zIndex: 1,
     alignSelf: "stretch",
-    justifyContent: "center",
     borderRightWidth: 1,
     borderRightColor: colors.divider,
   },
+  pinnedFigure: { justifyContent: "center", backgroundColor: colors.cardBackground },
+  pinnedHeading: { justifyContent: "flex-end", backgroundColor: colors.controlBackground },
   text: { textAlign: "right" },
   hint: { marginBottom: SPACING.lg, textAlign: "center" },
 }));

@@ -6,6 +6,7 @@ import NumberField from "@/src/components/fields/NumberField";
 import SegmentedField from "@/src/components/fields/SegmentedField";
 import SelectField from "@/src/components/fields/SelectField";
 import TextField from "@/src/components/fields/TextField";
+import { formatQuantity } from "@/src/lib/numbers";
 import { TANK_CONTENTS } from "@/src/lib/tankContents";
 import { getDefaultIoppSection } from "@/src/lib/tankSchema";
 
@@ -16,8 +17,8 @@ const IOPP_OPTIONS = [
   { value: "3.3", label: "3.3 Bilge" },
 ];
 
-/** The fields of tankSchema. Only a new tank takes an opening quantity. */
-export default function TankFields({ form: { control, getValues, setValue }, isNew }) {
+/** The fields of tankSchema. `tank` is undefined for a new tank, which alone takes an opening quantity. */
+export default function TankFields({ form: { control, getValues, setValue }, tank }) {
   const previousContent = useWatch({ control, name: "content" });
 
   /** Leaves a section that the user chose as it is. */
@@ -43,8 +44,14 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
         onSelect={preselectIoppSection}
       />
       <FieldRow>
-        <NumberField control={control} name="capacityM3" label="Capacity" unit="m³" />
-        {isNew ? (
+        <NumberField
+          control={control}
+          name="capacityM3"
+          label="Capacity"
+          unit="m³"
+          hint={tank && describeBalance(tank)}
+        />
+        {tank ? null : (
           <NumberField
             control={control}
             name="openingQuantityM3"
@@ -52,7 +59,7 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
             unit="m³"
             placeholder="Optional"
           />
-        ) : null}
+        )}
       </FieldRow>
       <FieldRow>
         <SegmentedField control={control} name="mode" label="Measured by" options={MODE_OPTIONS} />
@@ -61,7 +68,7 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
           name="referenceHeightCm"
           label="Reference height"
           unit="cm"
-          hint="The height from striking plate to pipe top is needed for ullages."
+          hint="Ullages need the height from striking plate to pipe top."
         />
       </FieldRow>
       <SegmentedField
@@ -81,4 +88,9 @@ export default function TankFields({ form: { control, getValues, setValue }, isN
       />
     </>
   );
+}
+
+function describeBalance({ balanceM3 }) {
+  if (balanceM3 === null) return "This tank is not sounded yet.";
+  return `The current balance is ${formatQuantity(balanceM3, "m³", 3)}.`;
 }

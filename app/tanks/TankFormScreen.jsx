@@ -80,7 +80,7 @@ function TankForm({ tank, content }) {
       footer={<Button label="Save tank" onPress={guardWrite(form.submitForm)} />}
     >
       <ReadOnlyBanner />
-      <TankFields form={form} isNew={!tank} />
+      <TankFields form={form} tank={tank} />
       <SectionHeading title="Sounding table" />
       <CheckField
         control={form.control}

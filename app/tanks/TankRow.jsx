@@ -8,7 +8,7 @@ import StatusChip from "@/src/components/StatusChip";
 import Touchable from "@/src/components/Touchable";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
-import { BALANCE_FLAG_LABELS, getBalanceStatus } from "@/src/lib/tankBalance";
+import { BALANCE_FLAG_LABELS, formatCapacity, getBalanceStatus } from "@/src/lib/tankBalance";
 import { joinDetails } from "@/src/lib/text";
 import { SPACING } from "@/src/theme";
 
@@ -34,17 +34,19 @@ export default function TankRow({ tank, onPress, onLongPress }) {
 
   return (
     <Touchable onPress={onPress} onLongPress={onLongPress} style={styles.row}>
-      <Stack gap="none">
-        <Inline gap="sm">
-          <AppText variant="rowTitle" style={styles.text}>
-            {tank.name}
-          </AppText>
-          {tone ? (
-            <StatusChip
-              tone={tone}
-              label={BALANCE_FLAG_LABELS[status] ?? formatQuantity(fraction * 100, "%", 0)}
-            />
-          ) : null}
+      <Stack gap={tone ? "xs" : "none"}>
+        <Inline gap="sm" align="flex-end">
+          <Inline gap="xs" justify="space-between" wraps isFlexible>
+            <AppText variant="rowTitle" style={styles.name}>
+              {tank.name}
+            </AppText>
+            {tone ? (
+              <StatusChip
+                tone={tone}
+                label={BALANCE_FLAG_LABELS[status] ?? formatQuantity(fraction * 100, "%", 0)}
+              />
+            ) : null}
+          </Inline>
           <AppText variant="figureBold" color={tone}>
             {formatNumber(tank.balanceM3, 3)}
           </AppText>
@@ -53,7 +55,7 @@ export default function TankRow({ tank, onPress, onLongPress }) {
           <AppText variant="secondary" style={styles.text}>
             {joinDetails([tank.ioppSection && `IOPP ${tank.ioppSection}`, eventText])}
           </AppText>
-          <AppText variant="secondary">{`of ${formatQuantity(tank.capacityM3, "m³")}`}</AppText>
+          <AppText variant="secondary">{`of ${formatCapacity(tank.capacityM3)}`}</AppText>
         </Inline>
       </Stack>
       <LevelBar fraction={fraction} color={tone} />
@@ -63,5 +65,6 @@ export default function TankRow({ tank, onPress, onLongPress }) {
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  name: { flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import RowGroup from "@/src/components/RowGroup";
 import SectionHeading from "@/src/components/SectionHeading";
 import { useInstantFormatter } from "@/src/hooks/useClock";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
-import { getBalanceStatus } from "@/src/lib/tankBalance";
+import { formatCapacity, getBalanceStatus } from "@/src/lib/tankBalance";
 import { joinDetails } from "@/src/lib/text";
 
 import CalibrationCurve from "./CalibrationCurve";
@@ -65,7 +65,7 @@ export default function TankSummary({ tank, lastEvent }) {
 
 function BalancePanel({ tank }) {
   const formatInstant = useInstantFormatter();
-  const capacityText = formatQuantity(tank.capacityM3, "m³");
+  const capacityText = formatCapacity(tank.capacityM3);
   if (tank.balanceM3 === null) {
     return (
       <ResultPanel
@@ -91,22 +91,22 @@ function BalancePanel({ tank }) {
 function TankParticulars({ tank }) {
   const { referenceHeightCm, trimTable, heelTable } = tank;
   const ioppText = joinDetails([tank.ioppSection && `Section ${tank.ioppSection}`, tank.ioppRef]);
+  const rows = [
+    tank.calibrationRowCount === 0 && { label: "Gauging", value: "No sounding table" },
+    referenceHeightCm && {
+      label: "Reference height",
+      value: formatQuantity(referenceHeightCm, "cm"),
+    },
+    trimTable && { label: "Trim columns", value: describeSpan(trimTable.trimsM, describeTrim) },
+    heelTable && { label: "Heel columns", value: describeSpan(heelTable.heelsDeg, describeHeel) },
+    ioppText && { label: "IOPP Supplement", value: ioppText },
+  ].filter(Boolean);
+  if (rows.length === 0) return null;
   return (
     <RowGroup>
-      <DetailRow label="Capacity" value={formatQuantity(tank.capacityM3, "m³")} />
-      {tank.calibrationRowCount === 0 ? (
-        <DetailRow label="Gauging" value="No sounding table" />
-      ) : null}
-      {referenceHeightCm ? (
-        <DetailRow label="Reference height" value={formatQuantity(referenceHeightCm, "cm")} />
-      ) : null}
-      {trimTable ? (
-        <DetailRow label="Trim columns" value={describeSpan(trimTable.trimsM, describeTrim)} />
-      ) : null}
-      {heelTable ? (
-        <DetailRow label="Heel columns" value={describeSpan(heelTable.heelsDeg, describeHeel)} />
-      ) : null}
-      {ioppText ? <DetailRow label="IOPP Supplement" value={ioppText} /> : null}
+      {rows.map((row) => (
+        <DetailRow key={row.label} {...row} />
+      ))}
     </RowGroup>
   );
 }

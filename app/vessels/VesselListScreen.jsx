@@ -1,11 +1,12 @@
 import Button from "@/src/components/Button";
 import CardList from "@/src/components/CardList";
+import IconTile from "@/src/components/IconTile";
 import ListRow from "@/src/components/ListRow";
 import QueryContent from "@/src/components/QueryContent";
 import StackScreen from "@/src/components/StackScreen";
-import StatusChip from "@/src/components/StatusChip";
 import { showToast } from "@/src/components/toast";
 import { useActiveVessel, useVesselMutations, useVessels } from "@/src/hooks/useVessels";
+import { joinDetails } from "@/src/lib/text";
 
 import { describeVessel } from "./describeVessel";
 import NoVesselState from "./NoVesselState";
@@ -25,14 +26,18 @@ export default function VesselListScreen({ navigation }) {
   }
 
   function renderVessel(vessel) {
+    const isActive = vessel.id === activeVessel?.id;
     return (
       <ListRow
-        icon="boat-outline"
-        title={vessel.name}
-        subtitle={describeVessel(vessel)}
-        trailing={
-          vessel.id === activeVessel?.id ? <StatusChip label="Active" tone="accent" /> : null
+        leading={
+          isActive ? (
+            <IconTile icon="checkmark-circle" tone="accent" />
+          ) : (
+            <IconTile icon="boat-outline" />
+          )
         }
+        title={vessel.name}
+        subtitle={joinDetails([isActive && "Active", describeVessel(vessel)])}
         onPress={() => activateVessel(vessel)}
         onOpenActions={() => openVesselActions(vessel)}
       />
@@ -46,7 +51,7 @@ export default function VesselListScreen({ navigation }) {
         variant="secondary"
         onPress={() => navigation.navigate("Restore", { expectedKind: "vessel" })}
       />
-      {activeVessel ? <Button label="Add vessel" icon="add" onPress={addVessel} /> : null}
+      {activeVessel ? <Button label="Add vessel" onPress={addVessel} /> : null}
     </>
   );
 

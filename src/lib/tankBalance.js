@@ -24,6 +24,11 @@ export function isBalanceFlagged(tank) {
   return getBalanceStatus(tank) in BALANCE_FLAG_LABELS;
 }
 
+/** Shows at least one decimal and never rounds, so an overfull balance is always the larger figure. */
+export function formatCapacity(capacityM3) {
+  return formatQuantity(capacityM3, "m³", Number.isInteger(capacityM3) ? 1 : undefined);
+}
+
 /** Totals cover sounded tanks only; `totalM3` is null when the content has none. */
 export function summarizeTanksByContent(allTanks) {
   return TANK_CONTENTS.flatMap(({ value: content, label }) => {

@@ -1,6 +1,11 @@
 import { expect, it } from "vitest";
 
-import { describeContentTotal, getBalanceStatus, summarizeTanksByContent } from "./tankBalance";
+import {
+  describeContentTotal,
+  formatCapacity,
+  getBalanceStatus,
+  summarizeTanksByContent,
+} from "./tankBalance";
 
 it.each([
   ["HFO", null, "notSounded"],
@@ -19,4 +24,11 @@ it("says how many tanks a total omits", () => {
   ]);
 
   expect(describeContentTotal(summary)).toBe("4.000\u00A0m³, 1 not sounded");
+});
+
+it.each([
+  [640, "640.0\u00A0m³"],
+  [0.25, "0.25\u00A0m³"],
+])("formats a capacity of %s as %s", (capacityM3, expectedText) => {
+  expect(formatCapacity(capacityM3)).toBe(expectedText);
 });

@@ -40,7 +40,7 @@ it("sets the balance from a recorded sounding", async () => {
 
   await recordSounding("50");
 
-  expect(screen.getByText("25 % of 40 m³ · today 10:00")).toBeOnTheScreen();
+  expect(screen.getByText("25 % of 40.0 m³ · today 10:00")).toBeOnTheScreen();
 });
 
 it("returns to the earlier balance when a sounding is deleted", async () => {
@@ -83,6 +83,15 @@ it("refuses to give a tank the name of another", async () => {
   await pressButton("Save tank");
 
   expect(screen.getByText("This vessel already has a tank with this name.")).toBeOnTheScreen();
+});
+
+it("shows the balance in the tank's form", async () => {
+  await openTankDetail({ openingQuantityM3: 5 });
+
+  await pressButton("Tank actions");
+  await pressButton("Edit tank");
+
+  expect(screen.getByText("The current balance is 5.000 m³.")).toBeOnTheScreen();
 });
 
 it("applies a trim by the head as a negative trim", async () => {

@@ -1,4 +1,6 @@
-import { fillFields, pressButton, selectOption } from "../pageActions";
+import { failStatements } from "../databaseFaults";
+import { fillFields, openTab, pressButton, pressControl, selectOption } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 export const SCENARIOS = [
   {
@@ -6,6 +8,9 @@ export const SCENARIOS = [
     query: "data=empty",
     async visitScreens(page, captureScreen) {
       await captureScreen("vessel-welcome");
+      await pressButton(page, "Look around first");
+      await page.getByText("Start with your vessel").waitFor();
+      await captureScreen("dashboard-no-vessel");
       await pressButton(page, "Add your vessel");
       await fillFields(page, {
         "IMO number": "9074728",
@@ -26,4 +31,54 @@ export const SCENARIOS = [
       await captureScreen("vessel-delete");
     },
   },
+  {
+    name: "read-only vessel",
+    query: "data=empty&store=lapsed",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Add your vessel");
+      await saveVessel(page, "MV First");
+      await pressAddVessel(page);
+      await saveVessel(page, "MV Second");
+      await pressButton(page, "Add your tanks");
+      await captureScreen("tank-list-empty");
+      await addOverfullTank(page);
+      await pressButton(page, "Back");
+      await openTab(page, "Me");
+      await pressButton(page, "Restore purchases");
+      await openTab(page, "Vessel");
+      await page.getByRole("button", { name: "Read-only." }).first().waitFor();
+      await captureScreen("dashboard-read-only");
+      await pressButton(page, "Tanks");
+      await captureScreen("tank-list-read-only");
+      await pressButton(page, "Main Engine");
+      await captureScreen("tank-detail-read-only");
+    },
+  },
+  {
+    name: "failed reads",
+    async visitScreens(page, captureScreen) {
+      await pressButton(page, "Tanks");
+      await failStatements(page, { sqlText: "JOIN soundingTables", message: "disk I/O error" });
+      await pressButton(page, "No.1 FO Tank P");
+      await page.getByText("Could not load this").waitFor();
+      await captureScreen("tank-load-error");
+      await failStatements(page, { sqlText: "FROM vessels", message: "disk I/O error" });
+      await page.reload();
+      await page.getByText("Your records could not be opened").waitFor();
+      await captureScreen("startup-failure");
+    },
+  },
 ];
+
+async function addOverfullTank(page) {
+  await pressButton(page, "Add a tank");
+  await fillFields(page, {
+    "Tank name": "Main Engine Heavy Fuel Oil Deep Tank Forward Starboard No.12",
+    Capacity: "1250.75",
+    "Opening quantity": "1263.4",
+  });
+  await selectOption(page, "Content", "HFO");
+  await pressControl(page, "checkbox", "No sounding table");
+  await pressButton(page, "Save tank");
+  await page.getByText("Overfull").waitFor();
+}

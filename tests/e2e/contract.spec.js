@@ -100,7 +100,7 @@ async function checkRestoredRecords(page) {
   await openTab(page, "Records");
   await pressOption(page, "ORB");
   await expect(getButton(page, "Fuel bunkering")).toContainText(/Transcribed.*292\.902\sMT/);
-  await expect(getButton(page, "Sludge disposal ashore")).toContainText(/Draft.*4\.50\sm³/);
+  await expect(getButton(page, "Sludge disposal ashore")).toContainText(/Draft.*4\.500\sm³/);
 
   await pressOption(page, "Certificates");
   await pressButton(page, "IOPP certificate");

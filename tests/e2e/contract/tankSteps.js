@@ -104,7 +104,7 @@ export async function draftSludgeDisposal(page) {
   await pressButton(page, "Sludge disposal ashore");
   await fillFields(page, { Quantity: "4.5", "Received by": "Barge No.3", Port: "Singapore" });
   await pressButton(page, "Review entry");
-  await expect(page.getByText("4.50 m³ sludge from Sludge Tank, 1.50 m³ retained")).toBeVisible();
+  await expect(page.getByText("4.500 m³ sludge from Sludge Tank, 1.500 m³ retained")).toBeVisible();
   await pressButton(page, "Save as draft");
 }
 

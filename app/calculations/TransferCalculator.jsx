@@ -9,6 +9,7 @@ import {
   TRANSFER_NOTES,
 } from "@/src/calculators/fuelQuantity/transfer";
 import Banner from "@/src/components/Banner";
+import DeferredContent from "@/src/components/DeferredContent";
 import NumberField from "@/src/components/fields/NumberField";
 import SelectField from "@/src/components/fields/SelectField";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
@@ -80,7 +81,7 @@ export default function TransferCalculator({
         unit="m³"
         isLast
       />
-      {transfer ? <TransferOutcome transfer={transfer} /> : null}
+      <DeferredContent>{transfer ? <TransferOutcome transfer={transfer} /> : null}</DeferredContent>
     </CalculatorFrame>
   );
 }

@@ -1,8 +1,9 @@
 import Icon from "./Icon";
 import ListRow from "./ListRow";
+import { memoizeControl } from "./memoizeControl";
 
 /** A row that is a checkbox as a whole, which is easier to hit with gloves than a switch. */
-export default function CheckRow({ isChecked, onChange, trailing = null, ...rowProps }) {
+function CheckRow({ isChecked, onChange, trailing = null, ...rowProps }) {
   return (
     <ListRow
       {...rowProps}
@@ -20,3 +21,5 @@ export default function CheckRow({ isChecked, onChange, trailing = null, ...rowP
     />
   );
 }
+
+export default memoizeControl(CheckRow, "onChange");

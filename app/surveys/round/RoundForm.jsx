@@ -1,4 +1,4 @@
-import { createRef, useCallback, useMemo, useState } from "react";
+import { createRef, useCallback, useDeferredValue, useMemo, useState } from "react";
 
 import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
@@ -28,7 +28,11 @@ export default function RoundForm({ title, vesselId, tanks, initialDraft }) {
   const round = useRoundDraft(vesselId, initialDraft);
   const actions = useRoundActions({ vesselId, tanks, round, focusRow });
 
-  const rows = evaluateRound({ tanks, draft: round.draft, now: clock.getNow() });
+  // Trim and heel change every row, so they apply in an interruptible render.
+  const trimM = useDeferredValue(round.draft.trimM);
+  const heelDeg = useDeferredValue(round.draft.heelDeg);
+  const draft = { ...round.draft, trimM, heelDeg };
+  const rows = evaluateRound({ tanks, draft, now: clock.getNow() });
   const enteredRows = rows.filter((row) => row.input);
   const readCount = enteredRows.filter((row) => !row.errors).length;
   const staleInstant = findStaleInstant(rows);

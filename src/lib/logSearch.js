@@ -9,35 +9,29 @@ const TOKEN_PATTERN = /[a-z]+|\d+(\.\d+)?/g;
 const SHORT_NUMBER_END_PATTERN = / \d{1,2} $/;
 /** Capitals with an optional unit number, as in "M/E" and "DG2". In lowercase, "me" is a word. */
 const CAPITALS_PATTERN = /\b([A-Z]{2,}|[A-Z](?:[./][A-Z])+)(\d{1,2})?\b/g;
-const NUMBERED_TERM_PATTERN = /^([a-z]+)(\d{1,2})$/;
+const NUMBERED_WORD_PATTERN = /^([a-z]+)(\d{1,2})$/;
 
 /**
  * Returns the `searchText` of a log entry or a machine. Each token has a space on both sides, so
  * the pattern " oil" matches a token's start and " 1 " a whole token.
  */
 export function buildLogSearchText(text) {
-  return padTokens(normalizeSpelling([text, ...listAbbreviationMeanings(text)].join(" ")));
+  // The bar stops a phrase from matching across two parts.
+  return padTokens(normalizeSpelling([text, ...listAbbreviationMeanings(text)].join(" | ")));
 }
 
-/** Returns the groups of patterns for `query`. A match contains a pattern of each group. */
+/** Returns one group of patterns per term of `query`. A match contains a pattern of each group. */
 export function buildLogSearchPatterns(query) {
-  return normalizeSpelling(query).split(/\s+/).filter(Boolean).flatMap(buildTermGroups);
+  return normalizeSpelling(query).split(/\s+/).filter(Boolean).map(buildTermPatterns);
 }
 
-/** "Washed DG2 T/C" gives "diesel generator no.2" and "turbocharger". */
+/** "Washed DG2 T/C" gives "no.2 diesel generator" and "turbocharger". */
 function listAbbreviationMeanings(text) {
   return [...text.matchAll(CAPITALS_PATTERN)].flatMap(([, letters, unitNumber]) => {
     const meaning = ABBREVIATIONS.get(normalizeSpelling(letters))?.[0];
     if (!meaning) return [];
-    return unitNumber ? `${meaning} no.${unitNumber}` : meaning;
+    return unitNumber ? `no.${unitNumber} ${meaning}` : meaning;
   });
-}
-
-/** A term such as "dg2" gives two groups, so that it also matches "No.2 diesel generator". */
-function buildTermGroups(term) {
-  const [, letters, unitNumber] = term.match(NUMBERED_TERM_PATTERN) ?? [];
-  if (!ABBREVIATIONS.has(letters)) return [buildTermPatterns(term)];
-  return [buildTermPatterns(letters), [padTokens(term), padTokens(`no.${unitNumber}`)]];
 }
 
 function buildTermPatterns(term) {
@@ -46,10 +40,20 @@ function buildTermPatterns(term) {
   if (ABBREVIATIONS.has(word)) {
     return [pattern, ...ABBREVIATIONS.get(word).map((phrase) => ` ${phrase}`)];
   }
-  if (SHORT_NUMBER_END_PATTERN.test(pattern)) return [pattern];
+  if (SHORT_NUMBER_END_PATTERN.test(pattern)) return [pattern, ...buildUnitNamePatterns(word)];
 
   const isPlural = /^[a-z]{3,}s$/.test(word);
   return isPlural ? [pattern.trimEnd(), padTokens(word.slice(0, -1))] : [pattern.trimEnd()];
+}
+
+/** The other names of a `word` such as "dg2": "no.2 dg", "no.2 diesel generator", "no.2 generator". */
+function buildUnitNamePatterns(word) {
+  const [, letters, unitNumber] = word.match(NUMBERED_WORD_PATTERN) ?? [];
+  const meaning = ABBREVIATIONS.get(letters)?.[0];
+  if (!meaning) return [];
+  const names = [letters, meaning];
+  if (meaning === "diesel generator") names.push("generator");
+  return names.map((name) => padTokens(`no.${unitNumber} ${name}`));
 }
 
 /** Turns "No. 2" and "#2" into "no.2", and "L.O" and "L/O" into "lo". */

@@ -55,11 +55,14 @@ it.each([
   expect(await findMatches(query, [text, otherText])).toEqual([text]);
 });
 
-it("matches a numbered abbreviation with that unit's full name", async () => {
-  const texts = ["Ran No.2 diesel generator", "Ran No.1 diesel generator for 2 hours"];
+it.each(["No.2 diesel generator", "No.2 Generator", "#2 D/G", "AE2"])(
+  "matches the query DG2 with %s and with no other unit",
+  async (unitName) => {
+    const texts = [`Ran ${unitName}`, "Opened DG1 cylinder No.2", "No.1 DG No.2 injector renewed"];
 
-  expect(await findMatches("DG2", texts)).toEqual(["Ran No.2 diesel generator"]);
-});
+    expect(await findMatches("DG2", texts)).toEqual([`Ran ${unitName}`]);
+  },
+);
 
 it.each([
   ["oil filter", "Changed lube-oil filter", "Changed boiler fuel filter"],

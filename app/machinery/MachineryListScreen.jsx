@@ -51,10 +51,11 @@ export default function MachineryListScreen({ navigation }) {
 
   function renderRow(machine) {
     const hoursText = machine.runningHours !== null && formatQuantity(machine.runningHours, "h");
+    const subtitleLines = [joinDetails([machine.make, machine.model]), isNarrow && hoursText];
     return (
       <ListRow
         title={machine.name}
-        subtitle={joinDetails([machine.make, machine.model, isNarrow && hoursText])}
+        subtitle={subtitleLines.filter(Boolean).join("\n")}
         trailing={
           hoursText && !isNarrow ? <AppText variant="figureSmall">{hoursText}</AppText> : null
         }

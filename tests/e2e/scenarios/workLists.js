@@ -25,7 +25,7 @@ export const SCENARIOS = [
       await pressButton(page, "More actions for Overhaul No.1");
       await pressButton(page, "Choose machinery");
       await captureScreen("work-list-task-machinery");
-      await pressOption(page, "No.1 Air Compressor");
+      await pressButton(page, "Close");
       await pressButton(page, "List actions");
       await captureScreen("work-list-actions");
       await pressButton(page, "Delete list");

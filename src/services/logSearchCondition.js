@@ -5,29 +5,32 @@ import { buildLogSearchPatterns } from "@/src/lib/logSearch";
  * in its machine's name or category, which an entry that is linked to a machine rarely repeats.
  */
 export function buildLogSearchCondition(query) {
-  const patternGroups = buildLogSearchPatterns(query);
-  const conditions = patternGroups.map(
-    (patterns) => `(${buildGroupCondition("entry", patterns)} OR entry.machineryId IN (
-      SELECT id FROM machinery AS machine WHERE ${buildGroupCondition("machine", patterns)}
-    ))`,
-  );
+  const conditions = buildLogSearchPatterns(query).map((patterns) => {
+    const entryMatch = buildGroupCondition("entry.searchText", patterns);
+    const machineMatch = buildGroupCondition("machine.searchText", patterns);
+    return {
+      sql: `(${entryMatch.sql} OR entry.machineryId IN (
+        SELECT id FROM machinery AS machine WHERE ${machineMatch.sql}
+      ))`,
+      parameters: [...entryMatch.parameters, ...machineMatch.parameters],
+    };
+  });
   return {
-    sql: conditions.join(" AND ") || "TRUE",
-    parameters: patternGroups.flatMap((patterns) =>
-      [...patterns, ...patterns].flatMap((pattern) => [buildGlobPattern(pattern), pattern]),
-    ),
+    sql: conditions.map(({ sql }) => sql).join(" AND ") || "TRUE",
+    parameters: conditions.flatMap(({ parameters }) => parameters),
   };
 }
 
 /**
- * A pattern starts with a space, so instr compares it at every word. GLOB skips to the pattern's
- * first letter instead, and rejects most rows faster.
+ * Most rows match none of several `patterns`. GLOB rejects such a row faster, because it skips to
+ * the pattern's first letter, where instr compares at each space. Only a term of letters and digits
+ * has several patterns, so none contains a GLOB wildcard.
  */
-function buildGroupCondition(tableAlias, patterns) {
-  const column = `${tableAlias}.searchText`;
-  return patterns.map(() => `(${column} GLOB ? AND instr(${column}, ?) > 0)`).join(" OR ");
-}
-
-function buildGlobPattern(pattern) {
-  return `*${pattern.trimStart().replace(/[*?[]/g, "[$&]")}*`;
+function buildGroupCondition(columnName, patterns) {
+  const matchSql = `instr(${columnName}, ?) > 0`;
+  if (patterns.length === 1) return { sql: matchSql, parameters: patterns };
+  return {
+    sql: patterns.map(() => `(${columnName} GLOB ? AND ${matchSql})`).join(" OR "),
+    parameters: patterns.flatMap((pattern) => [`*${pattern.trimStart()}*`, pattern]),
+  };
 }

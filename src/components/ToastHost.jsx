@@ -38,7 +38,7 @@ export default function ToastHost() {
 function renderBanner({ text1, props, isVisible }) {
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.toast}>
+    <View testID="toast" role="alert" style={styles.toast}>
       <Banner tone={props.tone} message={text1} />
     </View>
   );

@@ -19,7 +19,7 @@ export default function WorkingCard({ steps, notes = [] }) {
     steps.length > 0 ? notes : ["Fill in the fields to see each step.", ...notes];
   return (
     <RowGroup>
-      <ToggleRow isExpanded={isExpanded} onChange={setIsExpanded} />
+      <WorkingHeader isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded ? steps.map((step) => <WorkingStep key={step.label} {...step} />) : null}
       {isExpanded && visibleNotes.length > 0 ? (
         <Stack gap="sm" style={styles.step}>
@@ -34,7 +34,7 @@ export default function WorkingCard({ steps, notes = [] }) {
   );
 }
 
-const ToggleRow = memo(function ToggleRow({ isExpanded, onChange }) {
+const WorkingHeader = memo(function WorkingHeader({ isExpanded, onChange }) {
   return (
     <ListRow
       title={isExpanded ? "Hide working" : "Show working"}

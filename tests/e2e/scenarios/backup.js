@@ -17,8 +17,7 @@ export const SCENARIOS = [
     name: "backup and restore",
     async visitScreens(page, captureScreen) {
       await openTab(page, "Me");
-      await page.getByText("Import a vessel file").scrollIntoViewIfNeeded();
-      await captureScreen("backup-menu");
+      await captureScreen("backup-menu", page.getByText("Import a vessel file"));
       await pressButton(page, "Back up");
       await captureScreen("backup-options");
       const resumeFileReads = await pauseFileReads(page);

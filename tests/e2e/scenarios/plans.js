@@ -36,8 +36,7 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await captureScreen("plans-orb");
       await pressButton(page, "Subscribe for 3 vessels");
-      await page.getByText("Your plan now has room").scrollIntoViewIfNeeded();
-      await captureScreen("plans-success");
+      await captureScreen("plans-success", page.getByText("Your plan now has room"));
     },
   },
   {
@@ -71,13 +70,11 @@ export const SCENARIOS = [
       await pressAddVessel(page);
       await saveVessel(page, "MV Southern Endeavour of the Greater Western Approaches No.12");
       await openTab(page, "Me");
-      await page.getByText("Restore purchases").scrollIntoViewIfNeeded();
-      await captureScreen("plans-menu");
+      await captureScreen("plans-menu", page.getByText("Restore purchases"));
       await pressButton(page, "Plans");
       await captureScreen("plans-grace-period");
       await pressButton(page, "Restore purchases");
-      await page.getByText("1 vessel is read-only.").scrollIntoViewIfNeeded();
-      await captureScreen("plans-lapsed");
+      await captureScreen("plans-lapsed", page.getByText("1 vessel is read-only."));
       await pressButton(page, /Choose vessels/);
       await captureScreen("plans-writable-vessels");
     },

@@ -1,6 +1,7 @@
 import { buildGaugeImage } from "../../../dev/sample/sampleFiles";
 import {
   fillFields,
+  getButton,
   openApp,
   openTab,
   pressButton,
@@ -93,7 +94,7 @@ export const SCENARIOS = [
       await pressButton(page, "Scan: ");
       await captureScreen("certificate-scan-sources");
       await pressButton(page, "Close");
-      await captureScreen("certificate-form-end");
+      await captureScreen("certificate-form-end", getButton(page, "Scan: "));
       await pressButton(page, "Back");
       await pressButton(page, "Back");
       await pressButton(page, "Ballast water management");
@@ -103,7 +104,7 @@ export const SCENARIOS = [
       await captureScreen("certificate-no-expiry");
       await pressButton(page, "Back");
       await pressButton(page, "Medical certificate");
-      await captureScreen("certificate-expired");
+      await captureScreen("certificate-expired", getButton(page, "Attach a scan"));
       await pressButton(page, "Back");
       await openTab(page, "Me");
       await captureScreen("me");
@@ -164,6 +165,7 @@ export const SCENARIOS = [
       await pressButton(page, "Close");
       await pressButton(page, "About Bedplate");
       await captureScreen("me-about");
+      await captureScreen("me-about-links", getButton(page, "Privacy policy"));
       await pressButton(page, "Back");
       await pressButton(page, "Reminders");
       await captureScreen("me-reminders-empty");
@@ -175,9 +177,9 @@ export const SCENARIOS = [
       await captureScreen("certificate-categories");
       await pressOption(page, "Chief or second engineer");
       await selectDay(page, "Issued", "2026-05-04");
-      await captureScreen("certificate-form-suggestion");
+      await captureScreen("certificate-form-suggestion", getButton(page, /Usually valid/));
       await selectDay(page, "Expires", "2026-05-03");
-      await captureScreen("certificate-form-error");
+      await captureScreen("certificate-form-error", getButton(page, "Expires: "));
     },
   },
 ];

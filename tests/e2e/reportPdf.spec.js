@@ -14,6 +14,8 @@ import { openApp, pressButton } from "./pageActions";
 const FOOTER_TEXT = "Draft for verification by the responsible officer. Prepared with Bedplate.";
 const PRINTABLE_WIDTH_PX = 681;
 
+// Mobile emulation would apply the viewport width of the preview, which printing ignores.
+test.use({ isMobile: false });
 test.afterAll(removeTemporaryDirectories);
 
 test("a long handover printed by Chromium has the footer and its number on every page", async ({

@@ -4,6 +4,7 @@ import AppText from "@/src/components/AppText";
 import NumberField from "@/src/components/fields/NumberField";
 import Icon from "@/src/components/Icon";
 import Touchable from "@/src/components/Touchable";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { useSheets } from "@/src/hooks/useSheets";
 import { formatVolumeText } from "@/src/orb/formValues";
 import { SPACING } from "@/src/theme";
@@ -25,6 +26,7 @@ export default function SoundableField({
   ...fieldProps
 }) {
   const { openSheet } = useSheets();
+  const isNarrow = useIsNarrowLayout();
 
   function openSoundingPrompt() {
     openSheet({
@@ -49,7 +51,7 @@ export default function SoundableField({
           onPress={openSoundingPrompt}
           style={styles.key}
         >
-          <Icon name="analytics-outline" size={16} color="accent" />
+          {isNarrow ? null : <Icon name="analytics-outline" size={16} color="accent" />}
           <AppText variant="label" color="accent">
             Sounding
           </AppText>

@@ -72,6 +72,7 @@ it.each([
   ["tonnes instead of a volume", "Sounding,Tonnes\n0,0\n90,40", /even-keel volume/],
   ["a repeated trim", "cm,1,0,1\n0,2,1,0\n90,9,8,7", /Columns 2, 4: .* lost minus sign/],
   ["three columns without a heading", "0,320,2\n90,230,33", /Column 2: it has no heading/],
+  ["a space after each decimal comma", "0 2, 40\n90 5, 54", /Column 2: it has no heading/],
   ["an unknown first column", "Pos,Ullage,m3\n1,90,0\n2,0,9", /Column 1: the heading "Pos"/],
   ["ullage without a reference height", "Ullage,Volume\n0,40\n200,0", /reference height/],
   ["UTF-16 text", "0\0,\u00000\0", /not UTF-8/],

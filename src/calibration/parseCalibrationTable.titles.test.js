@@ -34,6 +34,7 @@ it.each([
   ["a horizontal rule", "0,0\n50,5\n-------\n90,12"],
   ["a note below the last row", "0,0\n90,12\nApproved by class"],
   ["volumes under the heading Tank", "Sounding,Tank\n0,0\n90,12"],
+  ["a heading after the last block", `cm,m3,cm,m3,Remarks\n${BLOCK_ROWS}`],
   ["one title above two blocks", `DO P,,Page 41\ncm,m3,cm,m3\n${BLOCK_ROWS}`],
 ])("does not take %s for a second tank", (_shape, text) => {
   expect(parseCalibrationTable(text).errors).toEqual([]);

@@ -24,7 +24,7 @@ const UNKNOWN = { role: null };
  */
 export function suggestColumns({ rows, headingRecords, columnCount }, notes) {
   const indexes = Array.from({ length: columnCount }, (_value, index) => index).filter(
-    (index) => columnCount === 2 || rows.some(({ cells }) => isNumericCell(cells[index] ?? "")),
+    (index) => columnCount === 2 || rows.some(({ cells }) => resemblesNumber(cells[index] ?? "")),
   );
   const hasLevelHeading = headingRecords.some(({ cells }) => cells.some(isLevelHeading));
   const columns = indexes.map((index) => {
@@ -43,6 +43,11 @@ export function suggestColumns({ rows, headingRecords, columnCount }, notes) {
     };
   });
   return applyDirections(applyDirections(columns, "trim"), "heel");
+}
+
+/** If the "2," of a split "2, 40" counted as text, its decimals would be read as the volume. */
+function resemblesNumber(cell) {
+  return isNumericCell(cell) || /^\d/.test(cell);
 }
 
 function suggestRole(cells, { notes, hasLevelHeading, isFirst, isPair }) {

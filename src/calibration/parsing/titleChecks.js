@@ -40,14 +40,11 @@ function listTitlesBetweenRows({ rows, headingRecords, skippedLines }) {
 function listTitlesAboveBlocks({ rows, headingRecords, skippedLines, delimiter }, blocks) {
   // The words of a title that is split at spaces do not line up with the columns.
   const titleRecords = delimiter === WHITESPACE ? [] : skippedLines;
-  const startIndexes = blocks.map(([{ index }]) => index);
   return [...titleRecords, ...headingRecords]
     .filter(({ lineNumber }) => lineNumber < rows[0].lineNumber)
     .flatMap((record) =>
       selectDifferingTitles(
-        startIndexes.map((index, position) =>
-          buildTitle(record, index, startIndexes[position + 1]),
-        ),
+        blocks.map((block) => buildTitle(record, block[0].index, block.at(-1).index + 1)),
       ),
     );
 }

@@ -60,7 +60,7 @@ async function checkHandoverPreview(page) {
     /HFO total.*420\.000/s,
     /Sludge Tank.*1\.500/s,
     /IOPP certificate.*2\sMar\s2032.*Valid/s,
-    /1\sMar\s2027.*Record generator crank web deflections.*No\.2 Generator/s,
+    /1\sMar\s2027.*Record diesel generator crank web deflections.*No\.2 Generator/s,
   ]);
 }
 

@@ -41,14 +41,14 @@ export async function planAndLogWork(page) {
   await fillFields(page, { "List name": "Week 1" });
   await pressButton(page, "Create and add tasks");
   await fillFields(page, { "Search or type a task": "deflections" });
-  await pressControl(page, "checkbox", "Record generator crank web deflections");
+  await pressControl(page, "checkbox", "Record diesel generator crank web deflections");
   await pressControl(page, "checkbox", "Take main engine crankshaft deflections");
   await pressButton(page, "Add 2 tasks");
 
-  await pressButton(page, "More actions for Record generator");
+  await pressButton(page, "More actions for Record diesel generator");
   await pressButton(page, "Choose machinery");
   await pressOption(page, "No.2 Generator");
-  await pressControl(page, "checkbox", "Record generator");
+  await pressControl(page, "checkbox", "Record diesel generator");
   await expect(page.getByText("Done · 1")).toBeVisible();
   await pressButton(page, "Save done to logbook");
   await expect(getButton(page, "Logged · 1")).toBeVisible();

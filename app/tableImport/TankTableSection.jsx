@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { formatTableText } from "@/src/calibration/tableText";
 import Banner from "@/src/components/Banner";
 import Button from "@/src/components/Button";
+import DeferredContent from "@/src/components/DeferredContent";
 import FieldFrame from "@/src/components/fields/FieldFrame";
 import InputBox from "@/src/components/fields/InputBox";
 import Inline from "@/src/components/Inline";
@@ -103,12 +104,14 @@ export default function TankTableSection({ tank, tankTable, isSubmitted }) {
             signs={tankTable.signs}
             onChange={tankTable.setSigns}
           />
-          <TablePreview
-            source={source}
-            table={table}
-            warnings={tankTable.warnings}
-            onChange={changeSource}
-          />
+          <DeferredContent>
+            <TablePreview
+              source={source}
+              table={table}
+              warnings={tankTable.warnings}
+              onChange={changeSource}
+            />
+          </DeferredContent>
         </>
       ) : null}
       {hasSavedTable ? (

@@ -13,19 +13,20 @@ const MESSAGE_CLEARANCE = 2 * SPACING.xxl;
 const SlotContext = createContext(null);
 
 /**
- * A StackScreen that scrolls the focused field clear of the keyboard and the footer. `toolbar`,
- * `footer` and `children` reach their slots through a context, so a keystroke does not render the
- * header and the animated keyboard views around them.
+ * A StackScreen that scrolls the focused field clear of the keyboard and the footer. The props that
+ * change with a keystroke reach their slots through a context, so the header and the animated
+ * keyboard views around them do not render again.
  */
-export default function FormScreen({ toolbar, footer, children, action, ...headerProps }) {
+export default function FormScreen({ title, subtitle, action, toolbar, footer, children }) {
   const handleAction = useStableCallback(() => action.onPress());
   return (
-    <SlotContext value={{ toolbar, footer, children }}>
+    <SlotContext value={{ subtitle, toolbar, footer, children }}>
       <FormFrame
-        {...headerProps}
+        title={title}
         actionIcon={action?.icon}
         actionLabel={action?.label}
         onAction={handleAction}
+        hasSubtitle={Boolean(subtitle)}
         hasToolbar={Boolean(toolbar)}
         hasFooter={Boolean(footer)}
       />
@@ -34,17 +35,19 @@ export default function FormScreen({ toolbar, footer, children, action, ...heade
 }
 
 const FormFrame = memo(function FormFrame({
+  title,
   actionIcon,
   actionLabel,
   onAction,
+  hasSubtitle,
   hasToolbar,
   hasFooter,
-  ...headerProps
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <StackScreen
-      {...headerProps}
+      title={title}
+      subtitle={hasSubtitle ? <Slot name="subtitle" /> : null}
       action={actionIcon ? { icon: actionIcon, label: actionLabel, onPress: onAction } : null}
       toolbar={hasToolbar ? <Slot name="toolbar" /> : null}
       footer={hasFooter ? <Slot name="footer" /> : null}

@@ -57,6 +57,7 @@ function detectDelimiter(lines) {
 }
 
 function isNumericLine(line, delimiter) {
+  if (delimiter !== WHITESPACE && !line.includes(delimiter)) return false;
   const [cells] = splitCells([line.slice(0, SAMPLE_LINE_LENGTH)], delimiter).data;
   return trimCells(cells).filter(isNumericCell).length >= 2;
 }

@@ -6,6 +6,7 @@ import {
   pressOption,
   selectOption,
 } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 const LONG_NAME = "No.2 Main Engine Jacket Cooling Fresh Water Circulating Pump";
 
@@ -77,10 +78,8 @@ export const SCENARIOS = [
       await pressButton(page, "Back");
       await pressButton(page, "Back");
       await openTab(page, "Vessel");
-      await pressButton(page, /Change vessel/);
-      await pressButton(page, "Add vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await pressAddVessel(page);
+      await saveVessel(page, "MV Test");
       await page.getByText("Set up this vessel").waitFor();
       await captureScreen("dashboard-second-vessel");
     },
@@ -90,8 +89,7 @@ export const SCENARIOS = [
     query: "data=empty",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Test");
       await openTab(page, "Work");
       await pressOption(page, "Logbook");
       await captureScreen("log-empty");

@@ -6,6 +6,7 @@ import {
   pressControl,
   pressOption,
 } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 const HOUR_MS = 3_600_000;
 const LONG_TANK_NAME = "Fuel and Lubricating Oil Separator Sludge Tank, Frames 21-27";
@@ -24,11 +25,6 @@ async function startEntry(page, title) {
 async function saveDraft(page) {
   await pressButton(page, "Review entry");
   await pressButton(page, "Save as draft");
-}
-
-async function saveVessel(page, name) {
-  await fillFields(page, { "Vessel name": name });
-  await pressButton(page, "Save vessel");
 }
 
 /** Tomorrow at 18:00 UTC, so that the typed times are in the past at any hour of the run. */
@@ -175,8 +171,7 @@ export const SCENARIOS = [
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
       await saveVessel(page, "MV Writable");
-      await pressButton(page, /Change vessel/);
-      await pressButton(page, "Add vessel");
+      await pressAddVessel(page);
       await saveVessel(page, "MV Test");
       await openOrb(page);
       await captureScreen("orb-setup");

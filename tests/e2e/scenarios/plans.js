@@ -1,17 +1,7 @@
-import { fillFields, openApp, openTab, pressButton, pressOption } from "../pageActions";
+import { openApp, openTab, pressButton, pressOption } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 const FREE_PLAN = "plan=free&orb=locked";
-
-async function saveVessel(page, name) {
-  await fillFields(page, { "Vessel name": name });
-  await pressButton(page, "Save vessel");
-  await page.getByText("Vessel saved.").waitFor();
-}
-
-async function pressAddVessel(page) {
-  await pressButton(page, /Change vessel/);
-  await pressButton(page, "Add vessel");
-}
 
 async function reopenPlans(page, storeMode) {
   await openApp(page, `${FREE_PLAN}&store=${storeMode}`);

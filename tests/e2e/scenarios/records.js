@@ -10,6 +10,7 @@ import {
   selectDay,
   selectOption,
 } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 const LONG_PRESS_MS = 1500;
 const LONG_TITLE = "Auxiliary boiler safety valve setting and accumulation test 2";
@@ -23,10 +24,8 @@ async function pickFile(page, name, buffer) {
 
 /** Needs the lapsed store. It gives the free plan's one slot to a second vessel. */
 async function makeSampleVesselReadOnly(page) {
-  await pressButton(page, /Change vessel/);
-  await pressButton(page, "Add vessel");
-  await fillFields(page, { "Vessel name": "MV Test" });
-  await pressButton(page, "Save vessel");
+  await pressAddVessel(page);
+  await saveVessel(page, "MV Test");
   await openTab(page, "Me");
   await pressButton(page, /Change vessel/);
   await pressOption(page, "MV Northern Reach");
@@ -144,8 +143,7 @@ export const SCENARIOS = [
     query: "data=empty",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Test");
       await openTab(page, "Records");
       await captureScreen("document-empty");
       await pressButton(page, "Add a document");

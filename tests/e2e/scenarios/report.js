@@ -1,4 +1,5 @@
 import { fillFields, openTab, pressButton } from "../pageActions";
+import { saveVessel } from "../vesselActions";
 
 function waitForPreview(page) {
   return page.frameLocator("iframe").getByRole("heading", { level: 1 }).waitFor();
@@ -35,8 +36,7 @@ export const SCENARIOS = [
     query: "data=empty",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Test");
       await page.getByText("Set up this vessel").waitFor();
       // Reloading removes the toast, which would cover the progress line.
       await page.reload();

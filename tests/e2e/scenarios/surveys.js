@@ -1,4 +1,6 @@
+import { failStatements } from "../databaseFaults";
 import { fillFields, openTab, pressButton, pressControl, pressOption } from "../pageActions";
+import { saveVessel } from "../vesselActions";
 
 async function openSurveyList(page) {
   await openTab(page, "Tools");
@@ -28,15 +30,6 @@ async function capturePreview(page, captureScreen, { buttonName, screenName }) {
   await pressButton(page, "Back");
 }
 
-/** In a browser, expo-sqlite posts each statement to a worker. */
-function failDatabaseStatements(page) {
-  return page.evaluate(() => {
-    Worker.prototype.postMessage = () => {
-      throw new Error("database or disk is full");
-    };
-  });
-}
-
 export const SCENARIOS = [
   {
     name: "survey: sounding round",
@@ -63,7 +56,7 @@ export const SCENARIOS = [
       await page.reload();
       await pressButton(page, "Soundings");
       await captureScreen("round-stale");
-      await failDatabaseStatements(page);
+      await failStatements(page, { message: "database or disk is full" });
       await fillFields(page, { "No.1 FO Tank P sounding": "1,180" });
       await page.getByText("storage is full").waitFor();
       await captureScreen("round-autosave-error");
@@ -120,7 +113,7 @@ export const SCENARIOS = [
       await openSurveyList(page);
       await pressButton(page, "Rotterdam");
       await captureScreen("survey-deleted-tank");
-      await failDatabaseStatements(page);
+      await failStatements(page, { message: "database or disk is full" });
       await fillFields(page, { Supplier: "Sample Marine Fuels" });
       await pressOption(page, "Result");
       await captureScreen("survey-autosave-error");
@@ -151,8 +144,7 @@ export const SCENARIOS = [
     query: "data=empty",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Test" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Test");
       await openSurveyList(page);
       await captureScreen("survey-list-empty");
       await pressButton(page, "New survey");

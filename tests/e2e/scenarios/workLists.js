@@ -6,6 +6,7 @@ import {
   pressControl,
   pressOption,
 } from "../pageActions";
+import { pressAddVessel, saveVessel } from "../vesselActions";
 
 const SEARCH_LABEL = "Search or type a task";
 
@@ -43,12 +44,9 @@ export const SCENARIOS = [
     query: "data=empty&store=lapsed",
     async visitScreens(page, captureScreen) {
       await pressButton(page, "Add your vessel");
-      await fillFields(page, { "Vessel name": "MV Northern Reach" });
-      await pressButton(page, "Save vessel");
-      await pressButton(page, /Change vessel/);
-      await pressButton(page, "Add vessel");
-      await fillFields(page, { "Vessel name": "MV Southern Cross" });
-      await pressButton(page, "Save vessel");
+      await saveVessel(page, "MV Northern Reach");
+      await pressAddVessel(page);
+      await saveVessel(page, "MV Southern Cross");
       await openTab(page, "Work");
       await captureScreen("work-lists-empty");
       await pressButton(page, "Create a work list");

@@ -6,7 +6,7 @@ import LevelBar from "@/src/components/LevelBar";
 import RowGroup from "@/src/components/RowGroup";
 import Stack from "@/src/components/Stack";
 import { formatNumber, formatQuantity } from "@/src/lib/numbers";
-import { isBalanceFlagged } from "@/src/lib/tankBalance";
+import { formatCapacity, isBalanceFlagged } from "@/src/lib/tankBalance";
 import { SPACING } from "@/src/theme";
 
 /** Both tanks of a `transfer` from evaluateTransfer, before and after. */
@@ -38,7 +38,7 @@ function BalanceChange({ tank, beforeM3, afterM3 }) {
       {isSounded ? <LevelBar fraction={fraction} color={tone} /> : null}
       <AppText variant="secondary">
         {isSounded
-          ? `${formatQuantity(100 * fraction, "%", 0)} of ${formatQuantity(tank.capacityM3, "m³")} after the transfer`
+          ? `${formatQuantity(100 * fraction, "%", 0)} of ${formatCapacity(tank.capacityM3)} after the transfer`
           : "Not sounded, so its balance is unknown."}
       </AppText>
     </Stack>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import EmptyState from "@/src/components/EmptyState";
 import QueryScreen from "@/src/components/QueryScreen";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 import StackScreen from "@/src/components/StackScreen";
 import { useTransferTanks } from "@/src/hooks/useCalculations";
 import { useTanks } from "@/src/hooks/useTanks";
@@ -58,7 +58,7 @@ function MissingTanksScreen() {
   return (
     <StackScreen title={TRANSFER_TITLE} subtitle={vessel?.name}>
       {vessel ? (
-        <EmptyState
+        <ScrollingEmptyState
           icon="swap-horizontal-outline"
           title="A transfer needs two tanks"
           message="Add your tanks to see both balances before and after a transfer."

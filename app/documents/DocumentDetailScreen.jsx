@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import Button from "@/src/components/Button";
 import QueryScreen from "@/src/components/QueryScreen";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 import StackScreen from "@/src/components/StackScreen";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { useInstantFormatter } from "@/src/hooks/useClock";
@@ -9,7 +10,6 @@ import { useDocument, useDocumentFiles } from "@/src/hooks/useDocuments";
 
 import OwnerReadOnlyBanner from "../records/OwnerReadOnlyBanner";
 import DocumentPreview from "./DocumentPreview";
-import ScrollingEmptyState from "./ScrollingEmptyState";
 import { useDocumentActions } from "./useDocumentActions";
 
 /** Route params: `{ documentId }`. */

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import CardList from "@/src/components/CardList";
 import EmptyState from "@/src/components/EmptyState";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 import SearchInput from "@/src/components/fields/SearchInput";
 import FilterChips from "@/src/components/FilterChips";
 import NoSearchResults from "@/src/components/NoSearchResults";
@@ -13,7 +14,6 @@ import { DOCUMENT_CATEGORIES, getDocumentCategory } from "@/src/lib/documentSche
 import { SPACING } from "@/src/theme";
 
 import DocumentRow from "./DocumentRow";
-import ScrollingEmptyState from "./ScrollingEmptyState";
 
 const FILTER_OPTIONS = [{ value: null, label: "All" }, ...DOCUMENT_CATEGORIES];
 

@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { describeFile, isPhotoType } from "@/src/lib/documentFiles";
-
-import ScrollingEmptyState from "./ScrollingEmptyState";
 
 const OPEN_MESSAGE = "Tap Open to read this file in another app on this phone.";
 const SHARE_MESSAGE = "Bedplate cannot show this file. Tap Share to open it in another app.";

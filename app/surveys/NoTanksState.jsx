@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import EmptyState from "@/src/components/EmptyState";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 
 /** The tank list replaces this screen, because it can open a second copy of it. */
 export default function NoTanksState({ title, message }) {
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <ScrollingEmptyState
       icon="water-outline"
       title={title}
       message={message}

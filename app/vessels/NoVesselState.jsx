@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import EmptyState from "@/src/components/EmptyState";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 
 import { useAddVessel } from "./useAddVessel";
 
@@ -9,7 +9,7 @@ export default function NoVesselState({ message }) {
   const navigation = useNavigation();
   const addVessel = useAddVessel();
   return (
-    <EmptyState
+    <ScrollingEmptyState
       icon="boat-outline"
       title="Start with your vessel"
       message={message}

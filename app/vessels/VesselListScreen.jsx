@@ -58,15 +58,13 @@ export default function VesselListScreen({ navigation }) {
   return (
     <StackScreen title="Vessels" footer={footer}>
       <QueryContent query={vesselsQuery}>
-        {(vessels) => (
-          <CardList
-            sections={[{ key: "vessels", data: vessels }]}
-            renderRow={renderVessel}
-            emptyState={
-              <NoVesselState message="Each vessel keeps its own tanks, machinery, work and records." />
-            }
-          />
-        )}
+        {(vessels) =>
+          vessels.length > 0 ? (
+            <CardList sections={[{ key: "vessels", data: vessels }]} renderRow={renderVessel} />
+          ) : (
+            <NoVesselState message="Each vessel keeps its own tanks, machinery, work and records." />
+          )
+        }
       </QueryContent>
     </StackScreen>
   );

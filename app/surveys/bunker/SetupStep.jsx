@@ -6,7 +6,8 @@ import FieldRow from "@/src/components/fields/FieldRow";
 import TextField from "@/src/components/fields/TextField";
 import GroupCaption from "@/src/components/GroupCaption";
 import RowGroup from "@/src/components/RowGroup";
-import { formatNumber, formatQuantity } from "@/src/lib/numbers";
+import { formatNumber } from "@/src/lib/numbers";
+import { formatCapacity } from "@/src/lib/tankBalance";
 import { getTankContent } from "@/src/lib/tankContents";
 import { joinDetails } from "@/src/lib/text";
 
@@ -95,7 +96,7 @@ function describeTank({ content, balanceM3, capacityM3 }) {
     getTankContent(content).label,
     balanceM3 === null
       ? "not sounded"
-      : `${formatNumber(balanceM3, 3)} of ${formatQuantity(capacityM3, "m³")}`,
+      : `${formatNumber(balanceM3, 3)} of ${formatCapacity(capacityM3)}`,
   ]);
 }
 

@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet } from "react-native";
 
-import EmptyState from "@/src/components/EmptyState";
 import { SPACING } from "@/src/theme";
+
+import EmptyState from "./EmptyState";
 
 /** An EmptyState for use outside a list, where large text would otherwise clip it. */
 export default function ScrollingEmptyState(props) {

@@ -16,6 +16,7 @@ it.each([
   ["volume before level", "Volume,Sounding\n0,0\n40,200", 200, 40],
   ["empty leading columns", ",,cm,m3\n,,0,0\n,,200,40", 200, 40],
   ["a row number column", "No,Sounding,Volume\n1,0,0\n2,200,40", 200, 40],
+  ["a tank and a frame column", "cm,m3,Tank,Frames\n0,0,1P,20-30\n200,40,1P,20-30", 200, 40],
   ["a remark on one row", "0,0,empty\n100,20\n200,40", 200, 40],
   ["particulars above the heading", "Height,320\nSounding,Volume\n0,0\n200,40", 200, 40],
   ["a title that starts with a number", "2 FO Tank\n0 0\n200 40", 200, 40],
@@ -73,6 +74,7 @@ it.each([
   ["a repeated trim", "cm,1,0,1\n0,2,1,0\n90,9,8,7", /Columns 2, 4: .* lost minus sign/],
   ["three columns without a heading", "0,320,2\n90,230,33", /Column 2: it has no heading/],
   ["a space after each decimal comma", "0 2, 40\n90 5, 54", /Column 2: it has no heading/],
+  ["split decimals under an unknown heading", "cm;Inhalt\n0;2,;40\n90;5,;54", /Column 3/],
   ["an unknown first column", "Pos,Ullage,m3\n1,90,0\n2,0,9", /Column 1: the heading "Pos"/],
   ["ullage without a reference height", "Ullage,Volume\n0,40\n200,0", /reference height/],
   ["UTF-16 text", "0\0,\u00000\0", /not UTF-8/],
@@ -103,6 +105,12 @@ it.each([
   const { questions } = parseCalibrationTable(text, { acceptsAssumedUnits: true });
 
   expect(questions).toEqual(expectedQuestions);
+});
+
+it("asks nothing about a small upright tank, which would be 18 cm high in mm", () => {
+  const { questions } = parseCalibrationTable("0 0\n180 1.2", { acceptsAssumedUnits: true });
+
+  expect(questions).toEqual([]);
 });
 
 it("asks about litres once 5,540 is known to have a thousands separator", () => {

@@ -36,6 +36,7 @@ it.each([
   ["volumes under the heading Tank", "Sounding,Tank\n0,0\n90,12"],
   ["a heading after the last block", `cm,m3,cm,m3,Remarks\n${BLOCK_ROWS}`],
   ["one title above two blocks", `DO P,,Page 41\ncm,m3,cm,m3\n${BLOCK_ROWS}`],
+  ["a centred title above two blocks", `,,DO P\ncm,m3,cm,m3\n${BLOCK_ROWS}`],
 ])("does not take %s for a second tank", (_shape, text) => {
   expect(parseCalibrationTable(text).errors).toEqual([]);
 });

@@ -23,8 +23,12 @@ const UNKNOWN = { role: null };
  * words such as "by stern" gave its sign. `notes` is the normalized text around the table.
  */
 export function suggestColumns({ rows, headingRecords, columnCount }, notes) {
-  const indexes = Array.from({ length: columnCount }, (_value, index) => index).filter(
+  const digitIndexes = Array.from({ length: columnCount }, (_value, index) => index).filter(
     (index) => columnCount === 2 || rows.some(({ cells }) => resemblesNumber(cells[index] ?? "")),
+  );
+  const isPair = digitIndexes.length === 2;
+  const indexes = digitIndexes.filter(
+    (index) => isPair || !isLabelColumn({ rows, headingRecords }, index),
   );
   const hasLevelHeading = headingRecords.some(({ cells }) => cells.some(isLevelHeading));
   const columns = indexes.map((index) => {
@@ -33,7 +37,7 @@ export function suggestColumns({ rows, headingRecords, columnCount }, notes) {
       notes,
       hasLevelHeading,
       isFirst: index === indexes[0],
-      isPair: indexes.length === 2,
+      isPair,
     };
     return {
       index,
@@ -48,6 +52,13 @@ export function suggestColumns({ rows, headingRecords, columnCount }, notes) {
 /** If the "2," of a split "2, 40" counted as text, its decimals would be read as the volume. */
 function resemblesNumber(cell) {
   return isNumericCell(cell) || /^\d/.test(cell);
+}
+
+/** True for text such as "1P" or "20-30" under a heading that names no level or volume. */
+function isLabelColumn({ rows, headingRecords }, index) {
+  if (rows.some(({ cells }) => isNumericCell(cells[index] ?? ""))) return false;
+  const headingCells = getHeadingCells(headingRecords, index).map(normalizeHeading);
+  return headingCells.length > 0 && suggestRole(headingCells, { notes: "" }).role === null;
 }
 
 function suggestRole(cells, { notes, hasLevelHeading, isFirst, isPair }) {

@@ -60,7 +60,8 @@ function listTitlesInTankColumn({ rows, headingRecords }, blocks) {
 }
 
 function selectDifferingTitles(titles) {
-  return titles.filter(({ key }) => key !== titles[0].key);
+  const firstTitle = titles.find(({ key }) => key !== "");
+  return titles.filter(({ key }) => key !== firstTitle?.key);
 }
 
 function buildTitle({ lineNumber, cells }, startIndex, endIndex) {

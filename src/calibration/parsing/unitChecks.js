@@ -1,4 +1,5 @@
 import { findColumn, findLevelColumn, isVolumeColumn } from "./columnBlocks";
+import { UNIT_FACTORS } from "./columnUnits";
 import {
   findLevelUnit,
   findVolumeUnit,
@@ -40,10 +41,11 @@ function isLevelUnitDoubtful({ columns, rows, statedUnits }, notes) {
   // Ullages descend. Without rows this is NaN, which fails every comparison.
   const maxLevelCm = Math.max(rows[0]?.readingCm, rows.at(-1)?.readingCm);
   if (statedUnits.levelUnit) return maxLevelCm > MAX_POSSIBLE_LEVEL_CM;
+  const isPlausibleInMm = maxLevelCm * UNIT_FACTORS.mm >= MIN_USUAL_LEVEL_CM;
   return (
     maxLevelCm > MAX_USUAL_LEVEL_CM ||
     maxLevelCm < MIN_USUAL_LEVEL_CM ||
-    calculateHeightToWidthRatio(rows) > MAX_USUAL_HEIGHT_TO_WIDTH_RATIO ||
+    (isPlausibleInMm && calculateHeightToWidthRatio(rows) > MAX_USUAL_HEIGHT_TO_WIDTH_RATIO) ||
     (findLevelUnit(notes) ?? "cm") !== "cm" ||
     hasUnknownUnit(findLevelColumn(columns), notes)
   );

@@ -65,10 +65,15 @@ function buildAbbreviationPatterns(term) {
 
 function buildWordPatterns(term) {
   const word = term.replace(PUNCTUATION_PATTERN, " ").trim();
-  const stem = word.replace(VERB_STEM_PATTERN, "$1");
-  const patterns = [stem, ...findSynonyms(word)].map((phrase) => ` ${phrase}`);
+  const patterns = [word, ...listVerbs(word), ...findSynonyms(word)].map((phrase) => ` ${phrase}`);
   const isPlural = word.length > 3 && word.endsWith("s");
   return isPlural ? [...patterns, ` ${word.slice(0, -1)} `] : patterns;
+}
+
+/** Each is a whole word, so "greasing" finds "grease" and "winding" does not find "windlass". */
+function listVerbs(word) {
+  const stem = word.match(VERB_STEM_PATTERN)?.[1];
+  return stem ? [`${stem} `, `${stem}e `] : [];
 }
 
 function findSynonyms(word) {

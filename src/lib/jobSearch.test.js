@@ -101,6 +101,16 @@ it.each([
   expect(searchTexts(query)).toContain(expectedText);
 });
 
+it.each([
+  ["compression", "compressor"],
+  ["rubbing", "rubber"],
+  ["station", "stator"],
+])("does not match %j with %j, which only starts like it", (query, otherWord) => {
+  expect(searchTexts(query).filter((text) => !text.includes(query))).not.toContainEqual(
+    expect.stringContaining(otherWord),
+  );
+});
+
 it("matches a plural term to its singular", () => {
   expect(searchTexts("glands")).toContain("Repack leaking pump gland");
 });

@@ -6,7 +6,7 @@ export const UNIT_NUMBER_PATTERN = /(?:\bn[or]\.?|#) ?(\d+)/g;
 /** Keys omit the slashes and points of T/C and F.O. The first phrase is the literal meaning. */
 export const ABBREVIATIONS = new Map(
   Object.entries({
-    ac: ["air conditioning", "air conditioner", "air handl"],
+    ac: ["air conditioning", "air condition", "air handl"],
     acb: ["air circuit breaker"],
     ae: ["diesel generator"],
     ahu: ["air handl"],
@@ -30,7 +30,7 @@ export const ABBREVIATIONS = new Map(
     ge: ["diesel generator"],
     hfo: ["heavy fuel oil", "fuel"],
     hv: ["high voltage"],
-    hvac: ["air conditioning", "air conditioner", "air handl", "ventilation"],
+    hvac: ["air conditioning", "air condition", "air handl", "ventilation"],
     iccp: ["impressed current"],
     ig: ["inert gas"],
     jcw: ["jacket water", "jacket cooling"],

@@ -24,6 +24,7 @@ it.each([
   ["injectors", "Renewed one injector"],
   ["51.049", "Ordered part 51.04905"],
   ["DG2", "Washed D/G 2"],
+  ["A/C", "Cleaned air condition filter"],
   ["%", "Load 75 %"],
   ["_", "Alarm TE_204"],
   ["*", "Gasket 40*60"],

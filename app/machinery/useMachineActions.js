@@ -36,7 +36,7 @@ export function useMachineActions() {
         },
         buildDeleteAction({
           noun: "machine",
-          message: `${machine.name} and its particulars will be deleted. Its entries stay in the logbook, with its name in their text.`,
+          message: `${machine.name} and its particulars will be deleted. Its log entries and tasks stay, with its name in their text.`,
           onDelete: async () => {
             await deleteMachine(machine.id);
             onDeleted?.();

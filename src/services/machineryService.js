@@ -48,13 +48,17 @@ export function createMachineryService({ database, createId }) {
     );
   }
 
-  /** The machine's log entries lose their `machineryId`, so their text is prefixed with its name. */
+  /** The machine's log entries and tasks lose their `machineryId`, so their text is prefixed with its name. */
   async function deleteMachine(id) {
     await runMachineTransaction(id, async (transaction, { name, searchText }) => {
       await transaction.runStatement(
         `UPDATE logEntries SET text = ? || text, searchText = ? || searchText
          WHERE machineryId = ? AND instr(text, ?) = 0`,
         [`${name}: `, searchText, id, name],
+      );
+      await transaction.runStatement(
+        "UPDATE tasks SET text = ? || text WHERE machineryId = ? AND instr(text, ?) = 0",
+        [`${name}: `, id, name],
       );
       await transaction.deleteRow("machinery", id);
     });

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { createTestLogEntry, createTestMachine, FIRST_PAGE } from "@/tests/support/logbookRecords";
+import { createTestWorkList } from "@/tests/support/testWorkLists";
 import { createTestVessel, makeVesselReadOnly } from "@/tests/support/testWorkspace";
 
 it.each([
@@ -57,6 +58,20 @@ it.each([
   await workspace.services.machinery.deleteMachine(machine.id);
 
   expect((await workspace.services.logbook.getEntry(entry.id)).text).toBe(expectedText);
+});
+
+it("keeps a deleted machine's name in its task", async () => {
+  const workspace = await createTestVessel();
+  const { services } = workspace;
+  const machine = await createTestMachine(workspace);
+  const { id, tasks } = await createTestWorkList(workspace, { "Renew injectors": "Done" });
+  await services.tasks.setTaskMachine(tasks[0].id, machine.id);
+
+  await services.machinery.deleteMachine(machine.id);
+
+  expect((await services.workLists.getWorkList(id)).tasks).toMatchObject([
+    { text: "No.2 Generator: Renew injectors" },
+  ]);
 });
 
 it("finds a deleted machine's entries by its name", async () => {

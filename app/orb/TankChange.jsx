@@ -24,7 +24,7 @@ export default function TankChange({ change: { name, capacityM3, beforeM3, after
         <Inline gap="sm" wraps style={styles.figures}>
           {tone ? <StatusChip tone={tone} label={flagLabel} /> : null}
           <AppText variant="figureSmall" color={tone}>
-            {afterM3 === null ? "Not sounded" : beforeText + formatVolume(afterM3)}
+            {afterM3 === null ? "Needs a sounding" : beforeText + formatVolume(afterM3)}
           </AppText>
         </Inline>
       </Inline>

@@ -26,7 +26,7 @@ export default function InventoryFields({ form, field, operation, tanks }) {
   const soundedRows = rows.filter((row) => row.soundingTime);
 
   function copySoundings() {
-    for (const { name, tank } of soundedRows) setVolume(form, name, tank.balanceM3);
+    for (const { name, tank } of soundedRows) setVolume(form, name, tank.soundedM3);
     if (soundedRows.length === rows.length) {
       // At the time of its soundings, the inventory cannot override an operation that followed them.
       const lastSoundedAt = rows
@@ -56,7 +56,7 @@ export default function InventoryFields({ form, field, operation, tanks }) {
           label={tank.name}
           hint={joinDetails([
             `Capacity ${formatVolume(tank.capacityM3)}`,
-            soundingTime && `sounded ${formatVolume(tank.balanceM3)} at ${soundingTime}`,
+            soundingTime && `sounded ${formatVolume(tank.soundedM3)} at ${soundingTime}`,
           ])}
           tank={tank}
         />

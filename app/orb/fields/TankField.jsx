@@ -37,7 +37,7 @@ export function buildTankOptions(tanks, scope) {
   return tanks.filter(scope.includesTank).map((tank) => ({
     value: tank.id,
     label: tank.name,
-    detail: tank.balanceM3 === null ? "Not sounded" : formatVolume(tank.balanceM3),
+    detail: tank.balanceM3 === null ? "Needs a sounding" : formatVolume(tank.balanceM3),
   }));
 }
 

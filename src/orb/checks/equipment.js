@@ -5,14 +5,23 @@ import { OPERATIONS } from "../operations";
 const FAILURE_OPERATIONS = ["filteringEquipmentFailure", "filteringEquipmentRestoration"];
 const VALVE_OPERATIONS = ["valveSealing", "valveUnsealing"];
 export const AUTOMATIC_OPERATIONS = ["automaticBilgeDischarge", "automaticBilgeTransfer"];
-export const STATE_OPERATIONS = [
-  ...FAILURE_OPERATIONS,
-  ...VALVE_OPERATIONS,
-  "manualModeRestoration",
-];
+export const STATE_OPERATIONS = [...FAILURE_OPERATIONS, ...VALVE_OPERATIONS];
 
-// `stateEntries` holds the entries of STATE_OPERATIONS and the automatic operations that have no
-// stop time, oldest first.
+/**
+ * The operations whose intervals are compared with that of `operationId`. Automatic mode can last
+ * for weeks while other operations fill and empty its tank, so it occupies only its equipment.
+ */
+export function listConflictingOperations(operationId) {
+  const { equipment } = OPERATIONS[operationId];
+  return Object.keys(OPERATIONS).filter((otherId) => {
+    const hasAutomatic = [operationId, otherId].some((id) => AUTOMATIC_OPERATIONS.includes(id));
+    const sharesEquipment = equipment !== undefined && OPERATIONS[otherId].equipment === equipment;
+    return !hasAutomatic || sharesEquipment || otherId === operationId;
+  });
+}
+
+// `stateEntries` holds the entries of STATE_OPERATIONS, oldest first, then the latest item 18 entry
+// and the automatic operations since it that have no stop time.
 
 export function checkDischarge({ operation, startedAt, stoppedAt }, stateEntries) {
   if (OPERATIONS[operation].equipment !== "separator") return null;

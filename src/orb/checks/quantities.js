@@ -67,10 +67,14 @@ export function checkRate({ operation, input, startedAt, stoppedAt }, settings) 
  * `bookM3` is the tank's content after its previous entry. An inspector reads only the book, so a
  * fall from that figure warns even when a sounding in between has already set the balance.
  * The contents follow the current `balanceM3`, so an operation added later clears the warning.
+ * After an automatic transfer the balance is unknown, but cannot be below `bookM3`.
  */
 export function checkDecrease(change, { ioppSection, balanceM3 }, bookM3 = null) {
   if (!ioppSection) return null;
-  const { beforeM3, calculatedM3, afterM3 } = calculateContents({ ...change, balanceM3 });
+  const { beforeM3, calculatedM3, afterM3 } = calculateContents({
+    ...change,
+    balanceM3: balanceM3 ?? bookM3,
+  });
   const toleranceM3 = getToleranceM3(change);
   const decrease = [
     { expectedM3: bookM3, actualM3: beforeM3, basisText: "its previous entry left" },

@@ -7,13 +7,15 @@ import { selectEntries } from "./entryRows";
  * than the entry `entryId`. `stoppedAt` is null while no entry records a return to manual.
  */
 export async function selectAutomaticRuns(reader, vesselId, { instant, entryId }) {
-  // With max(), SQLite takes the other columns from the row that has the maximum.
+  // With max(), SQLite takes `id` from the row that has the maximum. Grouping whole rows is slower.
   const runs = await selectEntries(
     reader,
-    `SELECT operation, input, tankIds, max(startedAt) AS startedAt, stoppedAt FROM orbEntries
-     WHERE vesselId = ? AND operation IN (SELECT value FROM json_each(?))
-       AND occurredAt < ? AND id <> ?
-     GROUP BY operation, tankIds`,
+    `SELECT operation, input, tankIds, startedAt, stoppedAt FROM orbEntries JOIN (
+       SELECT id, max(occurredAt) FROM orbEntries
+       WHERE vesselId = ? AND operation IN (SELECT value FROM json_each(?))
+         AND occurredAt < ? AND id <> ?
+       GROUP BY operation, tankIds
+     ) USING (id)`,
     [vesselId, JSON.stringify(AUTOMATIC_OPERATIONS), instant, entryId],
   );
   for (const run of runs) run.stoppedAt = await selectStopTime(reader, vesselId, run);
@@ -31,8 +33,7 @@ export async function selectStopTime(reader, vesselId, { startedAt, stoppedAt })
   return restoredAt;
 }
 
-/** True when `run` used the tank after the minute of `instant`. */
-export function hasRunSince({ tankIds, stoppedAt }, { tankId, instant }) {
-  if (!tankIds.includes(tankId)) return false;
+/** True when the run lasted beyond the minute of `instant`. */
+export function hasRunSince({ stoppedAt }, instant) {
   return stoppedAt === null || stoppedAt.slice(0, 16) > instant.slice(0, 16);
 }

@@ -34,6 +34,15 @@ function buildAutomaticDischarge(stop) {
   };
 }
 
+/** It starts at 06:00 on 5 March and has no stop time. */
+function buildAutomaticTransfer() {
+  return {
+    operation: "automaticBilgeTransfer",
+    startedAt: parseMarchTime("05 06:00"),
+    destination: holding,
+  };
+}
+
 function buildManualMode(dayAndTime) {
   return { operation: "manualModeRestoration", stoppedAt: parseMarchTime(dayAndTime) };
 }
@@ -96,12 +105,86 @@ describe("an entry after an automatic operation", () => {
     );
   });
 
+  it.each([
+    [3, ["unexplainedDecrease"]],
+    [14, []],
+  ])(
+    "compares %d m³ retained after a transfer with the book's 13 + 1 m³",
+    async (retainedM3, expectedIds) => {
+      await saveEntry(workspace, buildWellPumping("04"));
+      await saveEntry(workspace, buildAutomaticTransfer());
+      await saveEntry(workspace, buildManualMode("05 12:00"));
+
+      expect(await listCheckIds(workspace, buildWellPumping("06", { retainedM3 }))).toEqual(
+        expectedIds,
+      );
+    },
+  );
+
   it("warns of a decrease once another entry has followed the discharge", async () => {
     await saveEntry(workspace, buildAutomaticDischarge("05 12:00"));
     await saveEntry(workspace, buildWellPumping("06", { beforeM3: 2 }));
     await recordVolume(workspace, holding, 1, parseMarchTime("07 08:00"));
 
     expect(await listCheckIds(workspace, buildWellPumping("07"))).toEqual(["unexplainedDecrease"]);
+  });
+});
+
+it.each([
+  ["a calculated", {}, [expect.stringContaining("has been in automatic operation")]],
+  ["a sounded", { retainedM3: 3 }, []],
+])(
+  "rechecks %s draft when an earlier automatic operation is added",
+  async (_title, contents, expectedDifferences) => {
+    const { id } = await saveEntry(workspace, buildWellPumping("06", contents));
+
+    await saveEntry(workspace, buildAutomaticDischarge("05 12:00"));
+
+    expect((await workspace.services.orbBook.getEntry(id)).differences).toEqual(
+      expectedDifferences,
+    );
+  },
+);
+
+it.each([
+  ["offers an inventory a sounding taken during", "05 07:00", 13],
+  ["withholds a sounding taken before", "05 05:00", null],
+])("%s an automatic transfer that is still running", async (_title, dayAndTime, soundedM3) => {
+  await saveEntry(workspace, buildAutomaticTransfer());
+  await recordVolume(workspace, holding, 13, parseMarchTime(dayAndTime));
+
+  const tanks = await workspace.services.orbForm.listTanksBefore(workspace.vesselId, {
+    occurredAt: parseMarchTime("05 09:00"),
+  });
+
+  expect(tanks.find(({ id }) => id === holding.tankId)).toMatchObject({ soundedM3 });
+});
+
+describe("intervalOverlap on a tank in automatic operation", () => {
+  it("accepts a manual discharge during an automatic transfer", async () => {
+    await saveEntry(workspace, buildAutomaticTransfer());
+
+    expect(await listCheckIds(workspace, buildDischarge({ ...holding, retainedM3: 7 }))).toEqual(
+      [],
+    );
+  });
+
+  it("accepts an automatic discharge during an automatic transfer", async () => {
+    await saveEntry(workspace, buildAutomaticTransfer());
+
+    expect(await listCheckIds(workspace, buildAutomaticDischarge("05 12:00"))).toEqual([]);
+  });
+
+  it("accepts pumping the wells during an automatic discharge", async () => {
+    await saveEntry(workspace, buildAutomaticDischarge("05 20:00"));
+
+    expect(await listCheckIds(workspace, buildWellPumping("05", { retainedM3: 4 }))).toEqual([]);
+  });
+
+  it("warns of an automatic transfer that is drafted twice", async () => {
+    await saveEntry(workspace, buildAutomaticTransfer());
+
+    expect(await listCheckIds(workspace, buildAutomaticTransfer())).toContain("intervalOverlap");
   });
 });
 

@@ -17,8 +17,10 @@ export const CURRENT_BALANCES_COLUMN = `(
  * Returns the vessel's tanks as they stood just before an entry at `occurredAt`. `entryId` is
  * undefined for a new entry. Each tank also has these, or null:
  *   balanceM3         null when `hasAutomaticRun`: an unknown quantity followed its last measurement
- *   soundedAt         the time of the sounding that gave the balance, when no event followed it
+ *   soundedAt         the time of its last sounding, `soundedM3`, when no event followed it and no
+ *                     automatic operation has started or stopped since
  *   previousEntryId   for an IOPP tank, the ORB entry that last changed or measured it
+ *   lastDischarge     its latest automatic discharge, from selectAutomaticRuns
  *   inventoryDay      the day of its latest item C 11.3
  */
 export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId = "" }) {
@@ -50,13 +52,21 @@ export async function selectTanksBefore(reader, vesselId, { occurredAt, entryId 
   );
   const runs = await selectAutomaticRuns(reader, vesselId, { instant: occurredAt, entryId });
   return rows.map(({ measuredMinute, inventoryAt, inventoryTimeZone, ...tank }) => {
-    const hasAutomaticRun =
-      measuredMinute !== null &&
-      runs.some((run) => hasRunSince(run, { tankId: tank.id, instant: measuredMinute }));
+    const tankRuns = runs.filter((run) => run.tankIds.includes(tank.id));
+    const laterRuns = tankRuns.filter(
+      (run) => measuredMinute !== null && hasRunSince(run, measuredMinute),
+    );
+    const hasAutomaticRun = laterRuns.length > 0;
+    const isSounded =
+      tank.soundedAt !== null &&
+      laterRuns.every((run) => run.startedAt <= tank.soundedAt && run.stoppedAt === null);
     return {
       ...tank,
-      ...(hasAutomaticRun && { balanceM3: null, soundedAt: null }),
+      balanceM3: hasAutomaticRun ? null : tank.balanceM3,
+      soundedAt: isSounded ? tank.soundedAt : null,
+      soundedM3: isSounded ? tank.balanceM3 : null,
       hasAutomaticRun,
+      lastDischarge: tankRuns.find((run) => run.operation === "automaticBilgeDischarge") ?? null,
       hasSoundingTable: tank.hasSoundingTable === 1,
       inventoryDay: inventoryAt && getWallTime(inventoryAt, inventoryTimeZone).day,
     };

@@ -33,15 +33,30 @@ export async function selectBookState(reader, vesselId) {
     "SELECT min(date) AS firstEntryDay FROM orbEntries WHERE vesselId = ?",
     [vesselId],
   );
-  const stateEntries = await selectEntries(
+  const { restoredAt } = await reader.selectRow(
+    `SELECT max(occurredAt) AS restoredAt FROM orbEntries
+     WHERE vesselId = ? AND operation = 'manualModeRestoration'`,
+    [vesselId],
+  );
+  const stateEntries = [
+    ...(await selectStateEntries(reader, vesselId, { operations: STATE_OPERATIONS })),
+    ...(await selectStateEntries(reader, vesselId, {
+      operations: [...AUTOMATIC_OPERATIONS, "manualModeRestoration"],
+      minOccurredAt: restoredAt,
+    })),
+  ];
+  return { firstEntryDay, stateEntries, settings: await selectOrbSettings(reader, vesselId) };
+}
+
+function selectStateEntries(reader, vesselId, { operations, minOccurredAt }) {
+  return selectEntries(
     reader,
     `SELECT operation, date, occurredAt, input FROM orbEntries
-     WHERE vesselId = ? AND operation IN (SELECT value FROM json_each(?))
+     WHERE vesselId = ? AND operation IN (SELECT value FROM json_each(?)) AND occurredAt >= ?
        AND (startedAt IS NULL OR stoppedAt IS NULL)
      ORDER BY occurredAt, rowid`,
-    [vesselId, JSON.stringify([...STATE_OPERATIONS, ...AUTOMATIC_OPERATIONS])],
+    [vesselId, JSON.stringify(operations), minOccurredAt ?? ""],
   );
-  return { firstEntryDay, stateEntries, settings: await selectOrbSettings(reader, vesselId) };
 }
 
 /** The draft that belongs in the book next, or null. */

@@ -1,4 +1,5 @@
 import { findWarnings } from "@/src/orb/checks";
+import { listConflictingOperations } from "@/src/orb/checks/equipment";
 import { calculateContents } from "@/src/orb/tankChanges";
 
 import { hasRunSince, selectAutomaticRuns, selectStopTime } from "./automaticRuns";
@@ -27,11 +28,9 @@ export async function selectWarnings(reader, entry, tanks) {
  * What the book shows in each of the entry's IOPP tanks before it, by tank id. An automatic
  * discharge records no quantity, so the book has no figure for its tank afterwards.
  */
-async function selectBookContents(reader, { id = "", vesselId, occurredAt, tankIds }, tanks) {
-  const runs = await selectAutomaticRuns(reader, vesselId, { instant: occurredAt, entryId: id });
-  const discharges = runs.filter((run) => run.operation === "automaticBilgeDischarge");
+async function selectBookContents(reader, { tankIds }, tanks) {
   const contentsM3 = {};
-  for (const { id: tankId, previousEntryId } of tanks) {
+  for (const { id: tankId, previousEntryId, lastDischarge } of tanks) {
     if (!previousEntryId || !tankIds.includes(tankId)) continue;
     const [previousEntry] = await selectEntries(
       reader,
@@ -39,8 +38,7 @@ async function selectBookContents(reader, { id = "", vesselId, occurredAt, tankI
        FROM orbEntries WHERE id = ?`,
       [previousEntryId],
     );
-    const instant = previousEntry.occurredAt;
-    if (discharges.some((run) => hasRunSince(run, { tankId, instant }))) continue;
+    if (lastDischarge && hasRunSince(lastDischarge, previousEntry.occurredAt)) continue;
     contentsM3[tankId] = await selectRetainedM3(reader, previousEntry, tankId);
   }
   return contentsM3;
@@ -63,12 +61,17 @@ async function selectConcurrentEntries(reader, entry) {
   const { id = "", vesselId, startedAt } = entry;
   if (!startedAt) return [];
   const stoppedAt = (await selectStopTime(reader, vesselId, entry)) ?? MAX_INSTANT;
+  const operations = listConflictingOperations(entry.operation);
   const entries = await selectEntries(
     reader,
-    `SELECT operation, input, startedAt, stoppedAt, tankIds FROM orbEntries
-     WHERE vesselId = ? AND stoppedAt > ? AND startedAt < ? AND id <> ?`,
-    [vesselId, startedAt, stoppedAt, id],
+    `SELECT operation, input, startedAt, stoppedAt, tankIds FROM orbEntries INDEXED BY orbEntriesByStop
+     WHERE vesselId = ? AND stoppedAt > ? AND startedAt < ? AND id <> ?
+       AND operation IN (SELECT value FROM json_each(?))`,
+    [vesselId, startedAt, stoppedAt, id, JSON.stringify(operations)],
   );
   const runs = await selectAutomaticRuns(reader, vesselId, { instant: stoppedAt, entryId: id });
-  return [...entries, ...runs.filter((run) => (run.stoppedAt ?? MAX_INSTANT) > startedAt)];
+  const concurrentRuns = runs.filter(
+    (run) => operations.includes(run.operation) && (run.stoppedAt ?? MAX_INSTANT) > startedAt,
+  );
+  return [...entries, ...concurrentRuns];
 }

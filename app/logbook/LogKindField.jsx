@@ -14,7 +14,7 @@ const KIND_HINTS = {
   activity: "Operations, drills and other events of the day.",
   maintenance: "Work carried out. Search shows when it was last done.",
   outstanding: "Stays open, and on every handover, until you resolve it.",
-  recommendation: "Advice for your relief or the office.",
+  recommendation: "Advice for your reliever or the office.",
   watchNote: "Readings and remarks for the next watch.",
 };
 

@@ -33,7 +33,7 @@ export default function NotesSection({ tabProps }) {
     <EmptyState
       icon="reader-outline"
       title="Keep technical notes"
-      message="Settings, part numbers and procedures, ready for you and your relief."
+      message="Settings, part numbers and procedures, ready for you and your reliever."
       action={{ label: "Write a note", onPress: addNote }}
     />
   );

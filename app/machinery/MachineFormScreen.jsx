@@ -13,7 +13,7 @@ import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { getMachineryCategory, MACHINERY_CATEGORIES } from "@/src/lib/machineryCategories";
 import { machinerySchema } from "@/src/lib/machinerySchema";
-import { formatFieldText } from "@/src/lib/numbers";
+import { formatUnambiguousFieldText } from "@/src/lib/thousandsSeparator";
 
 const NAME_INPUT_PROPS = { autoCapitalize: "words", autoCorrect: false };
 const CODE_INPUT_PROPS = { autoCapitalize: "characters", autoCorrect: false };
@@ -93,9 +93,9 @@ function buildFormValues(machine) {
     make: machine.make ?? "",
     model: machine.model ?? "",
     serial: machine.serial ?? "",
-    powerKw: formatFieldText(machine.powerKw),
-    rpm: formatFieldText(machine.rpm),
-    runningHours: formatFieldText(machine.runningHours),
+    powerKw: formatUnambiguousFieldText(machine.powerKw),
+    rpm: formatUnambiguousFieldText(machine.rpm),
+    runningHours: formatUnambiguousFieldText(machine.runningHours),
     notes: machine.notes ?? "",
   };
 }

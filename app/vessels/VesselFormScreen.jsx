@@ -10,7 +10,7 @@ import QueryScreen from "@/src/components/QueryScreen";
 import { showToast } from "@/src/components/toast";
 import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useVessel, useVesselMutations } from "@/src/hooks/useVessels";
-import { formatFieldText } from "@/src/lib/numbers";
+import { formatUnambiguousFieldText } from "@/src/lib/thousandsSeparator";
 import { VESSEL_TYPES, vesselSchema } from "@/src/lib/vesselSchema";
 
 const TYPE_OPTIONS = VESSEL_TYPES.map((type) => ({ value: type, label: type }));
@@ -80,7 +80,7 @@ function buildFormValues(vessel) {
     imo: vessel?.imo ?? "",
     type: vessel?.type ?? null,
     flag: vessel?.flag ?? "",
-    grossTonnage: formatFieldText(vessel?.grossTonnage),
+    grossTonnage: formatUnambiguousFieldText(vessel?.grossTonnage),
     mainEngineSummary: vessel?.mainEngineSummary ?? "",
   };
 }

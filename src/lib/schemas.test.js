@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
 import { createDaySchema, createNumberSchema, createTextSchema } from "./schemas";
+import { formatUnambiguousFieldText } from "./thousandsSeparator";
 
 const hoursSchema = createNumberSchema({ min: 0, max: 500_000, unit: "h", rejectsThousands: true });
 
@@ -28,6 +29,10 @@ it("accepts three decimals when the grouped value is above the maximum", () => {
   const schema = createNumberSchema({ min: 0, max: 10_000, unit: "cm", rejectsThousands: true });
 
   expect(schema.parse("123,456")).toBe(123.456);
+});
+
+it.each([1.125, 123.456, 1125, 1.5])("accepts the stored %d when it refills a field", (value) => {
+  expect(hoursSchema.parse(formatUnambiguousFieldText(value))).toBe(value);
 });
 
 it("accepts decimal running hours", () => {

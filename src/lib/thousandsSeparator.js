@@ -1,4 +1,4 @@
-import { formatNumber, parseDecimal } from "./numbers";
+import { formatFieldText, formatNumber, parseDecimal } from "./numbers";
 
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
@@ -28,4 +28,10 @@ export function findThousandsError(input, { unit, max }) {
   const canBeGrouped = WHOLE_NUMBER_UNITS.has(unit) ? max > 1000 : groupedValue <= max;
   if (!canBeGrouped) return undefined;
   return `${text} could mean ${groupedValue} or ${formatNumber(parseDecimal(text))}. Leave out a thousands separator, or add a 0 after decimals.`;
+}
+
+/** Like formatFieldText, but 1.125 gives "1.1250", which findThousandsError accepts. */
+export function formatUnambiguousFieldText(value) {
+  const text = formatFieldText(value);
+  return THOUSANDS_PATTERN.test(text) ? `${text}0` : text;
 }

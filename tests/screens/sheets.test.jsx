@@ -4,13 +4,18 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { fireAndFlush, pressButton, renderApp } from "../support/screenActions";
 import { createTestVessel } from "../support/testWorkspace";
 
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 async function openSheet() {
   await renderApp(await createTestVessel());
+  await advanceTime(500);
   await pressButton(/Change vessel/);
 }
 
 function isTouchCaptured() {
-  return screen.getByTestId("sheetOverlay").props.onStartShouldSetResponderCapture();
+  return screen.getByTestId("sheetHost").props.onStartShouldSetResponderCapture();
 }
 
 function pressBackdrop() {
@@ -23,7 +28,7 @@ function pressBackdrop() {
 it("keeps the second touch of a double tap from a new sheet's buttons", async () => {
   await openSheet();
 
-  await act(() => jest.advanceTimersByTimeAsync(250));
+  await advanceTime(250);
 
   expect(isTouchCaptured()).toBe(true);
 });
@@ -31,9 +36,18 @@ it("keeps the second touch of a double tap from a new sheet's buttons", async ()
 it("passes touches to a sheet's buttons half a second after it opens", async () => {
   await openSheet();
 
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
 
   expect(isTouchCaptured()).toBe(false);
+});
+
+it("keeps the second touch of a double tap from the screen under a closed sheet", async () => {
+  await openSheet();
+  await advanceTime(500);
+
+  await pressButton("Close");
+
+  expect(isTouchCaptured()).toBe(true);
 });
 
 it("closes a sheet when its backdrop is pressed", async () => {

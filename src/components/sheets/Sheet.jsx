@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { AccessibilityInfo, Keyboard, Pressable, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -13,26 +13,16 @@ import ScrollBody from "../ScrollBody";
 
 const ENTRY_OFFSET = 64;
 const ENTRY_DURATION_MS = 160;
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export default function Sheet({ title, subtitle, isCovered, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const isOpeningRef = useRef(true);
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
   }, [offset]);
-
-  // A confirmation's button opens where "Delete" was, so the overlay absorbs a double tap.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => {
-      isOpeningRef.current = false;
-    }, DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -45,12 +35,7 @@ export default function Sheet({ title, subtitle, isCovered, onClose, children })
   }
 
   return (
-    <View
-      testID="sheetOverlay"
-      aria-hidden={isCovered}
-      onStartShouldSetResponderCapture={() => isOpeningRef.current}
-      style={styles.overlay}
-    >
+    <View aria-hidden={isCovered} style={styles.overlay}>
       <Pressable
         testID="sheetBackdrop"
         aria-hidden

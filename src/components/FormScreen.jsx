@@ -1,5 +1,5 @@
-import { createContext, memo, useContext, useState } from "react";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { createContext, memo, useContext, useEffect, useRef, useState } from "react";
+import { KeyboardAwareScrollView, KeyboardEvents } from "react-native-keyboard-controller";
 
 import { useStableCallback } from "@/src/hooks/useStableCallback";
 import { SPACING } from "@/src/theme";
@@ -44,6 +44,16 @@ const FormFrame = memo(function FormFrame({
   hasFooter,
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef(null);
+
+  // A toolbar shrinks after the scroll distance is calculated, which can move the field under it.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener("keyboardDidShow", () =>
+      scrollRef.current?.assureFocusedInputVisible(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <StackScreen
       title={title}
@@ -54,6 +64,7 @@ const FormFrame = memo(function FormFrame({
       onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       <ScrollBody
+        ref={scrollRef}
         ScrollComponent={KeyboardAwareScrollView}
         bottomOffset={footerHeight + MESSAGE_CLEARANCE}
       >

@@ -23,6 +23,7 @@ export default function InputBox({
   variant = "input",
   hasError,
   isLast,
+  selectTextOnFocus,
   leading,
   trailing,
   onFocus,
@@ -39,7 +40,7 @@ export default function InputBox({
 
   function handleFocus(event) {
     // iOS applies selectTextOnFocus only to ref.focus(), not to the Next key or autoFocus.
-    if (Platform.OS === "ios" && inputProps.selectTextOnFocus) {
+    if (Platform.OS === "ios" && selectTextOnFocus) {
       event.currentTarget.setSelection(0, inputProps.value.length);
     }
     setIsFocused(true);
@@ -60,6 +61,8 @@ export default function InputBox({
         keyboardAppearance={colorScheme}
         {...(inputProps.multiline ? null : returnKeyProps)}
         {...inputProps}
+        // Android also selects all when a focused input is laid out, so the next key would erase it.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

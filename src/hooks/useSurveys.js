@@ -35,6 +35,10 @@ export function useSurveyAutosave(surveyId, inputs) {
   return useAutosave(inputs, () => bunkerSurveys.saveDraft(surveyId, inputs));
 }
 
+export function useListAmbiguousReadings() {
+  return useServices().bunkerSurveys.listAmbiguousReadings;
+}
+
 export function useSurveyMutations() {
   return {
     createSurvey: useServiceMutation("bunkerSurveys", "createSurvey"),

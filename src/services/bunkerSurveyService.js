@@ -8,6 +8,7 @@ import {
 } from "@/src/surveys/surveyInputs";
 import { buildSurveyResult } from "@/src/surveys/surveyResult";
 
+import { LATEST_ONLY } from "./balanceBefore";
 import { selectProfile } from "./profileService";
 import { buildSoundingEvent } from "./soundingService";
 import { writeTankEvents } from "./tankEvents";
@@ -64,8 +65,28 @@ export function createBunkerSurveyService({ database, clock, createId }) {
     });
   }
 
-  /** Stores the result, and sets the balances at the time of the closing readings. */
-  function finishSurvey(surveyId, inputs) {
+  /**
+   * Returns `{ tank, enteredAt, eventAt }` for each reading of the evaluated `closing` stage that was
+   * typed after a tank event later than the closing time. Only the user knows which came first.
+   */
+  async function listAmbiguousReadings({ rows, takenAt }) {
+    const readings = [];
+    for (const { tank, values } of rows.filter((row) => row.values.enteredAt)) {
+      const event = await database.selectRow(
+        `SELECT occurredAt FROM tankEvents
+         WHERE tankId = ? AND sortMinute > substr(?, 1, 16) AND occurredAt < ? ${LATEST_ONLY}`,
+        [tank.id, takenAt, values.enteredAt],
+      );
+      if (event) readings.push({ tank, enteredAt: values.enteredAt, eventAt: event.occurredAt });
+    }
+    return readings;
+  }
+
+  /**
+   * Stores the result, and sets the balances at the closing time. A tank in `lateTankIds` gets its
+   * balance at the `enteredAt` of its closing reading instead.
+   */
+  function finishSurvey(surveyId, inputs, { lateTankIds = [] } = {}) {
     return runSurveyTransaction(surveyId, async (transaction, survey) => {
       assertSurveyOpen(survey);
       const now = clock.getNow();
@@ -84,7 +105,8 @@ export function createBunkerSurveyService({ database, clock, createId }) {
         result: JSON.stringify(result),
         finishedAt: now.toISOString(),
       });
-      await replaceEvents(transaction, surveyId, buildClosingEvents(evaluation.closing));
+      const events = buildClosingEvents(evaluation.closing, lateTankIds);
+      await replaceEvents(transaction, surveyId, events);
     });
   }
 
@@ -117,6 +139,7 @@ export function createBunkerSurveyService({ database, clock, createId }) {
     getSurvey,
     createSurvey,
     saveDraft,
+    listAmbiguousReadings,
     finishSurvey,
     reopenSurvey,
     deleteSurvey,
@@ -145,12 +168,15 @@ async function findOrbEntryId(reader, { tanks, opening, closing }) {
   return entry?.id ?? null;
 }
 
-function buildClosingEvents({ rows, takenAt }) {
-  return rows.map(({ tank, figures }) => ({
-    ...buildSoundingEvent({ tank, input: figures.reading, occurredAt: takenAt }),
-    kind: "survey",
-    description: "Bunker survey",
-  }));
+function buildClosingEvents({ rows, takenAt }, lateTankIds) {
+  return rows.map(({ tank, values, figures }) => {
+    const occurredAt = lateTankIds.includes(tank.id) ? values.enteredAt : takenAt;
+    return {
+      ...buildSoundingEvent({ tank, input: figures.reading, occurredAt }),
+      kind: "survey",
+      description: "Bunker survey",
+    };
+  });
 }
 
 function assertSurveyOpen({ id, finishedAt }) {

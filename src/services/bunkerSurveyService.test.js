@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { buildSurveyReport } from "@/src/reports/survey/buildSurveyReport";
+import { evaluateSurvey } from "@/src/surveys/evaluateSurvey";
 import {
   createSurveyVessel,
   finishTestSurvey,
@@ -116,6 +117,43 @@ describe("finishSurvey", () => {
     await makeVesselReadOnly(workspace);
 
     await expect(surveys.finishSurvey(id, inputs)).rejects.toThrow("read-only");
+  });
+});
+
+describe("a closing time of 08:00 and a sounding at 10:00", () => {
+  async function startSurveyTypedAt(time) {
+    await services.soundings.recordSounding(tanks[0].id, { mode: "sounding", readingCm: 100 });
+    const survey = await startTestSurvey(workspace);
+    survey.inputs.closing.readings[tanks[0].id].enteredAt = `${TODAY}T${time}:00.000Z`;
+    workspace.adapters.clock.setNow(`${TODAY}T15:00:00Z`);
+    return survey;
+  }
+
+  function listAmbiguousReadings(survey) {
+    const { closing } = evaluateSurvey({ ...survey, now: workspace.adapters.clock.getNow() });
+    return surveys.listAmbiguousReadings(closing);
+  }
+
+  it("make a reading typed at 14:00 ambiguous", async () => {
+    const survey = await startSurveyTypedAt("14:00");
+
+    expect(await listAmbiguousReadings(survey)).toMatchObject([
+      { tank: { name: "Port" }, eventAt: "2027-03-11T10:00:00.000Z" },
+    ]);
+  });
+
+  it("leave a reading typed at 09:00 unambiguous", async () => {
+    const survey = await startSurveyTypedAt("09:00");
+
+    expect(await listAmbiguousReadings(survey)).toEqual([]);
+  });
+
+  it("let the later reading of a tank in lateTankIds set the balance", async () => {
+    const { id, inputs } = await startSurveyTypedAt("14:00");
+
+    await surveys.finishSurvey(id, inputs, { lateTankIds: [tanks[0].id] });
+
+    expect(await listBalancesM3(workspace)).toEqual([30, 30]);
   });
 });
 

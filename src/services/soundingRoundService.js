@@ -6,12 +6,11 @@ import {
   isReadingEntered,
 } from "@/src/surveys/soundingRound";
 
+import { LATEST_ONLY } from "./balanceBefore";
 import { buildSoundingEvent } from "./soundingService";
 import { writeTankEvents } from "./tankEvents";
 import { selectTanksWithTables } from "./tankRows";
 import { runVesselTransaction } from "./vesselTransaction";
-
-const LATEST_EVENT = "ORDER BY sortMinute DESC, batchIndex DESC, eventIndex DESC LIMIT 1";
 
 export function createSoundingRoundService({ database, clock, createId }) {
   /** Returns the unsaved `draft` (see BLANK_ROUND) and the `tanks` in the user's order. */
@@ -86,11 +85,11 @@ async function selectRoundTanks(reader, vesselId) {
 async function selectRoundTank(reader, tank) {
   const sounding = await reader.selectRow(
     `SELECT volumeM3, reading, occurredAt FROM tankEvents
-     WHERE tankId = ? AND kind IN ('sounding', 'survey') ${LATEST_EVENT}`,
+     WHERE tankId = ? AND kind IN ('sounding', 'survey') ${LATEST_ONLY}`,
     [tank.id],
   );
   const roundEvent = await reader.selectRow(
-    `SELECT volumeM3 FROM tankEvents WHERE tankId = ? AND soundingRoundId IS NOT NULL ${LATEST_EVENT}`,
+    `SELECT volumeM3 FROM tankEvents WHERE tankId = ? AND soundingRoundId IS NOT NULL ${LATEST_ONLY}`,
     [tank.id],
   );
   return {

@@ -16,7 +16,10 @@ export const MASS_BASES = [
   { value: "vacuum", label: "In vacuum" },
 ];
 
-/** `takenAt` is wall time in `timeZone`, and `readings` is keyed by tank id. */
+/**
+ * `takenAt` is wall time in `timeZone`, and `readings` is keyed by tank id. A reading's optional
+ * `enteredAt` is the instant at which its gauge text last changed.
+ */
 const BLANK_STAGE = {
   takenAt: { day: null, time: "" },
   timeZone: null,

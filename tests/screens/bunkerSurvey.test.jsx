@@ -9,7 +9,12 @@ import {
   renderApp,
 } from "../support/screenActions";
 import { openSurvey } from "../support/surveyActions";
-import { createSurveyVessel, finishTestSurvey, startTestSurvey } from "../support/surveyFixtures";
+import {
+  createSurveyVessel,
+  finishTestSurvey,
+  saveTestRound,
+  startTestSurvey,
+} from "../support/surveyFixtures";
 import { failStatements, makeVesselReadOnly, setEntitlement } from "../support/testWorkspace";
 import { listBalancesM3 } from "../support/transferFixtures";
 
@@ -34,6 +39,26 @@ describe("an open survey", () => {
     await fillFields({ Sounding: "151" });
 
     expect(screen.getByLabelText("Closing time")).toHaveDisplayValue("08:00");
+  });
+
+  it("orders each retyped closing reading against a later round as the user answers", async () => {
+    await startTestSurvey(workspace);
+    await saveTestRound(workspace, ["100", "100"]);
+    workspace.adapters.clock.setNow("2027-03-11T14:00:00Z");
+    await openTestSurvey();
+    await pressOption("Closing");
+    for (const tankName of ["Port", "Starboard"]) {
+      await pressButton(tankName);
+      await fillFields({ Sounding: "160", Temperature: "16" });
+    }
+    await pressOption("Result");
+
+    await pressButton("Finish survey");
+    await pressOption("After that record");
+    await pressOption("Before that record");
+    await pressButton("Finish");
+
+    expect(await listBalancesM3(workspace)).toEqual([32, 20]);
   });
 
   it("dates a time that is typed before the first reading", async () => {

@@ -21,7 +21,7 @@ export default function DeliveryStep({ editor }) {
   const { comparison, massBasis, delivery } = editor.evaluation;
   const { errors } = delivery;
   const { control, getFieldProps } = useCalculatorForm(editor.inputs.delivery, editor.updateStep);
-  const confirmFinish = useFinishSurvey(editor);
+  const submitSurvey = useFinishSurvey(editor);
   const needsMassBasis = comparison && !errors.bdnMassT && errors.massBasis;
   const prompt = needsMassBasis ? "Choose air or vacuum to compare" : "Not compared yet";
 
@@ -29,7 +29,7 @@ export default function DeliveryStep({ editor }) {
     <StepScreen
       editor={editor}
       panel={<ReceivedPanel comparison={comparison} massBasis={massBasis} prompt={prompt} />}
-      footer={<Button label="Finish survey" onPress={confirmFinish} />}
+      footer={<Button label="Finish survey" onPress={submitSurvey} />}
     >
       <EarlierStepBanner editor={editor} />
       <NumberField {...getFieldProps("bdnMassT", errors)} label="Delivery note quantity" unit="t" />
@@ -59,12 +59,14 @@ export default function DeliveryStep({ editor }) {
         {...getFieldProps("bdnNumber", errors)}
         label="Delivery note number"
         autoCapitalize="characters"
+        autoCorrect={false}
       />
       <FieldRow>
         <TextField
           {...getFieldProps("fuelGrade", errors)}
           label="Grade"
           autoCapitalize="characters"
+          autoCorrect={false}
         />
         <NumberField {...getFieldProps("sulphurPercent", errors)} label="Sulphur" unit="%" isLast />
       </FieldRow>

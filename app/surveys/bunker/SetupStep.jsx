@@ -31,17 +31,24 @@ export default function SetupStep({ editor }) {
   return (
     <StepScreen editor={editor} footer={footer}>
       {deletedTanks.length > 0 ? <Banner tone="danger" message={problems[0].message} /> : null}
-      <TextField {...getFieldProps("port", errors)} label="Port or place" autoCapitalize="words" />
+      <TextField
+        {...getFieldProps("port", errors)}
+        label="Port or place"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FieldRow>
         <TextField
           {...getFieldProps("supplierName", errors)}
           label="Supplier"
           autoCapitalize="words"
+          autoCorrect={false}
         />
         <TextField
           {...getFieldProps("bargeName", errors)}
           label="Barge or terminal"
           autoCapitalize="words"
+          autoCorrect={false}
           isLast
         />
       </FieldRow>

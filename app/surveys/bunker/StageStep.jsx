@@ -3,6 +3,7 @@ import { memo, useCallback, useMemo, useState } from "react";
 import Button from "@/src/components/Button";
 import FieldMessage from "@/src/components/fields/FieldMessage";
 import Stack from "@/src/components/Stack";
+import { useAdapters } from "@/src/contexts/AdaptersContext";
 import { formatCount } from "@/src/lib/text";
 import { getGaugeText, getStepLabel } from "@/src/surveys/surveyInputs";
 import { formatTonnes } from "@/src/surveys/surveyMass";
@@ -27,6 +28,7 @@ const NEXT_STEPS = {
 /** The opening or the closing readings. One tank is expanded at a time. */
 export default function StageStep({ editor }) {
   const { inputs, evaluation, step, setStep, updateStep } = editor;
+  const { clock } = useAdapters();
   const stage = inputs[step];
   const { rows, timeError } = evaluation[step];
   const [expandedIndex, setExpandedIndex] = useState(rows.findIndex((row) => !row.figures));
@@ -36,8 +38,10 @@ export default function StageStep({ editor }) {
   const timeField = useMemo(() => ({ name: "takenAt", label: getStepLabel(step) }), [step]);
   const { control } = useCalculatorForm({ trimM: stage.trimM, heelDeg: stage.heelDeg }, updateStep);
 
-  function updateReading(tankId, reading) {
-    updateStep({ readings: { ...stage.readings, [tankId]: reading } });
+  function updateReading({ tank, values: previousReading }, reading) {
+    const isGaugeChanged = getGaugeText(reading) !== getGaugeText(previousReading);
+    const enteredAt = isGaugeChanged ? clock.getNow().toISOString() : previousReading.enteredAt;
+    updateStep({ readings: { ...stage.readings, [tank.id]: { ...reading, enteredAt } } });
     if (getGaugeText(reading) !== "") time.fillBlankTime();
   }
 
@@ -88,7 +92,7 @@ export default function StageStep({ editor }) {
               row={row}
               previousRow={rows[index - 1]}
               autoFocus={autoFocus}
-              onChange={(reading) => updateReading(row.tank.id, reading)}
+              onChange={(reading) => updateReading(row, reading)}
             />
           ) : null}
         </SurveyTankCard>

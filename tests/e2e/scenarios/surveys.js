@@ -90,6 +90,19 @@ export const SCENARIOS = [
       await captureScreen("survey-result");
       await pressButton(page, "Finish survey");
       await captureScreen("survey-confirmation");
+      await page.clock.setSystemTime(Date.now() + 3_600_000);
+      await page.reload();
+      await pressButton(page, "Soundings");
+      await fillFields(page, { Trim: "1.1", "No.2 FO Tank P sounding": "815" });
+      await pressButton(page, "Save round");
+      await openSurveyList(page);
+      await pressButton(page, "Rotterdam");
+      await pressOption(page, "Closing");
+      await pressButton(page, "No.2 FO Tank P");
+      await fillFields(page, { Sounding: "830" });
+      await pressOption(page, "Result");
+      await pressButton(page, "Finish survey");
+      await captureScreen("survey-reading-time", page.getByText("After that record"));
     },
   },
   {

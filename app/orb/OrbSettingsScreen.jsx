@@ -11,6 +11,7 @@ import { useRecordForm } from "@/src/hooks/useRecordForm";
 import { useActiveVessel } from "@/src/hooks/useVessels";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { formatFieldText } from "@/src/lib/numbers";
+import { formatUnambiguousFieldText } from "@/src/lib/thousandsSeparator";
 import { orbSettingsSchema } from "@/src/orb/settingsSchema";
 
 const TITLE = "ORB settings";
@@ -38,8 +39,8 @@ function SettingsForm({ vessel, settings, onSaved }) {
     defaultValues: {
       timeBasis: settings.timeBasis,
       separatorRateM3PerH: formatFieldText(settings.separatorRateM3PerH),
-      incineratorRateLPerH: formatFieldText(settings.incineratorRateLPerH),
-      boilerRateLPerH: formatFieldText(settings.boilerRateLPerH),
+      incineratorRateLPerH: formatUnambiguousFieldText(settings.incineratorRateLPerH),
+      boilerRateLPerH: formatUnambiguousFieldText(settings.boilerRateLPerH),
     },
     onSubmit: async (values) => {
       await saveSettings(vessel.id, values);

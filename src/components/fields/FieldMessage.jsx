@@ -3,7 +3,7 @@ import AppText from "../AppText";
 export default function FieldMessage({ hint, errorMessage }) {
   if (errorMessage)
     return (
-      <AppText variant="secondary" color="danger" role="alert">
+      <AppText variant="secondary" color="danger" role="alert" aria-live="polite">
         {errorMessage}
       </AppText>
     );

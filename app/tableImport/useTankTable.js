@@ -29,10 +29,9 @@ export function useTankTable({ control, getValues, setValue }, tank) {
   });
   const heightCm = source?.analysis.isByUllage ? parseDecimal(referenceHeightCm) : null;
   // The form asks for rows in cm and m³, and the entered capacity confirms their scale.
-  const acceptsAssumedUnits = !suggestsLitres(
-    source?.analysis.rows ?? [],
-    parseDecimal(capacityM3),
-  );
+  const acceptsAssumedUnits =
+    source?.analysis.assumedUnits.length > 0 &&
+    !suggestsLitres(source.analysis.rows, parseDecimal(capacityM3));
   const table = useMemo(
     () =>
       source &&

@@ -8,7 +8,7 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const TONE_ICONS = {
+export const TONE_ICONS = {
   accent: "information-circle-outline",
   neutral: "information-circle-outline",
   success: "checkmark-circle-outline",

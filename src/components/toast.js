@@ -8,7 +8,7 @@ const ERROR_DURATION_MS = 7000;
 
 export function showToast(message, { tone = "success" } = {}) {
   const visibilityTime = tone === "success" ? CONFIRMATION_DURATION_MS : ERROR_DURATION_MS;
-  Toast.show({ type: "banner", text1: message, props: { tone }, visibilityTime });
+  Toast.show({ type: "message", text1: message, props: { tone }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

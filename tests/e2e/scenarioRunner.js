@@ -5,6 +5,7 @@ import { openApp } from "./pageActions";
 
 const SCENARIO_DIRECTORY = path.join(__dirname, "scenarios");
 const VIEWPORT_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
+const TOAST_ENTRY_MS = 600;
 const DEFAULT_VARIANT = { width: 390, colorScheme: "light" };
 
 /**
@@ -27,6 +28,7 @@ export async function runScenario(page, scenario, { variants, inspectScreen }) {
       .getByRole("progressbar", { name: "Loading", exact: true })
       .first()
       .waitFor({ state: "hidden" });
+    if (await page.getByTestId("toast").isVisible()) await page.waitForTimeout(TOAST_ENTRY_MS);
     for (const variant of variants) {
       await applyVariant(page, variant);
       await anchor?.evaluate((element) => element.scrollIntoView({ block: "center" }));

@@ -15,7 +15,7 @@ const AXE_RULES = [
 
 export async function findAccessibilityViolations() {
   const { violations } = await axe.run(
-    // A toast can be fading. Its colors are those of a banner, which other states check.
+    // A toast can start to fade during the run, which would lower its contrast.
     { include: "#root", exclude: "[aria-hidden=true], [data-testid=toast]" },
     { runOnly: AXE_RULES, resultTypes: ["violations"], iframes: false },
   );

@@ -5,6 +5,7 @@ import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import Icon from "@/src/components/Icon";
 import Inline from "@/src/components/Inline";
+import { useIsNarrowLayout } from "@/src/hooks/useIsNarrowLayout";
 import { useWriteGuard } from "@/src/hooks/useWriteGuard";
 import { SPACING } from "@/src/theme";
 
@@ -14,6 +15,7 @@ export default function Shortcuts() {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const guardWrite = useWriteGuard();
+  const minWidth = useIsNarrowLayout() ? "40%" : "22%";
   const shortcuts = [
     {
       label: "Soundings",
@@ -36,7 +38,12 @@ export default function Shortcuts() {
   return (
     <Inline gap="sm" align="stretch" wraps>
       {shortcuts.map(({ label, icon, onPress }) => (
-        <Card key={label} hasPadding={false} onPress={onPress} style={styles.shortcut}>
+        <Card
+          key={label}
+          hasPadding={false}
+          onPress={onPress}
+          style={[styles.shortcut, { minWidth }]}
+        >
           <Icon name={icon} size={22} />
           <AppText variant="chip">{label}</AppText>
         </Card>
@@ -48,7 +55,6 @@ export default function Shortcuts() {
 const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
-    minWidth: "22%",
     alignItems: "center",
     gap: SPACING.xs,
     paddingVertical: 10,

@@ -1,5 +1,5 @@
-import EmptyState from "@/src/components/EmptyState";
 import QueryScreen from "@/src/components/QueryScreen";
+import ScrollingEmptyState from "@/src/components/ScrollingEmptyState";
 import StackScreen from "@/src/components/StackScreen";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
 import { useInitialOrbInput } from "@/src/hooks/useOrb";
@@ -57,7 +57,7 @@ export default function EntryFormScreen({ navigation, route }) {
     const { noun, content, includesTank } = missingScope;
     return (
       <StackScreen title={operation.title}>
-        <EmptyState
+        <ScrollingEmptyState
           icon="water-outline"
           title="A tank is missing"
           message={`This entry needs ${tanks.some(includesTank) ? "a second" : "a"} ${noun}.`}

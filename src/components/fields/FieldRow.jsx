@@ -25,7 +25,6 @@ export default function FieldRow({ children }) {
 
   const [leftField, ...rightFields] = Children.toArray(children);
   const isStacked = rowWidth < MIN_SIDE_BY_SIDE_WIDTH || fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
-  const rightErrorStyle = { alignSelf: "flex-end", minWidth: (rowWidth - SPACING.md) / 2 };
   return (
     <View
       style={styles.container}
@@ -35,18 +34,46 @@ export default function FieldRow({ children }) {
         <FieldRowContext value={isStacked ? null : setLeftMessage}>{leftField}</FieldRowContext>
         <FieldRowContext value={isStacked ? null : setRightMessage}>{rightFields}</FieldRowContext>
       </View>
-      {leftMessage ? <FieldMessage {...leftMessage} /> : null}
-      {rightMessage ? (
-        <View style={rightMessage.errorMessage ? rightErrorStyle : null}>
-          <FieldMessage {...rightMessage} />
-        </View>
-      ) : null}
+      <RowMessages
+        left={leftMessage}
+        right={rightMessage}
+        fieldWidth={(rowWidth - SPACING.md) / 2}
+      />
     </View>
+  );
+}
+
+function RowMessages({ left, right, fieldWidth }) {
+  if (left?.errorMessage && right?.errorMessage) {
+    return (
+      <View style={styles.errorPair}>
+        <View style={{ width: fieldWidth }}>
+          <FieldMessage {...left} />
+        </View>
+        <View style={{ width: fieldWidth }}>
+          <FieldMessage {...right} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <FieldMessage {...left} />
+      {right?.errorMessage ? (
+        <View style={[styles.rightError, { minWidth: fieldWidth }]}>
+          <FieldMessage {...right} />
+        </View>
+      ) : (
+        <FieldMessage {...right} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
+  errorPair: { flexDirection: "row", justifyContent: "space-between" },
+  rightError: { alignSelf: "flex-end" },
   column: { gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md },
 });
